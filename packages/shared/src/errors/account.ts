@@ -1,0 +1,4 @@
+export const ACCOUNT_ERRORS = {
+  SIGN_IN_CODE_INVALID: 422,
+  SIGN_IN_LOCKED: 429
+} as const;

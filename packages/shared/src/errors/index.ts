@@ -1,0 +1,20 @@
+import { ACCOUNT_ERRORS } from "./account";
+import { BUSINESS_ERRORS } from "./business";
+import { COMMON_ERRORS } from "./common";
+import { INVENTORY_ERRORS } from "./inventory";
+import { MEDIA_ERRORS } from "./media";
+import { POS_ERRORS } from "./pos";
+import { PRODUCT_ERRORS } from "./product";
+
+/** Every error code of the API, with its HTTP status. The app translates each code. */
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  ...ACCOUNT_ERRORS,
+  ...BUSINESS_ERRORS,
+  ...COMMON_ERRORS,
+  ...INVENTORY_ERRORS,
+  ...MEDIA_ERRORS,
+  ...POS_ERRORS,
+  ...PRODUCT_ERRORS
+} as const;
+
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

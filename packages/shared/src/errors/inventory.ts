@@ -1,0 +1,3 @@
+export const INVENTORY_ERRORS = {
+  INSUFFICIENT_STOCK: 409
+} as const;

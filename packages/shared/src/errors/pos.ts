@@ -1,0 +1,6 @@
+export const POS_ERRORS = {
+  DISCOUNT_DENIED: 403,
+  PRICE_CHANGED: 409,
+  SHIFT_CLOSED: 409,
+  TENDER_MISMATCH: 422
+} as const;

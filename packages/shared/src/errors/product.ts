@@ -1,0 +1,5 @@
+export const PRODUCT_ERRORS = {
+  DUPLICATE_SKU: 409,
+  PRODUCT_HAS_STOCK: 409,
+  PRODUCT_UNKNOWN: 422
+} as const;

@@ -1,0 +1,25 @@
+import type { ServerContext } from "../../src/context";
+import { queryOptionalRow } from "../../src/db/query";
+import { createDairy, createGrocery } from "./businesses";
+import type { DemoData } from "./demo_data";
+import { createDemoPeople } from "./people";
+import { createDemoProducts, DAIRY_PRODUCTS, GROCERY_PRODUCTS } from "./products";
+import { createDemoSales } from "./sales";
+
+/** Fills a database that has no users, through the services that the routes call. */
+export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
+  if (await queryOptionalRow(context.pool, "SELECT 1 FROM users LIMIT 1")) return;
+
+  const people = await createDemoPeople(context);
+  const grocery = await createGrocery(context, people);
+  const dairy = await createDairy(context, people);
+  const demo: DemoData = {
+    people,
+    grocery,
+    groceryProducts: await createDemoProducts(context, grocery, GROCERY_PRODUCTS),
+    dairy,
+    dairyProducts: await createDemoProducts(context, dairy, DAIRY_PRODUCTS)
+  };
+
+  await createDemoSales(context, demo);
+}

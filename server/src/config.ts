@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+const countSchema = z.coerce.number().int().positive();
+
+export const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: countSchema.default(10),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  TOKEN_SECRET: z.string().min(32),
+  STORAGE_DIRECTORY: z.string().min(1).default("storage"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),
+  SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(120),
+  SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10)
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Throws one error that names every missing or invalid variable. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

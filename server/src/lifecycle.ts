@@ -1,0 +1,36 @@
+import { once } from "node:events";
+import { createServer, type RequestListener } from "node:http";
+import type { ServerContext } from "./context";
+import { startJobRunner } from "./jobs/job_runner";
+import { JOB_HANDLERS } from "./modules";
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+export interface RunningServer {
+  /** Finishes the requests and jobs in progress, then closes the pool. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  context: ServerContext,
+  listener: RequestListener
+): Promise<RunningServer> {
+  const jobRunner = await startJobRunner(context, JOB_HANDLERS);
+  const httpServer = createServer(listener).listen(context.config.PORT, context.config.HOST);
+  await once(httpServer, "listening");
+  context.logger.info({ address: httpServer.address() }, "server listening");
+
+  return {
+    async stop() {
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await Promise.all([once(httpServer.close(), "close"), jobRunner.stop()]);
+      clearTimeout(timeout);
+      await context.pool.end();
+    }
+  };
+}
+
+export function stopOnSignal(server: RunningServer): void {
+  const signals = [once(process, "SIGTERM"), once(process, "SIGINT")];
+  void Promise.race(signals).then(() => server.stop());
+}

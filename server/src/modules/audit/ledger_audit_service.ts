@@ -1,0 +1,63 @@
+import { getCurrencyDigits } from "@tradehall/shared";
+import Big from "big.js";
+import type { Pool } from "pg";
+import type { Transaction } from "../../db/query";
+import { runInSnapshot } from "../../db/transaction";
+import { requireRecord } from "../../http/api_error";
+import type { AccountKey } from "../ledger/chart_of_accounts";
+import { getAccountBalance } from "../ledger/ledger_service";
+import {
+  selectBusinessCurrency,
+  selectMismatchedStockLevels,
+  selectSalesTotals,
+  selectStockValue,
+  selectUnbalancedEntries
+} from "./ledger_audit_repository";
+
+/** Works out account balances, as debits less credits, from the records instead of the journal. */
+async function calculateExpectedBalances(
+  transaction: Transaction,
+  businessId: string
+): Promise<[AccountKey, Big][]> {
+  const currency = requireRecord(
+    await selectBusinessCurrency(transaction, businessId),
+    `businessId ${businessId}`
+  );
+  const stockValue = await selectStockValue(transaction, businessId, getCurrencyDigits(currency));
+  const sales = await selectSalesTotals(transaction, businessId);
+  return [
+    ["inventory", new Big(stockValue)],
+    ["sales", new Big(sales.subtotal).neg()],
+    ["taxCollected", new Big(sales.tax).neg()],
+    // No kind of record is left unpaid, so nothing can be owed in either direction.
+    ["receivables", new Big(0)],
+    ["payables", new Big(0)]
+  ];
+}
+
+/** Returns one description for each discrepancy in the business's books, or none if they agree. */
+export function verifyLedger(pool: Pool, businessId: string): Promise<string[]> {
+  return runInSnapshot(pool, async transaction => {
+    const discrepancies: string[] = [];
+    for (const entry of await selectUnbalancedEntries(transaction, businessId)) {
+      discrepancies.push(`journal entry ${entry.entryId} is unbalanced by ${entry.difference}`);
+    }
+    for (const level of await selectMismatchedStockLevels(transaction, businessId)) {
+      discrepancies.push(
+        `productId ${level.productId} at locationId ${level.locationId} has level ${level.quantity}, expected ${level.moveTotal}`
+      );
+    }
+    for (const [accountKey, expectedBalance] of await calculateExpectedBalances(
+      transaction,
+      businessId
+    )) {
+      const balance = await getAccountBalance(transaction, businessId, accountKey);
+      if (!balance.eq(expectedBalance)) {
+        discrepancies.push(
+          `account ${accountKey} has balance ${balance.toFixed()}, expected ${expectedBalance.toFixed()}`
+        );
+      }
+    }
+    return discrepancies;
+  });
+}

@@ -1,0 +1,60 @@
+import {
+  BUILT_IN_ROLE_KINDS,
+  DEFAULT_NUMBER_PREFIXES,
+  INDUSTRIES,
+  OPTIONAL_MODULES,
+  PERMISSIONS,
+  type NumberedKind
+} from "@tradehall/shared";
+import { z } from "zod";
+
+export const permissionSchema = z.enum(PERMISSIONS).meta({ id: "Permission" });
+export const roleKindSchema = z.enum([...BUILT_IN_ROLE_KINDS, "custom"]);
+
+const numberedKinds = Object.keys(DEFAULT_NUMBER_PREFIXES) as NumberedKind[];
+
+export const businessSchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string(),
+    industry: z.enum(INDUSTRIES),
+    currency: z.string(),
+    timeZone: z.string(),
+    plan: z.enum(["free", "pro"]),
+    activeModules: z.array(z.enum(OPTIONAL_MODULES)),
+    isTaxRegistered: z.boolean(),
+    pricesIncludeTax: z.boolean(),
+    defaultTaxRate: z.string(),
+    allowsNegativeStock: z.boolean(),
+    numberPrefixes: z.object(
+      Object.fromEntries(numberedKinds.map(kind => [kind, z.string()])) as Record<
+        NumberedKind,
+        z.ZodString
+      >
+    )
+  })
+  .meta({ id: "Business" });
+export type Business = z.infer<typeof businessSchema>;
+
+export const locationSchema = z
+  .object({ id: z.uuid(), name: z.string(), address: z.string(), isArchived: z.boolean() })
+  .meta({ id: "Location" });
+export type Location = z.infer<typeof locationSchema>;
+
+export const memberSchema = z
+  .object({
+    membershipId: z.uuid(),
+    userId: z.uuid(),
+    status: z.enum(["invited", "active", "removed"]),
+    hasJoined: z.boolean().describe("Whether the membership is, or ever was, active."),
+    business: businessSchema,
+    roleKind: roleKindSchema,
+    roleName: z.string().nullable().describe("Null for a built-in role."),
+    permissions: z.array(permissionSchema),
+    hasAllLocations: z.boolean(),
+    locations: z.array(locationSchema).describe("The locations that the member may access.")
+  })
+  .meta({ id: "Member" });
+
+/** A user's access to one business. */
+export type Member = z.infer<typeof memberSchema>;

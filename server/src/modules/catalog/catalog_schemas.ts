@@ -1,0 +1,53 @@
+import { idSchema, PRODUCT_ICONS, PRODUCT_TYPES, PRODUCT_UNITS } from "@tradehall/shared";
+import { z } from "zod";
+import { createPageSchema, pageQuerySchema, searchSchema } from "../../http/pagination";
+
+const productFieldsSchema = z.object({
+  id: z.uuid(),
+  sku: z.string(),
+  name: z.string(),
+  type: z.enum(PRODUCT_TYPES),
+  category: z.string(),
+  icon: z.enum(PRODUCT_ICONS),
+  unit: z.enum(PRODUCT_UNITS),
+  price: z.string(),
+  taxRate: z.string(),
+  tracksInventory: z.boolean(),
+  reorderLevel: z.string().nullable()
+});
+
+const locationStockSchema = z
+  .object({ locationId: z.uuid(), quantity: z.string(), oversoldQuantity: z.string() })
+  .meta({ id: "LocationStock" });
+
+export const productSchema = productFieldsSchema
+  .extend({
+    cost: z.string().optional().describe("Present only with the products.viewCost permission."),
+    stock: z.array(locationStockSchema).describe("One item for each of the member's locations.")
+  })
+  .meta({ id: "Product" });
+export type Product = z.infer<typeof productSchema>;
+
+export const productListQuerySchema = pageQuerySchema.extend({ search: searchSchema });
+export type ProductListQuery = z.infer<typeof productListQuerySchema>;
+
+export const registerProductSchema = productFieldsSchema
+  .extend({ stockLevel: z.string().describe("The sum of the moves; negative when oversold.") })
+  .meta({ id: "RegisterProduct" });
+export type RegisterProduct = z.infer<typeof registerProductSchema>;
+
+export const registerCatalogQuerySchema = z.object({
+  locationId: idSchema,
+  since: z
+    .string()
+    .regex(/^\d{1,19}$/)
+    .default("0")
+    .describe("The `syncToken` of the previous sync's first page."),
+  cursor: pageQuerySchema.shape.cursor
+});
+export type RegisterCatalogQuery = z.infer<typeof registerCatalogQuerySchema>;
+
+export const registerCatalogPageSchema = createPageSchema(registerProductSchema).extend({
+  syncToken: z.string()
+});
+export type RegisterCatalogPage = z.infer<typeof registerCatalogPageSchema>;

@@ -1,0 +1,30 @@
+import { idSchema } from "@tradehall/shared";
+import type { ServerContext } from "../../context";
+import { loadPage } from "../../http/pagination";
+import type { Member } from "../businesses/business_schemas";
+import {
+  selectChangedRegisterProducts,
+  selectOldestRunningTransactionId
+} from "./catalog_repository";
+import type { RegisterCatalogPage, RegisterCatalogQuery, RegisterProduct } from "./catalog_schemas";
+
+const PAGE_SIZE = 2000;
+
+/** Unlike a timestamp, the token cannot skip a transaction that commits after this read. */
+export async function getRegisterCatalogPage(
+  context: ServerContext,
+  member: Member,
+  query: RegisterCatalogQuery
+): Promise<RegisterCatalogPage> {
+  const syncToken = await selectOldestRunningTransactionId(context.pool);
+  const page = await loadPage<RegisterProduct, string>(
+    { cursor: query.cursor, limit: PAGE_SIZE },
+    {
+      keySchema: idSchema,
+      getKey: product => product.id,
+      selectRows: (afterId, rowLimit) =>
+        selectChangedRegisterProducts(context.pool, member.business.id, query, afterId, rowLimit)
+    }
+  );
+  return { ...page, syncToken };
+}

@@ -1,0 +1,23 @@
+import { authModule } from "./auth/auth_module";
+import { businessesModule } from "./businesses/businesses_module";
+import { catalogModule } from "./catalog/catalog_module";
+import { downloadsModule } from "./downloads/downloads_module";
+import { posModule } from "./pos/pos_module";
+import type { ServerModule } from "./server_module";
+import { uploadsModule } from "./uploads/uploads_module";
+import { usersModule } from "./users/users_module";
+import { workspaceModule } from "./workspace/workspace_module";
+
+const MODULES: ServerModule[] = [
+  uploadsModule,
+  usersModule,
+  authModule,
+  businessesModule,
+  catalogModule,
+  posModule,
+  workspaceModule,
+  downloadsModule
+];
+
+export const ROUTES = MODULES.flatMap(module => module.routes);
+export const JOB_HANDLERS = MODULES.flatMap(module => module.jobHandlers ?? []);

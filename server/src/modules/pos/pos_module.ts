@@ -1,0 +1,5 @@
+import { saleRoutes } from "./sale_router";
+import { shiftRoutes } from "./shift_router";
+import type { ServerModule } from "../server_module";
+
+export const posModule: ServerModule = { routes: [...saleRoutes, ...shiftRoutes] };

@@ -1,0 +1,87 @@
+import {
+  calculateLineAmount,
+  isPayableAmount,
+  requiresDiscountPermission,
+  sumDecimals,
+  type Totals
+} from "@tradehall/shared";
+import Big from "big.js";
+import { ApiError } from "../../http/api_error";
+import { findLocationError, findPermissionError } from "../businesses/access_service";
+import type { Member } from "../businesses/business_schemas";
+import { findShortageError, type LockedStock } from "../inventory/stock_service";
+import type { SaleInput } from "./sale_schemas";
+
+/** Refuses amounts that no register can produce and that the ledger could not hold. */
+export function assertValidAmounts(sale: SaleInput, currency: string): void {
+  sale.lines.forEach((line, index) => {
+    if (
+      !isPayableAmount(line.discountAmount, currency) ||
+      calculateLineAmount(line, currency).lt(0)
+    ) {
+      const detail = `discountAmount ${line.discountAmount} is not a ${currency} amount within the line's amount`;
+      throw new ApiError("VALIDATION_FAILED", detail, { field: `lines.${index}.discountAmount` });
+    }
+  });
+  sale.tenders.forEach(({ amount }, index) => {
+    if (!isPayableAmount(amount, currency) || new Big(amount).eq(0)) {
+      const detail = `amount ${amount} is not a positive ${currency} amount`;
+      throw new ApiError("VALIDATION_FAILED", detail, { field: `tenders.${index}.amount` });
+    }
+  });
+}
+
+function findPriceError(stock: LockedStock, sale: SaleInput): ApiError | null {
+  const { isTaxRegistered, pricesIncludeTax } = stock.business;
+  const staleLine = sale.lines.find(line => {
+    const product = stock.getProduct(line.productId);
+    return (
+      sale.pricesIncludeTax !== pricesIncludeTax ||
+      !new Big(line.unitPrice).eq(product.price) ||
+      !new Big(line.taxRate).eq(isTaxRegistered ? product.taxRate : 0)
+    );
+  });
+  if (!staleLine) return null;
+  return new ApiError(
+    "PRICE_CHANGED",
+    `unitPrice, taxRate or pricesIncludeTax is outdated for productId ${staleLine.productId}`,
+    {
+      parameters: { name: staleLine.description }
+    }
+  );
+}
+
+function findDiscountError(member: Member, sale: SaleInput): ApiError | null {
+  if (member.permissions.includes("pos.discount")) return null;
+  if (!requiresDiscountPermission(sale.lines, member.business.currency)) return null;
+  return new ApiError(
+    "DISCOUNT_DENIED",
+    `the discount needs permission pos.discount, which userId ${member.userId} lacks`
+  );
+}
+
+function findTenderError(sale: SaleInput, totals: Totals): ApiError | null {
+  const tenderedAmount = sumDecimals(sale.tenders.map(tender => tender.amount));
+  if (tenderedAmount.eq(totals.total)) return null;
+  return new ApiError(
+    "TENDER_MISMATCH",
+    `tenders add up to ${tenderedAmount.toFixed()}, expected total ${totals.total}`
+  );
+}
+
+/** Returns the failed checks. They refuse a new sale, and flag a completed one. */
+export function findSaleErrors(
+  member: Member,
+  stock: LockedStock,
+  sale: SaleInput,
+  totals: Totals
+): ApiError[] {
+  return [
+    findPermissionError(member, "pos.sell"),
+    findLocationError(member, sale.shift.locationId),
+    findPriceError(stock, sale),
+    findDiscountError(member, sale),
+    findTenderError(sale, totals),
+    findShortageError(stock, sale.shift.locationId, sale.lines)
+  ].filter(error => error !== null);
+}

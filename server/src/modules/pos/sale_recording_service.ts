@@ -1,0 +1,153 @@
+import {
+  calculateDocumentTotals,
+  sumDecimals,
+  type NotificationKind,
+  type Totals
+} from "@tradehall/shared";
+import Big from "big.js";
+import type { Transaction } from "../../db/query";
+import { ApiError } from "../../http/api_error";
+import { clampDeviceTime } from "../../http/device_time";
+import type { Caller } from "../../http/route";
+import { listPermittedUserIds } from "../businesses/access_service";
+import type { Member } from "../businesses/business_schemas";
+import { lockStock, moveStock } from "../inventory/stock_service";
+import { getCashAccountKey } from "../ledger/chart_of_accounts";
+import type { JournalLine } from "../ledger/ledger_schemas";
+import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
+import { notifyUsers } from "../notifications/notification_service";
+import { assertValidAmounts, findSaleErrors } from "./sale_checks";
+import { selectSale } from "./sale_read_repository";
+import type { SaleInput } from "./sale_schemas";
+import {
+  insertFlaggedSale,
+  insertHeldSale,
+  insertSale,
+  insertSaleLines,
+  insertSaleTenders
+} from "./sale_write_repository";
+import { findOrCreateShift } from "./shift_service";
+
+function buildJournalLines(sale: SaleInput, totals: Totals, stockValueChange: Big): JournalLine[] {
+  const accountKeys = { cash: getCashAccountKey(sale.shift.locationId), card: "card" } as const;
+  const tenderedAmount = sumDecimals(sale.tenders.map(tender => tender.amount));
+  return [
+    ...sale.tenders.map(tender => debitAccount(accountKeys[tender.method], tender.amount)),
+    // Non-zero only for a completed sale that is flagged with TENDER_MISMATCH.
+    debitAccount("cashDifferences", new Big(totals.total).minus(tenderedAmount)),
+    creditAccount("sales", totals.subtotal),
+    creditAccount("taxCollected", totals.tax),
+    debitAccount("inventory", stockValueChange),
+    creditAccount("costOfGoodsSold", stockValueChange)
+  ];
+}
+
+async function notifyManagers(
+  transaction: Transaction,
+  kind: NotificationKind,
+  sale: SaleInput,
+  now: Date
+): Promise<void> {
+  const userIds = await listPermittedUserIds(
+    transaction,
+    sale.businessId,
+    "pos.manage",
+    sale.shift.locationId
+  );
+  await notifyUsers(transaction, userIds, {
+    kind,
+    businessId: sale.businessId,
+    subjectId: sale.id,
+    parameters: { number: sale.number },
+    createdAt: now
+  });
+}
+
+export async function isSaleRecorded(
+  transaction: Transaction,
+  caller: Caller,
+  sale: SaleInput
+): Promise<boolean> {
+  return (await selectSale(transaction, sale.businessId, sale.id))?.userId === caller.userId;
+}
+
+/** Records the sale with its stock moves and journal entry, once for each `sale.id`. */
+export async function recordSale(
+  transaction: Transaction,
+  member: Member,
+  caller: Caller,
+  sale: SaleInput,
+  now: Date
+): Promise<void> {
+  const { business } = member;
+  const { locationId } = sale.shift;
+  assertValidAmounts(sale, business.currency);
+  const totals = calculateDocumentTotals({ ...sale, currency: business.currency });
+  const createdAt = clampDeviceTime(sale.createdAt, now);
+
+  const shift = await findOrCreateShift(transaction, business, caller, sale.shift, now);
+  if (
+    !(await insertSale(transaction, sale, totals, {
+      userId: caller.userId,
+      createdAt,
+      receivedAt: now
+    }))
+  ) {
+    if (await isSaleRecorded(transaction, caller, sale)) return;
+    throw new ApiError("ID_CONFLICT", `id ${sale.id} belongs to another user's sale`);
+  }
+
+  const stock = await lockStock(
+    transaction,
+    business,
+    sale.lines.map(line => line.productId)
+  );
+  const errors = findSaleErrors(member, stock, sale, totals);
+  if (!sale.isCompleted) {
+    if (errors[0]) throw errors[0];
+    if (shift.state === "closed")
+      throw new ApiError("SHIFT_CLOSED", `shiftId ${shift.id} is closed`);
+  }
+
+  const lines = sale.lines.map((line, index) => ({
+    ...line,
+    ...totals.lines[index],
+    unitCost: stock.getProduct(line.productId).cost
+  }));
+  await insertSaleLines(transaction, sale, lines);
+  await insertSaleTenders(transaction, sale);
+  const stockValueChange = await moveStock(transaction, stock, {
+    reason: "sale",
+    referenceId: sale.id,
+    occurredAt: createdAt,
+    changes: sale.lines.map(({ productId, qty }) => ({ productId, locationId, delta: `-${qty}` }))
+  });
+  await postJournalEntry(transaction, {
+    businessId: business.id,
+    locationId,
+    sourceKind: "sale",
+    sourceId: sale.id,
+    occurredAt: createdAt,
+    lines: buildJournalLines(sale, totals, stockValueChange)
+  });
+
+  if (errors.length > 0) {
+    await insertFlaggedSale(
+      transaction,
+      sale,
+      errors.map(error => error.problem.code)
+    );
+    await notifyManagers(transaction, "saleFlagged", sale, now);
+  }
+}
+
+/** Stores a removed member's completed sale for a manager's approval, and posts nothing. */
+export async function holdSale(
+  transaction: Transaction,
+  caller: Caller,
+  sale: SaleInput,
+  now: Date
+): Promise<void> {
+  if (await insertHeldSale(transaction, caller, sale, now))
+    await notifyManagers(transaction, "saleHeld", sale, now);
+}

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { createPageSchema } from "../../http/pagination";
+import { defineRoute } from "../../http/route";
+import { getSale, listSales } from "./sale_history_service";
+import {
+  saleListQuerySchema,
+  saleSchema,
+  saleSummarySchema,
+  saleSyncInputSchema,
+  saleSyncResultSchema
+} from "./sale_schemas";
+import { syncSales } from "./sale_sync_service";
+
+export const saleRoutes = [
+  defineRoute({
+    method: "post",
+    path: "/sales/sync",
+    operationId: "syncSales",
+    summary: "Record a batch of POS sales, idempotently on each id",
+    // A batch can span businesses and include a removed member's sales, so access is checked per sale.
+    access: "signedIn",
+    body: saleSyncInputSchema,
+    response: z.object({ results: z.array(saleSyncResultSchema) }),
+    handle: async ({ context, caller, body }) => ({
+      results: await syncSales(context, caller, body.sales)
+    })
+  }),
+  defineRoute({
+    method: "get",
+    path: "/businesses/{businessId}/sales",
+    operationId: "listSales",
+    summary: "List a location's POS sales, newest first",
+    access: "pos.sell",
+    query: saleListQuerySchema,
+    response: createPageSchema(saleSummarySchema),
+    handle: ({ context, query }) => listSales(context, query)
+  }),
+  defineRoute({
+    method: "get",
+    path: "/businesses/{businessId}/sales/{saleId}",
+    operationId: "getSale",
+    summary: "Get a POS sale",
+    access: "pos.sell",
+    response: saleSchema,
+    handle: ({ context, member, params }) => getSale(context, member, params.saleId)
+  })
+];

@@ -1,0 +1,102 @@
+import {
+  amountSchema,
+  createTextSchema,
+  idSchema,
+  MAX_SALE_LINE_COUNT,
+  MAX_SALES_PER_SYNC,
+  nameSchema,
+  percentageSchema,
+  positiveQuantitySchema,
+  taxRateSchema,
+  TENDER_METHODS,
+  unitPriceSchema
+} from "@tradehall/shared";
+import { z } from "zod";
+import { problemSchema } from "../../http/api_error";
+import { deviceTimeSchema } from "../../http/device_time";
+import { pageQuerySchema } from "../../http/pagination";
+import { shiftInputSchema } from "./shift_schemas";
+
+const saleLineSchema = z
+  .object({
+    productId: idSchema,
+    description: nameSchema,
+    qty: positiveQuantitySchema,
+    unitPrice: unitPriceSchema,
+    taxRate: taxRateSchema,
+    discountPct: percentageSchema,
+    discountAmount: amountSchema
+  })
+  .meta({ id: "SaleLine" });
+export type SaleLine = z.infer<typeof saleLineSchema>;
+
+const tenderSchema = z
+  .object({ method: z.enum(TENDER_METHODS), amount: amountSchema })
+  .meta({ id: "Tender" });
+export type Tender = z.infer<typeof tenderSchema>;
+
+export const saleInputSchema = z
+  .object({
+    id: idSchema,
+    businessId: idSchema,
+    shift: shiftInputSchema,
+    number: createTextSchema(40).min(1),
+    createdAt: deviceTimeSchema,
+    isCompleted: z
+      .boolean()
+      .describe("Whether the receipt was shown. A completed sale is flagged, not refused."),
+    pricesIncludeTax: z.boolean(),
+    lines: z.array(saleLineSchema).min(1).max(MAX_SALE_LINE_COUNT),
+    tenders: z.array(tenderSchema).max(10),
+    cashReceived: amountSchema.nullable().describe("The cash handed over, including the change.")
+  })
+  .meta({ id: "SaleInput" });
+export type SaleInput = z.infer<typeof saleInputSchema>;
+
+// An invalid sale needs only an id to get its own refusal, so it does not block the batch.
+export const saleSyncInputSchema = z.object({
+  sales: z
+    .array(z.union([saleInputSchema, z.looseObject({ id: idSchema })]))
+    .min(1)
+    .max(MAX_SALES_PER_SYNC)
+});
+
+export const saleSyncResultSchema = z
+  .object({
+    id: z.uuid(),
+    status: z
+      .enum(["recorded", "held", "refused", "failed"])
+      .describe("A failed sale hit a server fault and should be sent again."),
+    problem: problemSchema.optional()
+  })
+  .meta({ id: "SaleSyncResult" });
+export type SaleSyncResult = z.infer<typeof saleSyncResultSchema>;
+
+export const saleSummarySchema = z
+  .object({
+    id: z.uuid(),
+    locationId: z.uuid(),
+    number: z.string(),
+    total: z.string(),
+    createdAt: z.iso.datetime(),
+    tenders: z.array(tenderSchema)
+  })
+  .meta({ id: "SaleSummary" });
+export type SaleSummary = z.infer<typeof saleSummarySchema>;
+
+export const saleSchema = z
+  .object({
+    ...saleSummarySchema.shape,
+    userId: z.uuid(),
+    cashierName: z.string(),
+    pricesIncludeTax: z.boolean(),
+    subtotal: z.string(),
+    tax: z.string(),
+    cashReceived: z.string().nullable(),
+    lines: z.array(saleLineSchema)
+  })
+  .meta({ id: "Sale" });
+export type Sale = z.infer<typeof saleSchema>;
+
+export const saleListQuerySchema = pageQuerySchema.extend({ locationId: idSchema });
+export type SaleListQuery = z.infer<typeof saleListQuerySchema>;

@@ -1,0 +1,7 @@
+import type { ProductInput } from "@tradehall/shared";
+
+export interface ProductRecord extends ProductInput {
+  id: string;
+  /** The moving average for goods that track inventory. */
+  cost: string;
+}

@@ -1,0 +1,4 @@
+import { userRoutes } from "./user_router";
+import type { ServerModule } from "../server_module";
+
+export const usersModule: ServerModule = { routes: [...userRoutes] };

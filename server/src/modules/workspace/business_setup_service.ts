@@ -1,0 +1,23 @@
+import type { NewBusinessInput } from "@tradehall/shared";
+import type { ServerContext } from "../../context";
+import { runInTransaction } from "../../db/transaction";
+import { getActiveMember } from "../businesses/access_service";
+import type { Member } from "../businesses/business_schemas";
+import { createBusiness } from "../businesses/business_service";
+import { createBuiltInAccounts, createCashAccount } from "../ledger/ledger_service";
+
+/** Creates a business with its books, and returns the owner's membership. */
+export function setUpBusiness(
+  context: ServerContext,
+  ownerId: string,
+  input: NewBusinessInput
+): Promise<Member> {
+  return runInTransaction(context.pool, async transaction => {
+    const locationId = await createBusiness(transaction, ownerId, input, context.clock.getNow());
+    if (locationId) {
+      await createBuiltInAccounts(transaction, input.id);
+      await createCashAccount(transaction, input.id, locationId);
+    }
+    return getActiveMember(transaction, input.id, ownerId);
+  });
+}

@@ -1,0 +1,44 @@
+import { queryRow, queryRows, type Database } from "../../db/query";
+
+export interface TimeRange {
+  startTime: Date;
+  /** Excluded from the range. */
+  endTime: Date;
+}
+
+/** Returns one total for each range, in order. */
+export async function selectSalesTotals(
+  database: Database,
+  locationId: string,
+  ranges: TimeRange[]
+): Promise<string[]> {
+  const rows = await queryRows<{ total: string }>(
+    database,
+    `SELECT (SELECT coalesce(sum(total), 0) FROM sales
+             WHERE location_id = $1 AND created_at >= start_time AND created_at < end_time) AS total
+     FROM unnest($2::timestamptz[], $3::timestamptz[]) WITH ORDINALITY AS input (start_time, end_time, index)
+     ORDER BY index`,
+    [
+      locationId,
+      ranges.map(range => range.startTime.toISOString()),
+      ranges.map(range => range.endTime.toISOString())
+    ]
+  );
+  return rows.map(row => row.total);
+}
+
+export async function countLowStockProducts(
+  database: Database,
+  businessId: string,
+  locationId: string
+): Promise<number> {
+  const { productCount } = await queryRow<{ productCount: number }>(
+    database,
+    `SELECT count(*)::integer AS product_count
+     FROM products product
+     LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = $2
+     WHERE product.business_id = $1 AND coalesce(level.quantity, 0) <= product.reorder_level`,
+    [businessId, locationId]
+  );
+  return productCount;
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+const dailySalesSchema = z
+  .object({ date: z.iso.date(), total: z.string() })
+  .meta({ id: "DailySales" });
+export type DailySales = z.infer<typeof dailySalesSchema>;
+
+export const workspaceSummarySchema = z
+  .object({
+    dailySales: z
+      .array(dailySalesSchema)
+      .nullable()
+      .describe(
+        "POS takings from seven days ago to today. Null without the reports.view permission."
+      ),
+    lastWeekTotal: z
+      .string()
+      .nullable()
+      .describe("POS takings a week ago, up to the current time of day."),
+    lowStockCount: z.int()
+  })
+  .meta({ id: "WorkspaceSummary" });
+export type WorkspaceSummary = z.infer<typeof workspaceSummarySchema>;

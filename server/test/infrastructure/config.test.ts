@@ -1,0 +1,23 @@
+import { describe, expect, it } from "vitest";
+import { parseConfig } from "../../src/config";
+
+const ENVIRONMENT = {
+  DATABASE_URL: "postgres://localhost/tradehall",
+  SMTP_URL: "smtp://localhost",
+  MAIL_FROM: "no-reply@example.test",
+  TOKEN_SECRET: "s".repeat(32)
+};
+
+describe("parseConfig", () => {
+  it.each(Object.keys(ENVIRONMENT))("names %s when it is missing", name => {
+    expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
+  });
+
+  it("refuses a TOKEN_SECRET under 32 characters", () => {
+    expect(() => parseConfig({ ...ENVIRONMENT, TOKEN_SECRET: "short" })).toThrow("TOKEN_SECRET");
+  });
+
+  it("listens on loopback by default", () => {
+    expect(parseConfig(ENVIRONMENT).HOST).toBe("127.0.0.1");
+  });
+});
