@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+
+export function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: key => values.get(key) ?? null,
+    setItem: (key, value) => void values.set(key, value),
+    removeItem: key => void values.delete(key),
+    getKeys: () => [...values.keys()]
+  };
+}
+
+/** One phone. Its storage persists by id, so rendering again with the same services is a restart. */
+export function createFakeServices(apiUrl, overrides = {}) {
+  const storages = new Map();
+  const listeners = new Set();
+  let isOnline = true;
+  let secret = null;
+
+  return {
+    apiUrl,
+    connectivity: {
+      checkNow: jest.fn(),
+      subscribe(listener) {
+        listeners.add(listener);
+        listener(isOnline);
+        return () => listeners.delete(listener);
+      },
+      setOnline(value) {
+        isOnline = value;
+        for (const listener of listeners) listener(value);
+      }
+    },
+    crashReporter: { reportError: jest.fn() },
+    device: {
+      name: "Test phone",
+      locale: "en-GB",
+      timeZone: "Europe/London",
+      currency: "GBP",
+      generateId: randomUUID
+    },
+    haptics: { playFeedback: jest.fn() },
+    media: {
+      pickImage: jest.fn(),
+      compressImage: async file => file,
+      createUploadBody: async () => new FormData()
+    },
+    openStorage: id => storages.get(id) ?? storages.set(id, createMemoryStorage()).get(id),
+    tokenStorage: {
+      readSecret: async () => secret,
+      writeSecret: async value => void (secret = value),
+      deleteSecret: async () => void (secret = null)
+    },
+    ...overrides
+  };
+}

@@ -1,0 +1,23 @@
+import type { PlatformServices } from "../../src/platform/services";
+import { createBrowserConnectivity } from "./connectivity";
+import { browserMediaServices } from "./media";
+import { browserTokenStorage, openBrowserStorage } from "./storage";
+
+export function createBrowserServices(apiUrl: string): PlatformServices {
+  return {
+    apiUrl,
+    connectivity: createBrowserConnectivity(apiUrl),
+    crashReporter: { reportError: error => console.error(error) },
+    device: {
+      name: "Browser preview",
+      locale: navigator.language,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      currency: null,
+      generateId: () => crypto.randomUUID()
+    },
+    haptics: { playFeedback: () => undefined },
+    media: browserMediaServices,
+    openStorage: openBrowserStorage,
+    tokenStorage: browserTokenStorage
+  };
+}

@@ -1,0 +1,5 @@
+export * from "./fields";
+export * from "./FormDecimalField";
+export * from "./FormScreen";
+export * from "./useFormSubmission";
+export * from "./useSchemaForm";

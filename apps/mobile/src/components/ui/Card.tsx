@@ -1,0 +1,64 @@
+import { Children, Fragment, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { radius, spacing } from "../../styles/theme";
+import { useTheme } from "../../styles/ThemeProvider";
+import { Column } from "./Layout";
+import { Text } from "./Text";
+
+interface CardProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, style }: CardProps): ReactElement {
+  return (
+    <View style={[styles.card, { backgroundColor: useTheme().colors.cardBackground }, style]}>
+      {children}
+    </View>
+  );
+}
+
+export function Divider({ isInset = false }: { isInset?: boolean }): ReactElement {
+  return (
+    <View
+      style={[
+        styles.divider,
+        isInset && styles.inset,
+        { backgroundColor: useTheme().colors.separator }
+      ]}
+    />
+  );
+}
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children, style }: CardProps): ReactElement {
+  return (
+    <Card style={[styles.rowGroup, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={(row as ReactElement).key}>
+          {index > 0 && <Divider isInset />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text variant="label" role="heading" style={styles.sectionTitle}>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, padding: spacing.lg, gap: spacing.lg },
+  rowGroup: { padding: 0, gap: 0, overflow: "hidden" },
+  divider: { height: 1 },
+  inset: { marginHorizontal: spacing.lg },
+  sectionTitle: { marginLeft: spacing.xs }
+});

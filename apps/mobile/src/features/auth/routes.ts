@@ -1,0 +1,1 @@
+export type SignInRouteParams = { SignIn: undefined; SignInCode: { email: string } };

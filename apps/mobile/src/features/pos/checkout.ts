@@ -1,0 +1,92 @@
+import { onlineManager } from "@tanstack/react-query";
+import { formatDocumentNumber } from "@tradehall/shared";
+import type { Account } from "../../services/account";
+import { RequestError } from "../../services/api/requestError";
+import type { Schemas } from "../../services/api/types";
+import { getSaleQueryKey } from "./queries";
+import { toReceipt } from "./receipt";
+import { getRegisterStore } from "./registerStore";
+import { applyRecordedSales, getSaleQueue, type SaleInput } from "./saleQueue";
+
+// A customer is waiting, so a slow server is treated as an absent one well before the usual timeout.
+const CHECKOUT_TIMEOUT_MS = 5000;
+
+export type SaleDraft = Pick<SaleInput, "shift" | "lines" | "tenders" | "cashReceived">;
+
+function createSale(
+  account: Account,
+  business: Schemas["Business"],
+  draft: SaleDraft,
+  sequence: number
+): SaleInput {
+  const now = account.runtime.clock.getNow();
+  const year = Number(
+    new Intl.DateTimeFormat("en-US", { year: "numeric", timeZone: business.timeZone }).format(now)
+  );
+  return {
+    ...draft,
+    id: account.runtime.services.device.generateId(),
+    businessId: business.id,
+    number: formatDocumentNumber({
+      prefix: business.numberPrefixes.sale,
+      year,
+      sequence,
+      deviceSuffix: account.deviceSuffix
+    }),
+    createdAt: now.toISOString(),
+    pricesIncludeTax: business.pricesIncludeTax,
+    isCompleted: true
+  };
+}
+
+/** Asks the server to apply every check. Returns undefined if it gives no answer. */
+async function submitOnline(
+  account: Account,
+  sale: SaleInput
+): Promise<Schemas["SaleSyncResult"] | undefined> {
+  if (!onlineManager.isOnline()) return undefined;
+  const response = await account.api
+    .post("/sales/sync", {
+      body: { sales: [{ ...sale, isCompleted: false }] },
+      timeoutMs: CHECKOUT_TIMEOUT_MS
+    })
+    .catch(() => undefined);
+  return response?.results[0];
+}
+
+/**
+ * Completes a sale and returns its id. The sale is on disk before any request, so a crash cannot
+ * lose it. If the server refuses it, this restores the cart and throws the reason.
+ */
+export async function completeSale(
+  account: Account,
+  business: Schemas["Business"],
+  draft: SaleDraft
+): Promise<string> {
+  const register = getRegisterStore(account, business.id);
+  const queue = getSaleQueue(account);
+  const { cartLines, lastSequence } = register.getState();
+  const sale = createSale(account, business, draft, lastSequence + 1);
+  queue.reserveItem(sale);
+  register.setState({ cartLines: [], lastSequence: lastSequence + 1 });
+
+  const result = await submitOnline(account, sale);
+  if (result?.problem) {
+    queue.removeItem(sale.id);
+    register.setState({ cartLines, lastSequence });
+    throw new RequestError(result.problem);
+  }
+
+  // The receipt stays available when the sale leaves the queue, even without a connection.
+  account.queryClient.setQueryData(
+    getSaleQueryKey(business.id, sale.id),
+    toReceipt(sale, business.currency)
+  );
+  if (result?.status === "recorded") {
+    applyRecordedSales(account, [sale]);
+    queue.removeItem(sale.id);
+  } else {
+    queue.addItem(sale);
+  }
+  return sale.id;
+}

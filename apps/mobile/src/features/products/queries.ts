@@ -1,0 +1,56 @@
+import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import type { NewProductInput, ProductInput } from "@tradehall/shared";
+import { useApi } from "../../services/account";
+import type { Schemas } from "../../services/api/types";
+import { usePagedQuery, type PagedQuery } from "../../services/usePagedQuery";
+import { useBusinessMutation } from "../business/useBusinessMutation";
+import { useWorkspace } from "../business/workspace";
+
+export type Product = Schemas["Product"];
+
+export function useProductListQuery(search: string): PagedQuery<Product> {
+  const api = useApi();
+  const { businessId } = useWorkspace();
+  return usePagedQuery({
+    queryKey: [businessId, "products"],
+    search,
+    fetchPage: (cursor, signal) =>
+      api.get("/businesses/{businessId}/products", {
+        path: { businessId },
+        query: { search, cursor },
+        signal
+      })
+  });
+}
+
+export function useProductQuery(productId: string): UseQueryResult<Product> {
+  const api = useApi();
+  const { businessId } = useWorkspace();
+  return useQuery({
+    queryKey: [businessId, "product", productId],
+    queryFn: ({ signal }) =>
+      api.get("/businesses/{businessId}/products/{productId}", {
+        path: { businessId, productId },
+        signal
+      })
+  });
+}
+
+export function useAddProduct(): UseMutationResult<Product, Error, NewProductInput> {
+  const api = useApi();
+  const { businessId } = useWorkspace();
+  return useBusinessMutation(body =>
+    api.post("/businesses/{businessId}/products", { path: { businessId }, body })
+  );
+}
+
+export function useEditProduct(productId: string): UseMutationResult<Product, Error, ProductInput> {
+  const api = useApi();
+  const { businessId } = useWorkspace();
+  return useBusinessMutation(body =>
+    api.put("/businesses/{businessId}/products/{productId}", {
+      path: { businessId, productId },
+      body
+    })
+  );
+}

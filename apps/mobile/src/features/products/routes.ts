@@ -1,0 +1,29 @@
+import type { RouteTable } from "../../navigation/types";
+import { EditProductScreen } from "./screens/EditProductScreen";
+import { NewProductScreen } from "./screens/NewProductScreen";
+import { ProductDetailScreen } from "./screens/ProductDetailScreen";
+import { ProductListScreen } from "./screens/ProductListScreen";
+
+declare module "../../navigation/types" {
+  interface RouteParams {
+    ProductList: undefined;
+    NewProduct: undefined;
+    ProductDetail: { productId: string };
+    EditProduct: { productId: string };
+  }
+}
+
+export const productRoutes = {
+  ProductList: { path: "products", component: ProductListScreen, access: "products.view" },
+  NewProduct: { path: "products/new", component: NewProductScreen, access: "products.manage" },
+  ProductDetail: {
+    path: "products/:productId",
+    component: ProductDetailScreen,
+    access: "products.view"
+  },
+  EditProduct: {
+    path: "products/:productId/edit",
+    component: EditProductScreen,
+    access: "products.manage"
+  }
+} satisfies RouteTable;

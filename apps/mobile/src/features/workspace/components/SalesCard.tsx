@@ -1,0 +1,97 @@
+import Big from "big.js";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  Button,
+  Card,
+  Column,
+  Row,
+  SkeletonBlock,
+  Sparkline,
+  StatusBadge,
+  Text
+} from "../../../components/ui";
+import { useStackNavigation } from "../../../navigation/hooks";
+import { useWorkspace } from "../../business/workspace";
+import { useWorkspaceSummaryQuery } from "../queries";
+
+function SalesFigures(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent, formatWeekday, formatDate } = useWorkspace();
+  const { data, dataUpdatedAt, isFetching } = useWorkspaceSummaryQuery();
+  const today = data?.dailySales?.at(-1);
+  if (!data?.dailySales || !today) return isFetching ? <SkeletonBlock height={84} /> : null;
+
+  // A cached figure can be from an earlier day.
+  const loadedAt = new Date(dataUpdatedAt);
+  const isCurrent = formatDate(loadedAt) === formatDate(new Date());
+  const lastWeekTotal = new Big(data.lastWeekTotal ?? 0);
+  const change = lastWeekTotal.gt(0)
+    ? new Big(today.total).div(lastWeekTotal).minus(1).round(2)
+    : null;
+  const hasSales = data.dailySales.some(day => Number(day.total) !== 0);
+  return (
+    <Row justify="space-between" gap="sm" style={styles.figures}>
+      <Column gap="xs">
+        <Text variant="secondary">
+          {isCurrent
+            ? t("workspace.salesToday")
+            : t("workspace.salesOn", { date: formatDate(loadedAt) })}
+        </Text>
+        <Text variant="amount">{formatMoney(today.total)}</Text>
+        {change && (
+          <Row gap="sm">
+            <StatusBadge
+              label={formatPercent(change)}
+              icon={change.lt(0) ? "arrow-down" : "arrow-up"}
+              tone={change.lt(0) ? "amber" : "green"}
+            />
+            <Text variant="secondary">
+              {t("workspace.comparison", { weekday: formatWeekday(loadedAt) })}
+            </Text>
+          </Row>
+        )}
+      </Column>
+      {hasSales && (
+        <Sparkline
+          label={t("workspace.chart")}
+          values={data.dailySales.map(day => Number(day.total))}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function SalesCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { hasPermission } = useWorkspace();
+  if (!hasPermission("pos.sell")) return null;
+  return (
+    <Card>
+      {hasPermission("reports.view") && <SalesFigures />}
+      <Row gap="sm">
+        <Button
+          label={t("workspace.newSale")}
+          icon="cash-register"
+          isFlexible
+          onPress={() => navigation.navigate("Pos")}
+        />
+        {hasPermission("products.manage") && (
+          <Button
+            label={t("workspace.newProduct")}
+            accessibilityLabel={t("products.add")}
+            icon="plus"
+            variant="tonal"
+            isFlexible
+            requiresConnection
+            onPress={() => navigation.navigate("NewProduct")}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { flexWrap: "wrap" } });

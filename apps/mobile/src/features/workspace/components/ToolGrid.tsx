@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, IconTile, Section, Text, Touchable } from "../../../components/ui";
+import { useStackNavigation } from "../../../navigation/hooks";
+import { spacing } from "../../../styles/theme";
+import { useWorkspace } from "../../business/workspace";
+import { TOOLS } from "../tools";
+
+export function ToolGrid(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { hasPermission } = useWorkspace();
+  const tools = TOOLS.filter(tool => hasPermission(tool.permission));
+  if (tools.length === 0) return null;
+  return (
+    <Section title={t("workspace.tools")}>
+      <Card style={styles.grid}>
+        {tools.map(({ labelKey, icon, tone, route }) => (
+          <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.tool}>
+            <IconTile icon={icon} tone={tone} size={52} />
+            <Text variant="label" color="textPrimary" align="center" maxFontSizeMultiplier={1.4}>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: 0, paddingHorizontal: spacing.sm },
+  tool: { width: "25%", alignItems: "center", gap: spacing.xs }
+});

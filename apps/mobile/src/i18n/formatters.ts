@@ -1,0 +1,70 @@
+import { getCurrencyDigits, type DecimalSeparator } from "@tradehall/shared";
+import Big from "big.js";
+import { useMemo } from "react";
+import { useServices } from "../services/appRuntime";
+
+type FormatDecimal = (value: Big.BigSource) => string;
+type FormatTime = (time: string | Date) => string;
+
+export interface Formatters {
+  decimalSeparator: DecimalSeparator;
+  formatNumber: FormatDecimal;
+  /** Formats a fraction: "0.2" is 20%. */
+  formatPercent: FormatDecimal;
+  formatTime: FormatTime;
+  formatDate: FormatTime;
+  formatDateTime: FormatTime;
+  formatWeekday: FormatTime;
+}
+
+export interface MoneyFormatters {
+  /** Shows the currency's digits, and any further ones that a unit price has. */
+  formatMoney: FormatDecimal;
+  /** Omits the decimals of a round amount: £20. */
+  formatRoundMoney: FormatDecimal;
+}
+
+// Hermes formats only numbers. The conversion is for display, and is exact up to 15 digits.
+function createNumberFormatter(locale: string, options: Intl.NumberFormatOptions): FormatDecimal {
+  const format = new Intl.NumberFormat(locale, { maximumFractionDigits: 6, ...options });
+  return value => format.format(Number(value));
+}
+
+export function createFormatters(locale: string, timeZone: string): Formatters {
+  function createTimeFormatter(options: Intl.DateTimeFormatOptions): FormatTime {
+    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    return time => format.format(new Date(time));
+  }
+  const dateOptions = { day: "numeric", month: "short", year: "numeric" } as const;
+  const timeOptions = { hour: "numeric", minute: "2-digit" } as const;
+  const formatNumber = createNumberFormatter(locale, {});
+  return {
+    decimalSeparator: formatNumber(1.5).includes(",") ? "," : ".",
+    formatNumber,
+    formatPercent: createNumberFormatter(locale, { style: "percent" }),
+    formatTime: createTimeFormatter(timeOptions),
+    formatDate: createTimeFormatter(dateOptions),
+    formatDateTime: createTimeFormatter({ ...dateOptions, ...timeOptions }),
+    formatWeekday: createTimeFormatter({ weekday: "long" })
+  };
+}
+
+export function createMoneyFormatters(locale: string, currency: string): MoneyFormatters {
+  const options = { style: "currency", currency } as const;
+  const formatMoney = createNumberFormatter(locale, {
+    ...options,
+    minimumFractionDigits: getCurrencyDigits(currency)
+  });
+  const formatInteger = createNumberFormatter(locale, { ...options, minimumFractionDigits: 0 });
+  return {
+    formatMoney,
+    formatRoundMoney: amount =>
+      new Big(amount).mod(1).eq(0) ? formatInteger(amount) : formatMoney(amount)
+  };
+}
+
+/** Formats in the device's time zone. Business screens use the workspace's formatters instead. */
+export function useFormatters(): Formatters {
+  const { locale, timeZone } = useServices().device;
+  return useMemo(() => createFormatters(locale, timeZone), [locale, timeZone]);
+}

@@ -1,0 +1,36 @@
+import type { RequestErrorCode } from "../../../services/api/requestError";
+import auth from "./auth.json";
+import business from "./business.json";
+import common from "./common.json";
+import feed from "./feed.json";
+import inventory from "./inventory.json";
+import media from "./media.json";
+import pos from "./pos.json";
+import products from "./products.json";
+import profile from "./profile.json";
+import workspace from "./workspace.json";
+
+// Each feature translates its own error codes. A code without a translation does not compile.
+const errors = {
+  ...auth.errors,
+  ...business.errors,
+  ...common.errors,
+  ...inventory.errors,
+  ...media.errors,
+  ...pos.errors,
+  ...products.errors
+} satisfies Record<RequestErrorCode, string>;
+
+export const en = {
+  auth,
+  business,
+  common,
+  errors,
+  feed,
+  inventory,
+  media,
+  pos,
+  products,
+  profile,
+  workspace
+};

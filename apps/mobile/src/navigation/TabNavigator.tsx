@@ -1,0 +1,82 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, type IconName } from "../components/ui";
+import { FeedScreen } from "../features/feed/screens/FeedScreen";
+import { ProfileScreen } from "../features/profile/screens/ProfileScreen";
+import { WorkspaceScreen } from "../features/workspace/screens/WorkspaceScreen";
+import { typography } from "../styles/theme";
+import { useTheme } from "../styles/ThemeProvider";
+import type { TabParams } from "./types";
+
+const TAB_BAR_HEIGHT = 58;
+
+interface TabDefinition {
+  name: keyof TabParams;
+  path: Lowercase<keyof TabParams>;
+  component: ComponentType;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export const TABS: TabDefinition[] = [
+  {
+    name: "Feed",
+    path: "feed",
+    component: FeedScreen,
+    icon: "home-variant-outline",
+    activeIcon: "home-variant"
+  },
+  {
+    name: "Workspace",
+    path: "workspace",
+    component: WorkspaceScreen,
+    icon: "briefcase-outline",
+    activeIcon: "briefcase"
+  },
+  {
+    name: "Profile",
+    path: "profile",
+    component: ProfileScreen,
+    icon: "account-circle-outline",
+    activeIcon: "account-circle"
+  }
+];
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelStyle: typography.tabLabel,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 }
+      }}
+    >
+      {TABS.map(({ name, path, component, icon, activeIcon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarLabel: t(`common.tabs.${path}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? activeIcon : icon}
+                color={focused ? "primary" : "textSecondary"}
+              />
+            )
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

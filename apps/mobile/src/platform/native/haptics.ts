@@ -1,0 +1,10 @@
+import { trigger } from "react-native-haptic-feedback";
+import type { Haptics } from "../haptics";
+
+const FEEDBACK_TYPES = {
+  selection: "impactLight",
+  success: "notificationSuccess",
+  error: "notificationError"
+} as const;
+
+export const nativeHaptics: Haptics = { playFeedback: kind => trigger(FEEDBACK_TYPES[kind]) };

@@ -1,0 +1,28 @@
+import Config from "react-native-config";
+import type { PlatformServices } from "../services";
+import { createNetInfoConnectivity } from "./connectivity";
+import { createSentryCrashReporter } from "./crashReporter";
+import { getNativeDevice } from "./device";
+import { nativeHaptics } from "./haptics";
+import { nativeMediaServices } from "./media";
+import { keychainTokenStorage, openMmkvStorage } from "./storage";
+
+export function getBuildSetting(name: string, defaultValue?: string): string {
+  const value = Config[name] || defaultValue;
+  if (value === undefined)
+    throw new Error(`build setting ${name} is missing from apps/mobile/.env`);
+  return value;
+}
+
+export function createNativeServices(apiUrl: string): PlatformServices {
+  return {
+    apiUrl,
+    connectivity: createNetInfoConnectivity(apiUrl),
+    crashReporter: createSentryCrashReporter(getBuildSetting("SENTRY_DSN", "")),
+    device: getNativeDevice(),
+    haptics: nativeHaptics,
+    media: nativeMediaServices,
+    openStorage: openMmkvStorage,
+    tokenStorage: keychainTokenStorage
+  };
+}

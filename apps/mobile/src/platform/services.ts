@@ -1,0 +1,20 @@
+import type { Connectivity } from "./connectivity";
+import type { CrashReporter } from "./crashReporter";
+import type { Device } from "./device";
+import type { Haptics } from "./haptics";
+import type { MediaServices } from "./media";
+import type { PushService } from "./push";
+import type { OpenStorage, TokenStorage } from "./storage";
+
+/** Every native capability that the app uses. An entry point passes the implementations in. */
+export interface PlatformServices {
+  apiUrl: string;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  device: Device;
+  haptics: Haptics;
+  media: MediaServices;
+  openStorage: OpenStorage;
+  pushService?: PushService;
+  tokenStorage: TokenStorage;
+}

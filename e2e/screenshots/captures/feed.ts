@@ -1,0 +1,1 @@
+export const captures = [{ name: "feed", route: "Feed", login: "Owner", path: "/feed" }];

@@ -1,0 +1,27 @@
+import { findButton, findText } from "../../support/device";
+
+export const captures = [
+  {
+    name: "workspace",
+    route: "Workspace",
+    login: "Owner",
+    path: "/workspace",
+    prepare: page => findText(page, "Sales today").waitFor()
+  },
+  { name: "workspace-cashier", route: "Workspace", login: "Cashier", path: "/workspace" },
+  { name: "workspace-empty", route: "Workspace", login: "Job seeker", path: "/workspace" },
+  {
+    name: "workspace-switcher",
+    route: "Workspace",
+    login: "Owner",
+    path: "/workspace",
+    prepare: page => findButton(page, /^Juniper Grocers/).click()
+  },
+  {
+    name: "business-create",
+    route: "CreateBusiness",
+    login: "Job seeker",
+    path: "/businesses/new"
+  },
+  { name: "access-denied", route: "NewProduct", login: "Cashier", path: "/products/new" }
+];
