@@ -49,7 +49,12 @@ const NATIVE_ONLY_PACKAGES = [
   "react-native-haptic-feedback",
   "react-native-image-picker",
   "react-native-keychain",
-  "react-native-mmkv"
+  "react-native-mmkv",
+  "@react-native-documents/picker",
+  "expo-print",
+  "react-native-blob-util",
+  "react-native-share",
+  "react-native-vision-camera*"
 ];
 
 export default defineConfig(

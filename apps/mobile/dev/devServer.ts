@@ -38,7 +38,7 @@ export async function receiveSignInCode(
     const [mail] = await fetchMail(apiUrl, address);
     const code = mail?.subject.match(/^\d+/)?.[0];
     if (code && mail?.subject !== previousMail?.subject) return code;
-    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
   }
   throw new Error(`no sign-in code arrived for ${address}`);
 }

@@ -1,6 +1,9 @@
 import type { ServerContext } from "../../src/context";
 import { queryOptionalRow } from "../../src/db/query";
 import { createDairy, createGrocery } from "./businesses";
+import { createDemoContacts } from "./contacts";
+import { createDemoStock } from "./stock";
+import { createDemoTeam } from "./team";
 import type { DemoData } from "./demo_data";
 import { createDemoPeople } from "./people";
 import { createDemoProducts, DAIRY_PRODUCTS, GROCERY_PRODUCTS } from "./products";
@@ -21,5 +24,8 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
     dairyProducts: await createDemoProducts(context, dairy, DAIRY_PRODUCTS)
   };
 
+  await createDemoTeam(context, demo);
+  await createDemoContacts(context, demo);
+  await createDemoStock(context, demo);
   await createDemoSales(context, demo);
 }

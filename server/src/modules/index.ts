@@ -3,6 +3,12 @@ import { businessesModule } from "./businesses/businesses_module";
 import { catalogModule } from "./catalog/catalog_module";
 import { downloadsModule } from "./downloads/downloads_module";
 import { posModule } from "./pos/pos_module";
+import { notificationsModule } from "./notifications/notifications_module";
+import { activityModule } from "./activity/activity_module";
+import { contactsModule } from "./contacts/contacts_module";
+import { teamModule } from "./team/team_module";
+import { stockControlModule } from "./stock_control/stock_control_module";
+import { accountModule } from "./account/account_module";
 import type { ServerModule } from "./server_module";
 import { uploadsModule } from "./uploads/uploads_module";
 import { usersModule } from "./users/users_module";
@@ -13,9 +19,15 @@ const MODULES: ServerModule[] = [
   usersModule,
   authModule,
   businessesModule,
+  notificationsModule,
+  activityModule,
+  contactsModule,
+  teamModule,
   catalogModule,
+  stockControlModule,
   posModule,
   workspaceModule,
+  accountModule,
   downloadsModule
 ];
 

@@ -1,12 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildProblem } from "../support/fakeServer";
-import {
-  buildMember,
-  buildPage,
-  buildProduct,
-  BUSINESS_PATH,
-  PRODUCT_ID
-} from "../support/fixtures";
+import { buildMember, buildPage, BUSINESS_PATH } from "../support/fixtures";
+import { buildProduct, PRODUCT_ID } from "../support/productFixtures";
 import { pressButton, renderApp, typeText } from "../support/renderApp";
 
 const LIST_ROUTE = `GET ${BUSINESS_PATH}/products`;

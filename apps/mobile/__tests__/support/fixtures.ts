@@ -3,7 +3,6 @@ import { DEFAULT_NUMBER_PREFIXES, getDefaultModules, getRolePermissions } from "
 export const USER_ID = "00000000-0000-4000-8000-000000000001";
 export const BUSINESS_ID = "00000000-0000-4000-8000-000000000002";
 export const LOCATION_ID = "00000000-0000-4000-8000-000000000003";
-export const PRODUCT_ID = "00000000-0000-4000-8000-000000000004";
 export const BUSINESS_PATH = `/businesses/${BUSINESS_ID}`;
 
 export const SESSION = {
@@ -54,35 +53,6 @@ export function buildMember(roleKind = "owner", businessOverrides = {}) {
   };
 }
 
-export function buildProduct(overrides = {}) {
-  return {
-    id: PRODUCT_ID,
-    sku: "MILK-1",
-    name: "Oat milk",
-    type: "good",
-    category: "",
-    icon: "milk",
-    unit: "each",
-    price: "10.00",
-    taxRate: "0.2",
-    tracksInventory: true,
-    reorderLevel: null,
-    stockLevel: "5",
-    stock: [{ locationId: LOCATION_ID, quantity: "5", oversoldQuantity: "0" }],
-    ...overrides
-  };
-}
-
 export function buildPage(items) {
   return { items, nextCursor: null };
-}
-
-/** What the app requests after sign-in, whichever screen is open. */
-export function buildDefaultHandlers() {
-  return {
-    "GET /me": buildUser(),
-    "GET /me/memberships": [buildMember()],
-    [`GET ${BUSINESS_PATH}/workspace`]: { dailySales: null, lastWeekTotal: null, lowStockCount: 0 },
-    [`GET ${BUSINESS_PATH}/catalog`]: { ...buildPage([buildProduct()]), syncToken: "1" }
-  };
 }

@@ -3,7 +3,8 @@ import { Linking } from "react-native";
 import { App } from "../../src/App";
 import { startFakeServer } from "./fakeServer";
 import { createFakeServices } from "./fakeServices";
-import { buildDefaultHandlers, SESSION } from "./fixtures";
+import { buildDefaultHandlers } from "./defaultHandlers";
+import { SESSION } from "./fixtures";
 
 function launchApp(services, path) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`tradehall://${path}`);

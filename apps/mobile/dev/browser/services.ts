@@ -1,6 +1,8 @@
 import type { PlatformServices } from "../../src/platform/services";
 import { createBrowserConnectivity } from "./connectivity";
 import { browserMediaServices } from "./media";
+import { browserScanner } from "./scanner";
+import { browserPrinter } from "./printer";
 import { browserTokenStorage, openBrowserStorage } from "./storage";
 
 export function createBrowserServices(apiUrl: string): PlatformServices {
@@ -18,6 +20,8 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     haptics: { playFeedback: () => undefined },
     media: browserMediaServices,
     openStorage: openBrowserStorage,
+    scanner: browserScanner,
+    printer: browserPrinter,
     tokenStorage: browserTokenStorage
   };
 }

@@ -1,9 +1,13 @@
 import { useLostMembershipCleanup } from "../features/business/useLostMembershipCleanup";
+import { useStockCountSync } from "../features/inventory/useStockCountSync";
+import { usePushRegistration } from "../features/notifications/usePushRegistration";
 import { usePosBackgroundSync } from "../features/pos/usePosBackgroundSync";
 
 /** Runs for as long as a user is signed in, whichever screen is open. */
 export function BackgroundTasks(): null {
   useLostMembershipCleanup();
   usePosBackgroundSync();
+  useStockCountSync();
+  usePushRegistration();
   return null;
 }

@@ -56,7 +56,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: typography.tabLabel,
+        tabBarLabelStyle: { ...typography.tabLabel, fontFamily: "System" },
         tabBarLabelPosition: "below-icon",
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 }
       }}

@@ -4,6 +4,8 @@ import type { Device } from "./device";
 import type { Haptics } from "./haptics";
 import type { MediaServices } from "./media";
 import type { PushService } from "./push";
+import type { Scanner } from "./scanner";
+import type { Printer } from "./printer";
 import type { OpenStorage, TokenStorage } from "./storage";
 
 /** Every native capability that the app uses. An entry point passes the implementations in. */
@@ -16,5 +18,7 @@ export interface PlatformServices {
   media: MediaServices;
   openStorage: OpenStorage;
   pushService?: PushService;
+  scanner: Scanner;
+  printer: Printer;
   tokenStorage: TokenStorage;
 }

@@ -1,6 +1,7 @@
 import { ACCOUNT_ERRORS } from "./account";
 import { BUSINESS_ERRORS } from "./business";
 import { COMMON_ERRORS } from "./common";
+import { CONTACT_ERRORS } from "./contact";
 import { INVENTORY_ERRORS } from "./inventory";
 import { MEDIA_ERRORS } from "./media";
 import { POS_ERRORS } from "./pos";
@@ -11,6 +12,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...ACCOUNT_ERRORS,
   ...BUSINESS_ERRORS,
   ...COMMON_ERRORS,
+  ...CONTACT_ERRORS,
   ...INVENTORY_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,

@@ -5,7 +5,7 @@ export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
 /** What a file is attached to decides who may read it. */
 export interface Attachment {
-  kind: "avatar";
+  kind: "avatar" | "businessLogo" | "product";
   id: string;
 }
 

@@ -3,7 +3,8 @@ import { hasPermission, toAmountString } from "@tradehall/shared";
 import { addDays, eachDayOfInterval, format, startOfDay, subDays } from "date-fns";
 import type { ServerContext } from "../../context";
 import type { Member } from "../businesses/business_schemas";
-import { countLowStockProducts, selectSalesTotals } from "./workspace_repository";
+import { countLowStockProducts } from "./low_stock_repository";
+import { selectSalesTotals } from "./sales_figures_repository";
 import type { WorkspaceSummary } from "./workspace_schemas";
 
 async function getSalesFigures(

@@ -5,6 +5,8 @@ import { createSentryCrashReporter } from "./crashReporter";
 import { getNativeDevice } from "./device";
 import { nativeHaptics } from "./haptics";
 import { nativeMediaServices } from "./media";
+import { nativeScanner } from "./scanner";
+import { nativePrinter } from "./printer";
 import { keychainTokenStorage, openMmkvStorage } from "./storage";
 
 export function getBuildSetting(name: string, defaultValue?: string): string {
@@ -23,6 +25,8 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     haptics: nativeHaptics,
     media: nativeMediaServices,
     openStorage: openMmkvStorage,
+    scanner: nativeScanner,
+    printer: nativePrinter,
     tokenStorage: keychainTokenStorage
   };
 }

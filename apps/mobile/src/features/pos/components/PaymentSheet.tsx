@@ -31,11 +31,9 @@ function OtherCashForm({
 }): ReactElement {
   const { t } = useTranslation();
   const { business, formatMoney } = useWorkspace();
-  const sufficientAmountSchema = z
-    .string()
-    .refine(amount => new Big(amount).gte(total), {
-      params: { message: t("pos.payment.tooLittle", { amount: formatMoney(total) }) }
-    });
+  const sufficientAmountSchema = z.string().refine(amount => new Big(amount).gte(total), {
+    params: { message: t("pos.payment.tooLittle", { amount: formatMoney(total) }) }
+  });
   const form = useSchemaForm(z.object({ amount: amountSchema.pipe(sufficientAmountSchema) }), {});
   const { submitForm, isSubmitting } = useFormSubmission(form, ({ amount }) => onSubmit(amount));
   return (

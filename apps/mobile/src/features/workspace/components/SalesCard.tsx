@@ -43,7 +43,7 @@ function SalesFigures(): ReactElement | null {
         {change && (
           <Row gap="sm">
             <StatusBadge
-              label={formatPercent(change)}
+              label={formatPercent(change.abs())}
               icon={change.lt(0) ? "arrow-down" : "arrow-up"}
               tone={change.lt(0) ? "amber" : "green"}
             />

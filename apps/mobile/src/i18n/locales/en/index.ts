@@ -8,6 +8,11 @@ import media from "./media.json";
 import pos from "./pos.json";
 import products from "./products.json";
 import profile from "./profile.json";
+import contacts from "./contacts.json";
+import notifications from "./notifications.json";
+import scanner from "./scanner.json";
+import settings from "./settings.json";
+import team from "./team.json";
 import workspace from "./workspace.json";
 
 // Each feature translates its own error codes. A code without a translation does not compile.
@@ -15,6 +20,7 @@ const errors = {
   ...auth.errors,
   ...business.errors,
   ...common.errors,
+  ...contacts.errors,
   ...inventory.errors,
   ...media.errors,
   ...pos.errors,
@@ -32,5 +38,10 @@ export const en = {
   pos,
   products,
   profile,
+  contacts,
+  notifications,
+  scanner,
+  settings,
+  team,
   workspace
 };

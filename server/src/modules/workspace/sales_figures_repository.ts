@@ -1,4 +1,4 @@
-import { queryRow, queryRows, type Database } from "../../db/query";
+import { queryRows, type Database } from "../../db/query";
 
 export interface TimeRange {
   startTime: Date;
@@ -25,20 +25,4 @@ export async function selectSalesTotals(
     ]
   );
   return rows.map(row => row.total);
-}
-
-export async function countLowStockProducts(
-  database: Database,
-  businessId: string,
-  locationId: string
-): Promise<number> {
-  const { productCount } = await queryRow<{ productCount: number }>(
-    database,
-    `SELECT count(*)::integer AS product_count
-     FROM products product
-     LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = $2
-     WHERE product.business_id = $1 AND coalesce(level.quantity, 0) <= product.reorder_level`,
-    [businessId, locationId]
-  );
-  return productCount;
 }

@@ -1,0 +1,12 @@
+import { buildMember, buildPage, buildUser, BUSINESS_PATH } from "./fixtures";
+import { buildProduct } from "./productFixtures";
+
+/** What the app requests after sign-in, whichever screen is open. */
+export function buildDefaultHandlers() {
+  return {
+    "GET /me": buildUser(),
+    "GET /me/memberships": [buildMember()],
+    [`GET ${BUSINESS_PATH}/workspace`]: { dailySales: null, lastWeekTotal: null, lowStockCount: 0 },
+    [`GET ${BUSINESS_PATH}/catalog`]: { ...buildPage([buildProduct()]), syncToken: "1" }
+  };
+}

@@ -1,0 +1,3 @@
+import type { Printer } from "../../src/platform/printer";
+
+export const browserPrinter: Printer = {};

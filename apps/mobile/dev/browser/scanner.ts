@@ -1,0 +1,3 @@
+import type { Scanner } from "../../src/platform/scanner";
+
+export const browserScanner: Scanner = {};

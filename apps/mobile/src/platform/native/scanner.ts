@@ -1,0 +1,3 @@
+import type { Scanner } from "../scanner";
+
+export const nativeScanner: Scanner = {};
