@@ -1,6 +1,12 @@
 CREATE TABLE businesses (
   id uuid PRIMARY KEY,
   name text NOT NULL,
+  logo_media_id uuid REFERENCES media,
+  description text NOT NULL DEFAULT '',
+  address text NOT NULL DEFAULT '',
+  tax_number text NOT NULL DEFAULT '',
+  receipt_footer text NOT NULL DEFAULT '',
+  invoice_footer text NOT NULL DEFAULT '',
   industry text NOT NULL,
   currency text NOT NULL,
   time_zone text NOT NULL,

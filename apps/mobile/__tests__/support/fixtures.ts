@@ -38,6 +38,13 @@ export function buildMember(roleKind = "owner", businessOverrides = {}) {
     business: {
       id: BUSINESS_ID,
       name: "Corner Shop",
+      logoMediaId: null,
+      logoUrl: null,
+      description: "",
+      address: "",
+      taxNumber: "",
+      receiptFooter: "",
+      invoiceFooter: "",
       industry: "retail",
       currency: "GBP",
       timeZone: "Europe/London",

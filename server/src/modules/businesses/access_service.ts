@@ -4,9 +4,11 @@ import {
   isModuleActive,
   type Permission
 } from "@tradehall/shared";
+import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { ApiError } from "../../http/api_error";
-import type { Member } from "./business_schemas";
+import { createThumbnailUrl } from "../uploads/media_link_service";
+import type { Member, MemberResponse } from "./business_schemas";
 import {
   selectActiveMembersOfBusiness,
   selectActiveMembersOfUser,
@@ -41,6 +43,11 @@ export async function getActiveMember(
 
 export function listMembershipsOfUser(database: Database, userId: string): Promise<Member[]> {
   return selectActiveMembersOfUser(database, userId);
+}
+
+export function toMemberResponse(context: ServerContext, member: Member): MemberResponse {
+  const logoUrl = createThumbnailUrl(context, member.business.logoMediaId);
+  return { ...member, business: { ...member.business, logoUrl } };
 }
 
 export function hasLocationAccess(member: Member, locationId: string): boolean {

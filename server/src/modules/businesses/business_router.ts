@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineRoute } from "../../http/route";
-import { listMembershipsOfUser } from "./access_service";
+import { listMembershipsOfUser, toMemberResponse } from "./access_service";
 import { memberSchema } from "./business_schemas";
 
 export const businessRoutes = [
@@ -11,6 +11,9 @@ export const businessRoutes = [
     summary: "List the businesses in which the signed-in user is an active member",
     access: "signedIn",
     response: z.array(memberSchema),
-    handle: ({ context, caller }) => listMembershipsOfUser(context.pool, caller.userId)
+    async handle({ context, caller }) {
+      const members = await listMembershipsOfUser(context.pool, caller.userId);
+      return members.map(member => toMemberResponse(context, member));
+    }
   })
 ];

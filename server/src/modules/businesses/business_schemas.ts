@@ -17,6 +17,13 @@ export const businessSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),
+    logoMediaId: z.uuid().nullable(),
+    logoUrl: z.string().nullable(),
+    description: z.string(),
+    address: z.string(),
+    taxNumber: z.string(),
+    receiptFooter: z.string(),
+    invoiceFooter: z.string(),
     industry: z.enum(INDUSTRIES),
     currency: z.string(),
     timeZone: z.string(),
@@ -34,7 +41,8 @@ export const businessSchema = z
     )
   })
   .meta({ id: "Business" });
-export type Business = z.infer<typeof businessSchema>;
+/** The logo's address expires, so it is signed only for a response. */
+export type Business = Omit<z.infer<typeof businessSchema>, "logoUrl">;
 
 export const locationSchema = z
   .object({ id: z.uuid(), name: z.string(), address: z.string(), isArchived: z.boolean() })
@@ -56,5 +64,7 @@ export const memberSchema = z
   })
   .meta({ id: "Member" });
 
+export type MemberResponse = z.infer<typeof memberSchema>;
+
 /** A user's access to one business. */
-export type Member = z.infer<typeof memberSchema>;
+export type Member = Omit<MemberResponse, "business"> & { business: Business };

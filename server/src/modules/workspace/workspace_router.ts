@@ -1,6 +1,7 @@
 import { idSchema, newBusinessInputSchema } from "@tradehall/shared";
 import { z } from "zod";
 import { defineRoute } from "../../http/route";
+import { toMemberResponse } from "../businesses/access_service";
 import { memberSchema } from "../businesses/business_schemas";
 import { setUpBusiness } from "./business_setup_service";
 import { workspaceSummarySchema } from "./workspace_schemas";
@@ -15,7 +16,8 @@ export const workspaceRoutes = [
     access: "signedIn",
     body: newBusinessInputSchema,
     response: memberSchema,
-    handle: ({ context, caller, body }) => setUpBusiness(context, caller.userId, body)
+    handle: async ({ context, caller, body }) =>
+      toMemberResponse(context, await setUpBusiness(context, caller.userId, body))
   }),
   defineRoute({
     method: "get",
