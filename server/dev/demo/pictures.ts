@@ -38,7 +38,7 @@ export async function uploadPicture(
   const filePath = path.join(tmpdir(), `${randomUUID()}.png`);
   await sharp(Buffer.from(svg)).toFile(filePath);
   try {
-    return await createMedia(context, ownerId, filePath);
+    return await createMedia(context, ownerId, { path: filePath, name: "picture.png" });
   } finally {
     await rm(filePath);
   }

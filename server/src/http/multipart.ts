@@ -1,16 +1,30 @@
 import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
+import querystring from "node:querystring";
 import { promisify } from "node:util";
+import { toMegabytes } from "@tradehall/shared";
 import type { Request, Response } from "express";
 import multer from "multer";
 import { ApiError } from "./api_error";
 
+const MAX_MULTIPART_OVERHEAD_BYTES = 4096;
+const MAX_FILE_NAME_LENGTH = 200;
+
+export interface ReceivedFile {
+  path: string;
+  /** As the user named it. Never use it as a path. */
+  name: string;
+}
+
+export function createFileTooLargeError(maxBytes: number): ApiError {
+  return new ApiError("FILE_TOO_LARGE", `file exceeds ${maxBytes} bytes`, {
+    parameters: { maxMegabytes: toMegabytes(maxBytes) }
+  });
+}
+
 function toUploadError(error: Error, maxBytes: number): Error {
-  if (error instanceof multer.MulterError && error.code === "LIMIT_FILE_SIZE") {
-    return new ApiError("FILE_TOO_LARGE", `file exceeds ${maxBytes} bytes`, {
-      parameters: { maxMegabytes: String(maxBytes / 1024 / 1024) }
-    });
-  }
+  if (error instanceof multer.MulterError && error.code === "LIMIT_FILE_SIZE")
+    return createFileTooLargeError(maxBytes);
   // A system error, such as a full disk, is not the client's fault.
   return "syscall" in error ? error : new ApiError("MALFORMED_REQUEST", error.message);
 }
@@ -19,16 +33,27 @@ function toUploadError(error: Error, maxBytes: number): Error {
 export async function receiveFile<Result>(
   { request, response }: { request: Request; response: Response },
   maxBytes: number,
-  processFile: (file: Express.Multer.File) => Promise<Result>
+  processFile: (file: ReceivedFile) => Promise<Result>
 ): Promise<Result> {
-  const parser = multer({ dest: tmpdir(), limits: { fileSize: maxBytes, files: 1, fields: 0 } });
+  if (Number(request.headers["content-length"]) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES)
+    throw createFileTooLargeError(maxBytes);
+  const parser = multer({
+    dest: tmpdir(),
+    defParamCharset: "utf8",
+    limits: { fileSize: maxBytes, files: 1, fields: 0 }
+  });
   await promisify(parser.single("file"))(request, response).catch((error: Error) => {
     throw toUploadError(error, maxBytes);
   });
   const { file } = request;
   if (!file) throw new ApiError("MALFORMED_REQUEST", "expected a multipart part named file");
   try {
-    return await processFile(file);
+    // React Native percent-encodes file names.
+    const name = querystring
+      .unescape(file.originalname)
+      .replace(/\p{Cc}/gu, "")
+      .slice(-MAX_FILE_NAME_LENGTH);
+    return await processFile({ path: file.path, name });
   } finally {
     await rm(file.path, { force: true });
   }

@@ -41,8 +41,10 @@ export function createFakeServices(apiUrl, overrides = {}) {
     },
     haptics: { playFeedback: jest.fn() },
     media: {
-      pickImage: jest.fn(),
-      compressImage: async file => file,
+      pickFiles: jest.fn(),
+      downloadFile: jest.fn(),
+      openFile: jest.fn(),
+      compressFile: async file => file,
       createUploadBody: async () => new FormData()
     },
     openStorage: id => storages.get(id) ?? storages.set(id, createMemoryStorage()).get(id),

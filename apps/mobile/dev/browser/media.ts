@@ -1,32 +1,42 @@
-import type { MediaServices, PickResult } from "../../src/platform/media";
+import type { LocalFile, MediaServices } from "../../src/platform/media";
 
-function pickFile(accept: string): Promise<PickResult> {
-  const input = Object.assign(document.createElement("input"), { type: "file", accept });
-  return new Promise(resolve => {
-    input.oncancel = () => resolve({ status: "cancelled" });
-    input.onchange = () => {
-      const file = input.files?.[0];
-      if (!file) return resolve({ status: "cancelled" });
-      resolve({
-        status: "picked",
-        file: {
-          uri: URL.createObjectURL(file),
-          name: file.name,
-          type: file.type,
-          sizeBytes: file.size
-        }
-      });
-    };
-    input.click();
-  });
+const ACCEPTED_TYPES = { photo: "image/*", video: "video/*", mixed: "image/*,video/*" };
+
+function toLocalFile(blob: Blob, name: string): LocalFile {
+  return { uri: URL.createObjectURL(blob), name, type: blob.type, sizeBytes: blob.size };
 }
 
 export const browserMediaServices: MediaServices = {
-  pickImage: () => pickFile("image/*"),
-  compressImage: async file => file,
+  pickFiles({ source, mediaType = "photo", maxCount = 1 }) {
+    const accept = source === "documents" ? "" : ACCEPTED_TYPES[mediaType];
+    const input = Object.assign(document.createElement("input"), {
+      type: "file",
+      accept,
+      multiple: maxCount > 1
+    });
+    return new Promise(resolve => {
+      input.oncancel = () => resolve({ status: "cancelled" });
+      input.onchange = () =>
+        resolve({
+          status: "picked",
+          files: [...(input.files ?? [])].map(file => toLocalFile(file, file.name))
+        });
+      input.click();
+    });
+  },
+  compressFile: async file => file,
   async createUploadBody({ uri, name }) {
     const body = new FormData();
     body.append("file", await (await fetch(uri)).blob(), name);
     return body;
+  },
+  async downloadFile({ url, accessToken, fileName }) {
+    const response = await fetch(url, { headers: { Authorization: `Bearer ${accessToken}` } });
+    return response.ok
+      ? { file: toLocalFile(await response.blob(), fileName) }
+      : { problem: await response.json() };
+  },
+  async openFile({ uri, name }) {
+    Object.assign(document.createElement("a"), { href: uri, download: name }).click();
   }
 };

@@ -6,15 +6,33 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-export type PickSource = "library" | "camera";
+export interface PickRequest {
+  source: "library" | "camera" | "documents";
+  /** Applies to the library and the camera. */
+  mediaType?: "photo" | "video" | "mixed";
+  maxCount?: number;
+}
 
 export type PickResult =
-  { status: "picked"; file: LocalFile } | { status: "cancelled" | "denied" | "unavailable" };
+  { status: "picked"; files: LocalFile[] } | { status: "cancelled" | "denied" | "unavailable" };
+
+export interface DownloadRequest {
+  url: string;
+  accessToken: string;
+  fileName: string;
+  mimeType: string;
+}
+
+/** A download resolves on any HTTP status. `problem` is the JSON body of an error response. */
+export type DownloadResult = { file: LocalFile } | { problem: unknown };
 
 export interface MediaServices {
-  pickImage(source: PickSource): Promise<PickResult>;
-  /** Returns a JPEG, whatever the type of `file`. */
-  compressImage(file: LocalFile): Promise<LocalFile>;
+  pickFiles(request: PickRequest): Promise<PickResult>;
+  /** Returns a photo as JPEG, a video as MP4, and any other file unchanged. */
+  compressFile(file: LocalFile): Promise<LocalFile>;
   /** Returns a multipart body whose `file` part is `file`. */
   createUploadBody(file: LocalFile): Promise<FormData>;
+  downloadFile(request: DownloadRequest): Promise<DownloadResult>;
+  /** Shows the file in the system's viewer, or offers to share it if there is none. */
+  openFile(file: LocalFile): Promise<void>;
 }

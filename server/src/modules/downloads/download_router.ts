@@ -1,25 +1,71 @@
 import { pipeline } from "node:stream/promises";
+import type { Response } from "express";
 import { z } from "zod";
+import type { ServerContext } from "../../context";
 import { defineRoute } from "../../http/route";
 import { assertValidMediaLink } from "../uploads/media_link_service";
-import { mediaVariantSchema } from "../uploads/media_schemas";
-import { readMediaContent } from "../uploads/media_service";
+import {
+  mediaSchema,
+  mediaVariantSchema,
+  type MediaRecord,
+  type MediaVariant
+} from "../uploads/media_schemas";
+import { getMediaRecord, readMediaContent, toMedia } from "../uploads/media_service";
+import { getReadableMedia } from "./download_service";
+
+async function sendMedia(
+  context: ServerContext,
+  response: Response,
+  media: MediaRecord,
+  variant: MediaVariant
+): Promise<void> {
+  const content = await readMediaContent(context, media.id, variant);
+  // With helmet's nosniff header, the sandbox keeps a browser from running anything in the file.
+  response.type(media.mime).set("Content-Security-Policy", "sandbox; default-src 'none'");
+  await pipeline(content, response);
+}
 
 export const downloadRoutes = [
   defineRoute({
     method: "get",
+    path: "/media/{mediaId}",
+    operationId: "getMedia",
+    summary: "Get a file's properties, with fresh addresses",
+    access: "signedIn",
+    response: mediaSchema,
+    handle: async ({ context, caller, params }) =>
+      toMedia(context, await getReadableMedia(context.pool, caller.userId, params.mediaId))
+  }),
+  defineRoute({
+    method: "get",
     path: "/media/{mediaId}/{variant}",
     operationId: "downloadMedia",
-    summary: "Read a file through an expiring address",
+    summary: "Read an image or a recording through an expiring address",
     access: "linkToken",
     params: z.object({ variant: mediaVariantSchema }),
     query: z.object({ expires: z.coerce.number().int(), signature: z.string().max(100) }),
-    downloadType: "image/webp",
+    downloadType: "*/*",
     async handle({ context, params, query, response }) {
       assertValidMediaLink(context, { ...params, ...query });
-      const { mime, content } = await readMediaContent(context, params.mediaId, params.variant);
-      response.type(mime).set("Cache-Control", "private, max-age=600");
-      await pipeline(content, response);
+      const media = await getMediaRecord(context.pool, params.mediaId);
+      await sendMedia(
+        context,
+        response.set("Cache-Control", "private, max-age=600"),
+        media,
+        params.variant
+      );
+    }
+  }),
+  defineRoute({
+    method: "get",
+    path: "/files/{mediaId}",
+    operationId: "downloadFile",
+    summary: "Download a file as an attachment",
+    access: "signedIn",
+    downloadType: "*/*",
+    async handle({ context, caller, params, response }) {
+      const media = await getReadableMedia(context.pool, caller.userId, params.mediaId);
+      await sendMedia(context, response.attachment(media.fileName), media, "original");
     }
   })
 ];

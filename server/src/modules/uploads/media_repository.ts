@@ -1,28 +1,32 @@
 import {
   executeStatement,
   queryOptionalRow,
+  queryRow,
+  queryRows,
   type Database,
   type Transaction
 } from "../../db/query";
 import type { Attachment, MediaRecord } from "./media_schemas";
 
 export async function insertMedia(
-  database: Database,
+  transaction: Transaction,
   media: MediaRecord,
   createdAt: Date
 ): Promise<void> {
   await executeStatement(
-    database,
-    `INSERT INTO media (id, owner_id, kind, mime, size_bytes, width, height, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+    transaction,
+    `INSERT INTO media (id, owner_id, kind, mime, file_name, size_bytes, width, height, duration_ms, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
     [
       media.id,
       media.ownerId,
       media.kind,
       media.mime,
+      media.fileName,
       media.sizeBytes,
       media.width,
       media.height,
+      media.durationMs,
       createdAt
     ]
   );
@@ -31,9 +35,39 @@ export async function insertMedia(
 export function selectMedia(database: Database, mediaId: string): Promise<MediaRecord | null> {
   return queryOptionalRow(
     database,
-    "SELECT id, owner_id, kind, mime, size_bytes, width, height FROM media WHERE id = $1",
+    `SELECT id, owner_id, kind, mime, file_name, size_bytes, width, height, duration_ms, attached_kind, attached_id
+     FROM media WHERE id = $1`,
     [mediaId]
   );
+}
+
+export async function selectStoredByteCount(
+  transaction: Transaction,
+  ownerId: string
+): Promise<number> {
+  const { byteCount } = await queryRow<{ byteCount: string }>(
+    transaction,
+    "SELECT coalesce(sum(size_bytes), 0) AS byte_count FROM media WHERE owner_id = $1",
+    [ownerId]
+  );
+  return Number(byteCount);
+}
+
+/** Returns the ids of the deleted rows. */
+export async function deleteUnattachedMedia(
+  transaction: Transaction,
+  createdBefore: Date,
+  rowLimit: number
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    transaction,
+    `DELETE FROM media WHERE id IN (
+       SELECT id FROM media WHERE attached_id IS NULL AND created_at < $1 LIMIT $2 FOR UPDATE SKIP LOCKED
+     )
+     RETURNING id`,
+    [createdBefore, rowLimit]
+  );
+  return rows.map(row => row.id);
 }
 
 export async function clearOtherAttachments(

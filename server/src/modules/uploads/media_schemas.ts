@@ -3,9 +3,11 @@ import { z } from "zod";
 export const mediaVariantSchema = z.enum(["original", "thumbnail"]);
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
+export type AttachmentKind = "avatar" | "businessLogo" | "product";
+
 /** What a file is attached to decides who may read it. */
 export interface Attachment {
-  kind: "avatar" | "businessLogo" | "product";
+  kind: AttachmentKind;
   id: string;
 }
 
@@ -14,13 +16,19 @@ export const mediaSchema = z
     id: z.uuid(),
     kind: z.enum(["image", "video", "audio", "document"]),
     mime: z.string(),
+    fileName: z.string(),
     sizeBytes: z.int(),
     width: z.int().nullable(),
     height: z.int().nullable(),
-    url: z.string(),
-    thumbnailUrl: z.string()
+    durationMs: z.int().nullable(),
+    url: z.string().describe("A document's address needs the bearer token. Any other expires."),
+    thumbnailUrl: z.string().nullable()
   })
   .meta({ id: "Media" });
 export type Media = z.infer<typeof mediaSchema>;
 
-export type MediaRecord = Omit<Media, "url" | "thumbnailUrl"> & { ownerId: string };
+export interface MediaRecord extends Omit<Media, "url" | "thumbnailUrl"> {
+  ownerId: string;
+  attachedKind: AttachmentKind | null;
+  attachedId: string | null;
+}

@@ -1,79 +1,107 @@
 import { randomUUID } from "node:crypto";
-import { Readable } from "node:stream";
-import { fileTypeFromFile } from "file-type";
-import sharp, { type OutputInfo } from "sharp";
+import { createReadStream } from "node:fs";
+import { mkdtemp, readdir, rm, stat } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import type { Readable } from "node:stream";
+import { getMaxFileBytes, MAX_STORED_BYTES_PER_USER, toMegabytes } from "@tradehall/shared";
+import { subHours } from "date-fns";
 import type { ServerContext } from "../../context";
-import type { Transaction } from "../../db/query";
+import type { Database, Transaction } from "../../db/query";
+import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
+import { createFileTooLargeError, type ReceivedFile } from "../../http/multipart";
 import { createMediaUrl } from "./media_link_service";
+import { detectMediaType, writeMediaVariants } from "./media_processing";
 import {
   clearOtherAttachments,
+  deleteUnattachedMedia,
   insertMedia,
   selectMedia,
+  selectStoredByteCount,
   updateImageAttachments
 } from "./media_repository";
-import type { Attachment, Media, MediaRecord, MediaVariant } from "./media_schemas";
+import {
+  mediaVariantSchema,
+  type Attachment,
+  type Media,
+  type MediaRecord,
+  type MediaVariant
+} from "./media_schemas";
 
-const IMAGE_MIME_TYPES = ["image/jpeg", "image/png", "image/webp", "image/gif"];
-const MAX_EDGE_PIXELS: Record<MediaVariant, number> = { original: 2560, thumbnail: 480 };
+const UNATTACHED_LIFETIME_HOURS = 24;
+const DELETION_BATCH_SIZE = 200;
 
-function getStorageKey(mediaId: string, variant: MediaVariant): string {
+function getStorageKey(mediaId: string, variant: string): string {
   return `${mediaId}-${variant}`;
 }
 
-/** Re-encoding applies the EXIF orientation and drops all metadata, including GPS tags. */
-async function encodeImage(
-  filePath: string,
-  variant: MediaVariant
-): Promise<{ data: Buffer; info: OutputInfo }> {
-  const maxEdge = MAX_EDGE_PIXELS[variant];
-  return sharp(filePath)
-    .autoOrient()
-    .resize(maxEdge, maxEdge, { fit: "inside", withoutEnlargement: true })
-    .webp()
-    .toBuffer({ resolveWithObject: true })
-    .catch((error: Error) => {
-      throw new ApiError("FILE_TYPE_UNSUPPORTED", `image could not be decoded: ${error.message}`);
-    });
+/** Call it only for a user who may read the file. */
+export function toMedia(context: ServerContext, record: MediaRecord): Media {
+  return {
+    ...record,
+    url:
+      record.kind === "document"
+        ? `/files/${record.id}`
+        : createMediaUrl(context, record.id, "original"),
+    thumbnailUrl: record.kind === "image" ? createMediaUrl(context, record.id, "thumbnail") : null
+  };
 }
 
-/** Stores the file at `filePath`. Its type is decided by its content, never by its name. */
+function insertWithinQuota(context: ServerContext, record: MediaRecord): Promise<void> {
+  return runInTransaction(context.pool, async transaction => {
+    await acquireTransactionLock(transaction, `storageQuota:${record.ownerId}`);
+    if (
+      (await selectStoredByteCount(transaction, record.ownerId)) + record.sizeBytes >
+      MAX_STORED_BYTES_PER_USER
+    ) {
+      throw new ApiError(
+        "STORAGE_QUOTA_EXCEEDED",
+        `limit is ${MAX_STORED_BYTES_PER_USER} stored bytes for one user`,
+        {
+          parameters: { maxMegabytes: toMegabytes(MAX_STORED_BYTES_PER_USER) }
+        }
+      );
+    }
+    await insertMedia(transaction, record, context.clock.getNow());
+  });
+}
+
+/** Stores `file` without its metadata. Its content decides its type and size limit. */
 export async function createMedia(
   context: ServerContext,
   ownerId: string,
-  filePath: string
+  file: ReceivedFile
 ): Promise<Media> {
-  const mime = (await fileTypeFromFile(filePath))?.mime ?? "unknown";
-  if (!IMAGE_MIME_TYPES.includes(mime)) {
-    throw new ApiError(
-      "FILE_TYPE_UNSUPPORTED",
-      `type ${mime} is not one of ${IMAGE_MIME_TYPES.join(", ")}`
-    );
-  }
-  const id = randomUUID();
-  const [original, thumbnail] = await Promise.all([
-    encodeImage(filePath, "original"),
-    encodeImage(filePath, "thumbnail")
-  ]);
-  await context.storage.writeFile(getStorageKey(id, "original"), Readable.from(original.data));
-  await context.storage.writeFile(getStorageKey(id, "thumbnail"), Readable.from(thumbnail.data));
+  const type = await detectMediaType(file);
+  const maxBytes = getMaxFileBytes(type.mime);
+  if ((await stat(file.path)).size > maxBytes) throw createFileTooLargeError(maxBytes);
 
-  const { size: sizeBytes, width, height } = original.info;
-  const media: MediaRecord = {
-    id,
-    ownerId,
-    kind: "image",
-    mime: "image/webp",
-    sizeBytes,
-    width,
-    height
-  };
-  await insertMedia(context.pool, media, context.clock.getNow());
-  return {
-    ...media,
-    url: createMediaUrl(context, id, "original"),
-    thumbnailUrl: createMediaUrl(context, id, "thumbnail")
-  };
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), "tradehall-media-"));
+  try {
+    const properties = await writeMediaVariants(file.path, type, outputDirectory);
+    const { size: sizeBytes } = await stat(path.join(outputDirectory, "original"));
+    const record = {
+      ...properties,
+      id: randomUUID(),
+      ownerId,
+      fileName: file.name,
+      sizeBytes,
+      attachedKind: null,
+      attachedId: null
+    };
+    // The row comes first, so that the cleanup job finds the files of an interrupted upload.
+    await insertWithinQuota(context, record);
+    for (const variant of await readdir(outputDirectory)) {
+      await context.storage.writeFile(
+        getStorageKey(record.id, variant),
+        createReadStream(path.join(outputDirectory, variant))
+      );
+    }
+    return toMedia(context, record);
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
 }
 
 /** Makes `mediaIds` the attachment's only files. Each new one must be an unused upload of `userId`. */
@@ -93,14 +121,31 @@ export async function setAttachedImages(
   }
 }
 
-export async function readMediaContent(
+export async function getMediaRecord(database: Database, mediaId: string): Promise<MediaRecord> {
+  return requireRecord(await selectMedia(database, mediaId), `mediaId ${mediaId}`);
+}
+
+export function readMediaContent(
   context: ServerContext,
   mediaId: string,
   variant: MediaVariant
-): Promise<{ mime: string; content: Readable }> {
-  const media = requireRecord(await selectMedia(context.pool, mediaId), `mediaId ${mediaId}`);
-  return {
-    mime: media.mime,
-    content: await context.storage.readFile(getStorageKey(mediaId, variant))
-  };
+): Promise<Readable> {
+  return context.storage.readFile(getStorageKey(mediaId, variant));
+}
+
+/** Deletes the uploads that were never attached, or no longer are. */
+export async function deleteUnusedMedia(context: ServerContext): Promise<void> {
+  const createdBefore = subHours(context.clock.getNow(), UNATTACHED_LIFETIME_HOURS);
+  let deletedCount;
+  do {
+    // The rows are deleted only if their files are, so a storage failure is retried.
+    deletedCount = await runInTransaction(context.pool, async transaction => {
+      const mediaIds = await deleteUnattachedMedia(transaction, createdBefore, DELETION_BATCH_SIZE);
+      const keys = mediaIds.flatMap(mediaId =>
+        mediaVariantSchema.options.map(variant => getStorageKey(mediaId, variant))
+      );
+      await Promise.all(keys.map(key => context.storage.deleteFile(key)));
+      return mediaIds.length;
+    });
+  } while (deletedCount === DELETION_BATCH_SIZE);
 }

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from "@tradehall/shared";
+import { MAX_VIDEO_BYTES } from "@tradehall/shared";
 import { receiveFile } from "../../http/multipart";
 import { defineRoute } from "../../http/route";
 import { mediaSchema } from "./media_schemas";
@@ -14,8 +14,8 @@ export const uploadRoutes = [
     isUpload: true,
     response: mediaSchema,
     handle: ({ context, caller, request, response }) =>
-      receiveFile({ request, response }, MAX_FILE_BYTES, file =>
-        createMedia(context, caller.userId, file.path)
+      receiveFile({ request, response }, MAX_VIDEO_BYTES, file =>
+        createMedia(context, caller.userId, file)
       )
   })
 ];

@@ -11,6 +11,7 @@ export * from "./IconButton";
 export * from "./Layout";
 export * from "./ListRow";
 export * from "./PagedList";
+export * from "./ProgressBar";
 export * from "./QueryContent";
 export * from "./RemoteImage";
 export * from "./Screen";

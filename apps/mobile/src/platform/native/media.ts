@@ -1,40 +1,65 @@
-import { getFileSize, Image } from "react-native-compressor";
-import { launchCamera, launchImageLibrary } from "react-native-image-picker";
-import type { MediaServices } from "../media";
+import { Platform } from "react-native";
+import ReactNativeBlobUtil from "react-native-blob-util";
+import { getFileSize, Image, Video } from "react-native-compressor";
+import Share from "react-native-share";
+import type { LocalFile, MediaServices } from "../media";
+import { pickFiles } from "./filePickers";
 
-const MAX_IMAGE_EDGE_PIXELS = 2048;
+const IMAGE_OPTIONS = {
+  compressionMethod: "manual",
+  maxWidth: 2048,
+  maxHeight: 2048,
+  quality: 0.8,
+  output: "jpg"
+} as const;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+async function describeCompressedFile(uri: string, name: string, type: string): Promise<LocalFile> {
+  return { uri, name, type, sizeBytes: Number(await getFileSize(uri)) };
+}
 
 export const nativeMediaServices: MediaServices = {
-  async pickImage(source) {
-    const launchPicker = source === "camera" ? launchCamera : launchImageLibrary;
-    const response = await launchPicker({ mediaType: "photo" });
-    if (response.didCancel) return { status: "cancelled" };
-    if (response.errorCode === "permission") return { status: "denied" };
-    const asset = response.assets?.[0];
-    if (!asset?.uri) return { status: "unavailable" };
-    const { uri, fileName = "photo.jpg", type = "image/jpeg", fileSize = 0 } = asset;
-    return { status: "picked", file: { uri, name: fileName, type, sizeBytes: fileSize } };
-  },
+  pickFiles,
 
-  async compressImage(file) {
-    const uri = await Image.compress(file.uri, {
-      compressionMethod: "manual",
-      maxWidth: MAX_IMAGE_EDGE_PIXELS,
-      maxHeight: MAX_IMAGE_EDGE_PIXELS,
-      quality: 0.8,
-      output: "jpg"
-    });
-    return {
-      uri,
-      name: "photo.jpg",
-      type: "image/jpeg",
-      sizeBytes: Number(await getFileSize(uri))
-    };
+  async compressFile(file) {
+    if (file.type.startsWith("image/"))
+      return describeCompressedFile(
+        await Image.compress(file.uri, IMAGE_OPTIONS),
+        "photo.jpg",
+        "image/jpeg"
+      );
+    if (file.type.startsWith("video/"))
+      return describeCompressedFile(await Video.compress(file.uri), "video.mp4", "video/mp4");
+    return file;
   },
 
   async createUploadBody({ uri, name, type }) {
     const body = new FormData();
     body.append("file", { uri, name, type });
     return body;
+  },
+
+  async downloadFile({ url, accessToken, fileName, mimeType }) {
+    const path = `${ReactNativeBlobUtil.fs.dirs.CacheDir}/${fileName.replace(/[^\p{L}\p{N}.-]+/gu, "_")}`;
+    const response = await ReactNativeBlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS }).fetch(
+      "GET",
+      url,
+      { Authorization: `Bearer ${accessToken}` }
+    );
+    if (response.info().status !== 200) return { problem: await response.json() };
+    const { size } = await ReactNativeBlobUtil.fs.stat(path);
+    return {
+      file: { uri: `file://${path}`, name: fileName, type: mimeType, sizeBytes: Number(size) }
+    };
+  },
+
+  async openFile({ uri, type }) {
+    // This library takes paths without the scheme.
+    const path = uri.replace("file://", "");
+    const viewing =
+      Platform.OS === "ios"
+        ? ReactNativeBlobUtil.ios.openDocument(path)
+        : ReactNativeBlobUtil.android.actionViewIntent(path, type);
+    await viewing.catch(() => Share.open({ url: uri, type, failOnCancel: false }));
   }
 };

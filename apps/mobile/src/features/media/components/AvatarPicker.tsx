@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionSheet, Avatar, Banner, Button, Column } from "../../../components/ui";
-import { describeError } from "../../../i18n/describeError";
-import type { LocalFile, PickSource } from "../../../platform/media";
-import { useImagePicker } from "../useImagePicker";
-import { useImageUpload } from "../useImageUpload";
+import { Avatar, Button, Column } from "../../../components/ui";
+import { useUploads } from "../useUploads";
+import { PhotoSourceSheet } from "./PhotoSourceSheet";
+import { UploadList } from "./UploadList";
 
 interface AvatarPickerProps {
   name: string;
@@ -22,31 +21,14 @@ export function AvatarPicker({
   onUploadingChange
 }: AvatarPickerProps): ReactElement {
   const { t } = useTranslation();
-  const pickImage = useImagePicker();
-  const upload = useImageUpload();
   const [url, setUrl] = useState(initialUrl);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  function uploadFile(file: LocalFile): void {
-    onUploadingChange(true);
-    upload.mutate(file, {
-      onSuccess(media) {
-        setUrl(media.thumbnailUrl);
-        onChange(media.id);
-      },
-      onSettled: () => onUploadingChange(false)
-    });
+  function setPhoto(photo: { id: string; thumbnailUrl: string | null } | null): void {
+    setUrl(photo?.thumbnailUrl ?? null);
+    onChange(photo?.id ?? null);
   }
-
-  async function choosePhoto(source: PickSource): Promise<void> {
-    const file = await pickImage(source);
-    if (file) uploadFile(file);
-  }
-
-  function removePhoto(): void {
-    setUrl(null);
-    onChange(null);
-  }
+  const uploader = useUploads({ onUploaded: setPhoto, onUploadingChange });
 
   return (
     <Column gap="xs">
@@ -56,44 +38,17 @@ export function AvatarPicker({
           label={t(url ? "media.changePhoto" : "media.addPhoto")}
           variant="plain"
           onPress={() => setIsMenuOpen(true)}
-          isLoading={upload.isPending}
+          isDisabled={uploader.uploads.length > 0}
           requiresConnection
         />
       </Column>
-      {upload.isError && (
-        <>
-          <Banner message={describeError(upload.error)} />
-          <Button
-            label={t("common.retry")}
-            variant="tonal"
-            onPress={() => uploadFile(upload.variables)}
-            requiresConnection
-          />
-        </>
-      )}
+      <UploadList {...uploader} />
       {isMenuOpen && (
-        <ActionSheet
-          title={t("media.photo")}
+        <PhotoSourceSheet
+          maxCount={1}
+          onPick={uploader.startUploads}
+          onRemove={url ? () => setPhoto(null) : undefined}
           onClose={() => setIsMenuOpen(false)}
-          actions={[
-            {
-              label: t("media.takePhoto"),
-              icon: "camera-outline",
-              onPress: () => choosePhoto("camera")
-            },
-            {
-              label: t("media.choosePhoto"),
-              icon: "image-outline",
-              tone: "blue",
-              onPress: () => choosePhoto("library")
-            },
-            url !== null && {
-              label: t("media.removePhoto"),
-              icon: "trash-can-outline",
-              tone: "red",
-              onPress: removePhoto
-            }
-          ]}
         />
       )}
     </Column>

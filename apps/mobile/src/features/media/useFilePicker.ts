@@ -1,18 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { useFeedback } from "../../components/ui";
-import type { LocalFile, PickSource } from "../../platform/media";
+import type { LocalFile, PickRequest } from "../../platform/media";
 import { useServices } from "../../services/appRuntime";
 
-/** Returns a function that picks an image, or explains why it cannot and resolves with null. */
-export function useImagePicker(): (source: PickSource) => Promise<LocalFile | null> {
+/** Returns a function that picks files, or explains why it cannot and resolves with none. */
+export function useFilePicker(): (request: PickRequest) => Promise<LocalFile[]> {
   const { t } = useTranslation();
   const { media } = useServices();
   const { requestConfirmation, showToast } = useFeedback();
 
-  return async source => {
-    const result = await media.pickImage(source);
-    if (result.status === "picked") return result.file;
+  return async request => {
+    const result = await media.pickFiles(request);
+    // Some pickers cannot limit the selection.
+    if (result.status === "picked") return result.files.slice(0, request.maxCount ?? 1);
     if (result.status === "unavailable") showToast(t("media.unavailable"));
     if (result.status === "denied") {
       const confirmation = {
@@ -22,6 +23,6 @@ export function useImagePicker(): (source: PickSource) => Promise<LocalFile | nu
       };
       if (await requestConfirmation(confirmation)) await Linking.openSettings();
     }
-    return null;
+    return [];
   };
 }
