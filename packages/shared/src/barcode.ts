@@ -1,1 +1,21 @@
-export {};
+const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
+const GTIN_LENGTH = 14;
+
+function hasValidCheckDigit(gtin: string): boolean {
+  const weightedSum = [...gtin].reduce(
+    (sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1),
+    0
+  );
+  return weightedSum % 10 === 0;
+}
+
+/**
+ * Returns the form in which barcodes are compared. A valid GTIN is padded to 14 digits, because
+ * scanners report one UPC-A symbol with 12 or 13 digits. Any other code is only trimmed.
+ */
+export function normalizeBarcode(code: string): string {
+  const text = code.trim();
+  if (!GTIN_PATTERN.test(text)) return text;
+  const gtin = text.padStart(GTIN_LENGTH, "0");
+  return hasValidCheckDigit(gtin) ? gtin : text;
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { ProductIcon, ProductUnit } from "@tradehall/shared";
+import { normalizeBarcode, type ProductIcon, type ProductUnit } from "@tradehall/shared";
 import type { ServerContext } from "../../src/context";
 import type { Product } from "../../src/modules/catalog/catalog_schemas";
 import { addProduct } from "../../src/modules/catalog/catalog_service";
@@ -43,6 +43,13 @@ export const DAIRY_PRODUCTS: ProductRow[] = [
   ["Salted butter 250 g", "Butter", "box", "2.10", "1.25", "0", "180"]
 ];
 
+/** Returns an EAN-13 from the range that GS1 reserves for use inside a company. */
+function createDemoBarcode(index: number): string {
+  const body = String(200000000101 + index);
+  const candidates = [..."0123456789"].map(checkDigit => body + checkDigit);
+  return candidates.find(code => normalizeBarcode(code) !== code) ?? body;
+}
+
 export async function createDemoProducts(
   context: ServerContext,
   business: DemoBusiness,
@@ -56,6 +63,9 @@ export async function createDemoProducts(
         sku: `${category.slice(0, 3).toUpperCase()}-${101 + products.length}`,
         type: openingQuantity ? "good" : "service",
         tracksInventory: openingQuantity !== null,
+        barcode: openingQuantity && unit === "each" ? createDemoBarcode(products.length) : null,
+        preferredSupplierId: null,
+        photoIds: [],
         reorderLevel: "5",
         locationId: business.locationId,
         name,

@@ -15,6 +15,11 @@ export function buildProduct(overrides = {}) {
     taxRate: "0.2",
     tracksInventory: true,
     reorderLevel: null,
+    barcode: null,
+    isArchived: false,
+    thumbnailUrl: null,
+    photos: [],
+    preferredSupplier: null,
     stockLevel: "5",
     stock: [{ locationId: LOCATION_ID, quantity: "5", oversoldQuantity: "0" }],
     ...overrides

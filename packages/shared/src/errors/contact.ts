@@ -1,1 +1,3 @@
-export const CONTACT_ERRORS = {} as const;
+export const CONTACT_ERRORS = {
+  CONTACT_UNKNOWN: 422
+} as const;

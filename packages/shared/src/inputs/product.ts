@@ -46,19 +46,36 @@ export const PRODUCT_ICONS = [
 ] as const;
 export type ProductIcon = (typeof PRODUCT_ICONS)[number];
 
+export const MAX_PRODUCT_PHOTO_COUNT = 6;
+
 export const productInputSchema = z.object({
   name: nameSchema,
   type: z.enum(PRODUCT_TYPES),
   sku: createTextSchema(64).describe("An empty string asks the server to generate one."),
+  barcode: createTextSchema(64).nullable().default(null),
   category: createTextSchema(60),
   icon: z.enum(PRODUCT_ICONS),
   unit: z.enum(PRODUCT_UNITS),
   price: unitPriceSchema,
   taxRate: taxRateSchema,
   tracksInventory: z.boolean(),
-  reorderLevel: quantitySchema.nullable()
+  reorderLevel: quantitySchema.nullable(),
+  preferredSupplierId: idSchema.nullable().default(null),
+  photoIds: z
+    .array(idSchema)
+    .max(MAX_PRODUCT_PHOTO_COUNT)
+    .default([])
+    .describe("Media ids. The first is the product's picture.")
 });
 export type ProductInput = z.infer<typeof productInputSchema>;
+
+export const editedProductInputSchema = productInputSchema.extend({
+  cost: unitPriceSchema
+    .nullable()
+    .default(null)
+    .describe("Null keeps the cost. A new cost revalues the stock, and needs products.viewCost.")
+});
+export type EditedProductInput = z.infer<typeof editedProductInputSchema>;
 
 export const newProductInputSchema = productInputSchema.extend({
   id: idSchema,

@@ -1,3 +1,4 @@
+import { normalizeBarcode } from "@tradehall/shared";
 import {
   queryOptionalRow,
   queryRow,
@@ -6,21 +7,35 @@ import {
   type Database
 } from "../../db/query";
 import type { ProductRecord } from "../products/product_schemas";
-import type { RegisterCatalogQuery, RegisterProduct } from "./catalog_schemas";
+import type { ProductListQuery, RegisterCatalogQuery, RegisterProduct } from "./catalog_schemas";
 
 const PRODUCT_COLUMNS = `
   product.id, product.sku, product.name, product.type, product.category, product.icon, product.unit,
-  product.price, product.tax_rate, product.tracks_inventory, product.reorder_level`;
+  product.price, product.tax_rate, product.tracks_inventory, product.reorder_level,
+  product.barcode, product.is_archived`;
+
+const SELECT_PRODUCTS = `
+  SELECT ${PRODUCT_COLUMNS}, product.cost, product.photo_ids, product.preferred_supplier_id,
+    supplier.name AS preferred_supplier_name
+  FROM products product
+  LEFT JOIN contacts supplier ON supplier.id = product.preferred_supplier_id`;
+
+export interface ProductRow extends ProductRecord {
+  preferredSupplierName: string | null;
+}
+
+export interface RegisterProductRow extends Omit<RegisterProduct, "thumbnailUrl"> {
+  photoId: string | null;
+}
 
 export function selectProduct(
   database: Database,
   businessId: string,
   productId: string
-): Promise<ProductRecord | null> {
+): Promise<ProductRow | null> {
   return queryOptionalRow(
     database,
-    `SELECT ${PRODUCT_COLUMNS}, product.cost FROM products product
-     WHERE product.business_id = $1 AND product.id = $2`,
+    `${SELECT_PRODUCTS} WHERE product.business_id = $1 AND product.id = $2`,
     [businessId, productId]
   );
 }
@@ -28,19 +43,32 @@ export function selectProduct(
 export function selectProductPage(
   database: Database,
   businessId: string,
-  search: string,
+  { search, status }: ProductListQuery,
+  lowStockLocationIds: string[],
   afterKey: [name: string, id: string] | null,
   rowLimit: number
-): Promise<ProductRecord[]> {
+): Promise<ProductRow[]> {
   return queryRows(
     database,
-    `SELECT ${PRODUCT_COLUMNS}, product.cost FROM products product
-     WHERE product.business_id = $1
-       AND ($2::text IS NULL OR product.name || ' ' || product.sku ILIKE $2)
-       AND ($3::text IS NULL OR (lower(product.name), product.id) > (lower($3), $4))
+    `${SELECT_PRODUCTS}
+     WHERE product.business_id = $1 AND product.is_archived = ($2 = 'archived')
+       AND ($3::text IS NULL OR product.name || ' ' || product.sku ILIKE $3 OR product.barcode_key = $4)
+       AND ($2 <> 'lowStock' OR product.reorder_level >= ANY(
+         SELECT coalesce(level.quantity, 0) FROM unnest($5::uuid[]) AS location (id)
+         LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = location.id))
+       AND ($6::text IS NULL OR (lower(product.name), product.id) > (lower($6), $7))
      ORDER BY lower(product.name), product.id
-     LIMIT $5`,
-    [businessId, search ? toContainsPattern(search) : null, afterKey?.[0], afterKey?.[1], rowLimit]
+     LIMIT $8`,
+    [
+      businessId,
+      status,
+      search ? toContainsPattern(search) : null,
+      normalizeBarcode(search),
+      lowStockLocationIds,
+      afterKey?.[0],
+      afterKey?.[1],
+      rowLimit
+    ]
   );
 }
 
@@ -59,10 +87,11 @@ export function selectChangedRegisterProducts(
   query: RegisterCatalogQuery,
   afterId: string | null,
   rowLimit: number
-): Promise<RegisterProduct[]> {
+): Promise<RegisterProductRow[]> {
   return queryRows(
     database,
-    `SELECT ${PRODUCT_COLUMNS}, coalesce(level.quantity, 0) AS stock_level
+    `SELECT ${PRODUCT_COLUMNS}, product.photo_ids[1] AS photo_id,
+       coalesce(level.quantity, 0) AS stock_level
      FROM products product
      LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = $2
      WHERE product.business_id = $1

@@ -1,15 +1,22 @@
-import { newProductInputSchema, productInputSchema } from "@tradehall/shared";
+import { editedProductInputSchema, newProductInputSchema } from "@tradehall/shared";
+import { z } from "zod";
 import { createPageSchema } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
 import { productListQuerySchema, productSchema } from "./catalog_schemas";
-import { addProduct, editProduct, getProduct, listProducts } from "./catalog_service";
+import {
+  addProduct,
+  editProduct,
+  getProduct,
+  listProducts,
+  setProductArchived
+} from "./catalog_service";
 
 export const catalogRoutes = [
   defineRoute({
     method: "get",
     path: "/businesses/{businessId}/products",
     operationId: "listProducts",
-    summary: "List or search products by name, with their stock",
+    summary: "List or search products, with their stock",
     access: "products.view",
     query: productListQuerySchema,
     response: createPageSchema(productSchema),
@@ -40,9 +47,20 @@ export const catalogRoutes = [
     operationId: "editProduct",
     summary: "Edit a product",
     access: "products.manage",
-    body: productInputSchema,
+    body: editedProductInputSchema,
     response: productSchema,
     handle: ({ context, member, params, body }) =>
       editProduct(context, member, params.productId, body)
+  }),
+  defineRoute({
+    method: "put",
+    path: "/businesses/{businessId}/products/{productId}/archived",
+    operationId: "setProductArchived",
+    summary: "Archive or restore a product",
+    access: "products.manage",
+    body: z.object({ isArchived: z.boolean() }),
+    response: productSchema,
+    handle: ({ context, member, params, body }) =>
+      setProductArchived(context, member, params.productId, body.isArchived)
   })
 ];

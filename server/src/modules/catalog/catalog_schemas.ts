@@ -5,6 +5,7 @@ import { createPageSchema, pageQuerySchema, searchSchema } from "../../http/pagi
 const productFieldsSchema = z.object({
   id: z.uuid(),
   sku: z.string(),
+  barcode: z.string().nullable(),
   name: z.string(),
   type: z.enum(PRODUCT_TYPES),
   category: z.string(),
@@ -13,7 +14,9 @@ const productFieldsSchema = z.object({
   price: z.string(),
   taxRate: z.string(),
   tracksInventory: z.boolean(),
-  reorderLevel: z.string().nullable()
+  reorderLevel: z.string().nullable(),
+  isArchived: z.boolean(),
+  thumbnailUrl: z.string().nullable().describe("The first photo. The address expires.")
 });
 
 const locationStockSchema = z
@@ -23,12 +26,20 @@ const locationStockSchema = z
 export const productSchema = productFieldsSchema
   .extend({
     cost: z.string().optional().describe("Present only with the products.viewCost permission."),
+    photos: z.array(z.object({ id: z.uuid(), url: z.string(), thumbnailUrl: z.string() })),
+    preferredSupplier: z.object({ id: z.uuid(), name: z.string() }).nullable(),
     stock: z.array(locationStockSchema).describe("One item for each of the member's locations.")
   })
   .meta({ id: "Product" });
 export type Product = z.infer<typeof productSchema>;
 
-export const productListQuerySchema = pageQuerySchema.extend({ search: searchSchema });
+export const productListQuerySchema = pageQuerySchema.extend({
+  search: searchSchema.describe("Part of a name or SKU, or a whole barcode."),
+  status: z.enum(["active", "lowStock", "archived"]).default("active"),
+  locationId: idSchema
+    .optional()
+    .describe("Limits `lowStock` to one location, instead of any open one of the member's.")
+});
 export type ProductListQuery = z.infer<typeof productListQuerySchema>;
 
 export const registerProductSchema = productFieldsSchema

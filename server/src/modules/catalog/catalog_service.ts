@@ -3,8 +3,8 @@ import {
   hasPermission,
   idSchema,
   nameSchema,
-  type NewProductInput,
-  type ProductInput
+  type EditedProductInput,
+  type NewProductInput
 } from "@tradehall/shared";
 import Big from "big.js";
 import { z } from "zod";
@@ -12,15 +12,31 @@ import type { ServerContext } from "../../context";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { loadPage, type Page } from "../../http/pagination";
+import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import type { StockLevel } from "../inventory/stock_schemas";
-import { getStockLevels, lockStock, recordOpeningStock } from "../inventory/stock_service";
-import type { ProductRecord } from "../products/product_schemas";
-import { createProduct, updateProduct } from "../products/product_service";
-import { selectProduct, selectProductPage } from "./catalog_repository";
+import {
+  getStockLevels,
+  lockStock,
+  recordOpeningStock,
+  revalueStock
+} from "../inventory/stock_service";
+import {
+  changeProductArchived,
+  createProduct,
+  lockProducts,
+  updateProduct
+} from "../products/product_service";
+import { createMediaUrl, createThumbnailUrl } from "../uploads/media_link_service";
+import { selectProduct, selectProductPage, type ProductRow } from "./catalog_repository";
 import type { Product, ProductListQuery } from "./catalog_schemas";
 
-function toProduct(member: Member, record: ProductRecord, levels: StockLevel[]): Product {
+function toProduct(
+  context: ServerContext,
+  member: Member,
+  record: ProductRow,
+  levels: StockLevel[]
+): Product {
   const stock = member.locations.map(({ id: locationId }) => {
     const level = levels.find(
       level => level.productId === record.id && level.locationId === locationId
@@ -32,6 +48,15 @@ function toProduct(member: Member, record: ProductRecord, levels: StockLevel[]):
   });
   return {
     ...record,
+    thumbnailUrl: createThumbnailUrl(context, record.photoIds[0] ?? null),
+    photos: record.photoIds.map(id => ({
+      id,
+      url: createMediaUrl(context, id, "original"),
+      thumbnailUrl: createMediaUrl(context, id, "thumbnail")
+    })),
+    preferredSupplier: record.preferredSupplierId
+      ? { id: record.preferredSupplierId, name: record.preferredSupplierName ?? "" }
+      : null,
     cost: hasPermission(member, "products.viewCost") ? record.cost : undefined,
     stock: record.tracksInventory ? stock : []
   };
@@ -46,7 +71,7 @@ export async function getProduct(
     await selectProduct(context.pool, member.business.id, productId),
     `productId ${productId}`
   );
-  return toProduct(member, record, await getStockLevels(context.pool, [productId]));
+  return toProduct(context, member, record, await getStockLevels(context.pool, [productId]));
 }
 
 export async function listProducts(
@@ -54,17 +79,20 @@ export async function listProducts(
   member: Member,
   query: ProductListQuery
 ): Promise<Page<Product>> {
-  const page = await loadPage<ProductRecord, [string, string]>(query, {
+  const locationIds = query.locationId
+    ? [query.locationId]
+    : member.locations.filter(location => !location.isArchived).map(location => location.id);
+  const page = await loadPage<ProductRow, [string, string]>(query, {
     keySchema: z.tuple([nameSchema, idSchema]),
     getKey: product => [product.name, product.id],
     selectRows: (afterKey, rowLimit) =>
-      selectProductPage(context.pool, member.business.id, query.search, afterKey, rowLimit)
+      selectProductPage(context.pool, member.business.id, query, locationIds, afterKey, rowLimit)
   });
   const levels = await getStockLevels(
     context.pool,
     page.items.map(product => product.id)
   );
-  return { ...page, items: page.items.map(record => toProduct(member, record, levels)) };
+  return { ...page, items: page.items.map(record => toProduct(context, member, record, levels)) };
 }
 
 export async function addProduct(
@@ -92,8 +120,10 @@ export async function editProduct(
   context: ServerContext,
   member: Member,
   productId: string,
-  input: ProductInput
+  input: EditedProductInput
 ): Promise<Product> {
+  if (input.cost !== null) assertPermission(member, "products.viewCost");
+  const now = context.clock.getNow();
   await runInTransaction(context.pool, async transaction => {
     const stock = await lockStock(transaction, member.business, [productId]);
     const product = await updateProduct(
@@ -101,7 +131,7 @@ export async function editProduct(
       member,
       stock.getProduct(productId),
       input,
-      context.clock.getNow()
+      now
     );
     const hasStock = stock.getLevels(productId).some(level => !new Big(level.quantity).eq(0));
     if (hasStock && !product.tracksInventory) {
@@ -110,6 +140,21 @@ export async function editProduct(
         `productId ${productId} has stock, so tracksInventory must stay true`
       );
     }
+    if (input.cost !== null) await revalueStock(transaction, stock, productId, input.cost, now);
+  });
+  return getProduct(context, member, productId);
+}
+
+export async function setProductArchived(
+  context: ServerContext,
+  member: Member,
+  productId: string,
+  isArchived: boolean
+): Promise<Product> {
+  await runInTransaction(context.pool, async transaction => {
+    const products = await lockProducts(transaction, member.business.id, [productId]);
+    const product = products.getProduct(productId);
+    await changeProductArchived(transaction, member, product, isArchived, context.clock.getNow());
   });
   return getProduct(context, member, productId);
 }

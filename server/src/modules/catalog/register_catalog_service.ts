@@ -2,11 +2,13 @@ import { idSchema } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import { loadPage } from "../../http/pagination";
 import type { Member } from "../businesses/business_schemas";
+import { createThumbnailUrl } from "../uploads/media_link_service";
 import {
   selectChangedRegisterProducts,
-  selectOldestRunningTransactionId
+  selectOldestRunningTransactionId,
+  type RegisterProductRow
 } from "./catalog_repository";
-import type { RegisterCatalogPage, RegisterCatalogQuery, RegisterProduct } from "./catalog_schemas";
+import type { RegisterCatalogPage, RegisterCatalogQuery } from "./catalog_schemas";
 
 const PAGE_SIZE = 2000;
 
@@ -17,7 +19,7 @@ export async function getRegisterCatalogPage(
   query: RegisterCatalogQuery
 ): Promise<RegisterCatalogPage> {
   const syncToken = await selectOldestRunningTransactionId(context.pool);
-  const page = await loadPage<RegisterProduct, string>(
+  const page = await loadPage<RegisterProductRow, string>(
     { cursor: query.cursor, limit: PAGE_SIZE },
     {
       keySchema: idSchema,
@@ -26,5 +28,9 @@ export async function getRegisterCatalogPage(
         selectChangedRegisterProducts(context.pool, member.business.id, query, afterId, rowLimit)
     }
   );
-  return { ...page, syncToken };
+  const items = page.items.map(row => ({
+    ...row,
+    thumbnailUrl: createThumbnailUrl(context, row.photoId)
+  }));
+  return { ...page, items, syncToken };
 }

@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { contactRoutes } from "./contact_router";
 
-export const contactsModule: ServerModule = { routes: [] };
+export const contactsModule: ServerModule = { routes: contactRoutes };

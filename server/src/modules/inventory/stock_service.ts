@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { findStockShortages, sumDecimals, type ProductQuantity } from "@tradehall/shared";
 import Big from "big.js";
 import type { Database, Transaction } from "../../db/query";
@@ -93,6 +94,33 @@ export async function moveStock(
     .map(([id, holding]) => ({ id, cost: holding.cost.toFixed() }));
   await setProductCosts(transaction, changedCosts);
   return valueChange;
+}
+
+/** Replaces the product's cost, and posts the change in stock value as an adjustment. */
+export async function revalueStock(
+  transaction: Transaction,
+  stock: LockedStock,
+  productId: string,
+  cost: string,
+  occurredAt: Date
+): Promise<void> {
+  const before = getHolding(stock, productId);
+  if (before.cost.eq(cost)) return;
+  await setProductCosts(transaction, [{ id: productId, cost }]);
+  const [level] = stock.getLevels(productId);
+  if (!level) return;
+  const { id: businessId, currency } = stock.business;
+  const value = calculateHoldingValue({ ...before, cost: new Big(cost) }, currency).minus(
+    calculateHoldingValue(before, currency)
+  );
+  await postJournalEntry(transaction, {
+    businessId,
+    locationId: level.locationId,
+    sourceKind: "stockRevaluation",
+    sourceId: randomUUID(),
+    occurredAt,
+    lines: [debitAccount("inventory", value), creditAccount("stockAdjustments", value)]
+  });
 }
 
 /** Opening stock is the owner's contribution, not an expense. */

@@ -1,4 +1,4 @@
-import type { ProductInput } from "@tradehall/shared";
+import { normalizeBarcode, type ProductInput } from "@tradehall/shared";
 import {
   executeStatement,
   prepareStatement,
@@ -6,9 +6,11 @@ import {
   toColumns,
   type Transaction
 } from "../../db/query";
-import type { ProductRecord } from "./product_schemas";
+import type { NewProductRecord, ProductRecord } from "./product_schemas";
 
 export const SKU_CONSTRAINT = "products_sku_key";
+export const BARCODE_CONSTRAINT = "products_barcode_key";
+export const SUPPLIER_CONSTRAINT = "products_preferred_supplier_fkey";
 
 function toFieldValues(product: ProductInput): unknown[] {
   return [
@@ -21,7 +23,11 @@ function toFieldValues(product: ProductInput): unknown[] {
     product.price,
     product.taxRate,
     product.tracksInventory,
-    product.reorderLevel
+    product.reorderLevel,
+    product.barcode,
+    product.barcode && normalizeBarcode(product.barcode),
+    product.preferredSupplierId,
+    product.photoIds
   ];
 }
 
@@ -29,14 +35,15 @@ function toFieldValues(product: ProductInput): unknown[] {
 export async function insertProduct(
   transaction: Transaction,
   businessId: string,
-  product: ProductRecord,
+  product: NewProductRecord,
   createdAt: Date
 ): Promise<boolean> {
   const insertedCount = await executeStatement(
     transaction,
     `INSERT INTO products (business_id, id, sku, name, type, category, icon, unit, price, tax_rate,
-       tracks_inventory, reorder_level, cost, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+       tracks_inventory, reorder_level, barcode, barcode_key, preferred_supplier_id, photo_ids,
+       cost, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18)
      ON CONFLICT (id) DO NOTHING`,
     [businessId, product.id, ...toFieldValues(product), product.cost, createdAt]
   );
@@ -53,16 +60,28 @@ export async function updateProductFields(
     transaction,
     `UPDATE products
      SET sku = $3, name = $4, type = $5, category = $6, icon = $7, unit = $8, price = $9,
-       tax_rate = $10, tracks_inventory = $11, reorder_level = $12
+       tax_rate = $10, tracks_inventory = $11, reorder_level = $12, barcode = $13,
+       barcode_key = $14, preferred_supplier_id = $15, photo_ids = $16
      WHERE business_id = $1 AND id = $2`,
     [businessId, productId, ...toFieldValues(product)]
   );
 }
 
+export async function updateProductArchived(
+  transaction: Transaction,
+  productId: string,
+  isArchived: boolean
+): Promise<void> {
+  await executeStatement(transaction, "UPDATE products SET is_archived = $2 WHERE id = $1", [
+    productId,
+    isArchived
+  ]);
+}
+
 // Rows are locked in id order so that concurrent transactions cannot deadlock.
 const LOCK_PRODUCTS = prepareStatement(`
   SELECT id, sku, name, type, category, icon, unit, price, tax_rate, tracks_inventory,
-    reorder_level, cost
+    reorder_level, barcode, preferred_supplier_id, photo_ids, cost, is_archived
   FROM products WHERE business_id = $1 AND id = ANY($2)
   ORDER BY id FOR NO KEY UPDATE`);
 

@@ -4,4 +4,7 @@ export interface ProductRecord extends ProductInput {
   id: string;
   /** The moving average for goods that track inventory. */
   cost: string;
+  isArchived: boolean;
 }
+
+export type NewProductRecord = Omit<ProductRecord, "isArchived">;

@@ -5,14 +5,19 @@ import { acquireTransactionLock } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
 import { recordActivity } from "../activity/activity_service";
 import type { Member } from "../businesses/business_schemas";
+import { createUnknownContactError } from "../contacts/contact_service";
+import { setAttachedImages } from "../uploads/media_service";
 import {
+  BARCODE_CONSTRAINT,
   insertProduct,
   selectProductsForUpdate,
   SKU_CONSTRAINT,
+  SUPPLIER_CONSTRAINT,
+  updateProductArchived,
   updateProductCosts,
   updateProductFields
 } from "./product_repository";
-import type { ProductRecord } from "./product_schemas";
+import type { NewProductRecord, ProductRecord } from "./product_schemas";
 
 /** Products that the current transaction has locked. A product's lock also guards its stock. */
 export interface LockedProducts {
@@ -44,30 +49,64 @@ function normalizeProduct(member: Member, productId: string, input: ProductInput
   return {
     ...input,
     sku: input.sku || productId.slice(-8).toUpperCase(),
+    barcode: input.barcode || null,
+    photoIds: [...new Set(input.photoIds)],
     taxRate: member.business.isTaxRegistered ? input.taxRate : "0",
     tracksInventory,
     reorderLevel: tracksInventory ? input.reorderLevel : null
   };
 }
 
-function translateSkuConflict(error: unknown, sku: string): never {
-  if (!isConstraintViolation(error, SKU_CONSTRAINT)) throw error;
-  throw new ApiError("DUPLICATE_SKU", `sku ${sku} belongs to another product`, { field: "sku" });
+function translateConstraintViolation(error: unknown, product: ProductInput): never {
+  if (isConstraintViolation(error, SKU_CONSTRAINT)) {
+    throw new ApiError("DUPLICATE_SKU", `sku ${product.sku} belongs to another product`, {
+      field: "sku"
+    });
+  }
+  if (isConstraintViolation(error, BARCODE_CONSTRAINT)) {
+    throw new ApiError(
+      "DUPLICATE_BARCODE",
+      `barcode ${product.barcode} belongs to another product`,
+      { field: "barcode" }
+    );
+  }
+  if (isConstraintViolation(error, SUPPLIER_CONSTRAINT)) {
+    throw createUnknownContactError(product.preferredSupplierId, "preferredSupplierId");
+  }
+  throw error;
+}
+
+function attachPhotos(
+  transaction: Transaction,
+  member: Member,
+  productId: string,
+  photoIds: string[]
+): Promise<void> {
+  return setAttachedImages(
+    transaction,
+    { kind: "product", id: productId },
+    photoIds,
+    member.userId
+  );
 }
 
 /** Returns false if `input.id` is already claimed, which makes a retry safe. */
 export async function createProduct(
   transaction: Transaction,
   member: Member,
-  input: ProductRecord,
+  input: NewProductRecord,
   now: Date
 ): Promise<boolean> {
   // Without the lock, a concurrent retry could hit the SKU constraint before the id constraint.
   await acquireTransactionLock(transaction, `product:${input.id}`);
   const product = { ...input, ...normalizeProduct(member, input.id, input) };
-  return insertProduct(transaction, member.business.id, product, now).catch(error =>
-    translateSkuConflict(error, product.sku)
+  const isCreated = await insertProduct(transaction, member.business.id, product, now).catch(
+    error => translateConstraintViolation(error, product)
   );
+  if (isCreated && product.photoIds.length > 0) {
+    await attachPhotos(transaction, member, product.id, product.photoIds);
+  }
+  return isCreated;
 }
 
 /** `current` must be locked. Returns the product as stored. */
@@ -80,8 +119,9 @@ export async function updateProduct(
 ): Promise<ProductInput> {
   const product = normalizeProduct(member, current.id, input);
   await updateProductFields(transaction, member.business.id, current.id, product).catch(error =>
-    translateSkuConflict(error, product.sku)
+    translateConstraintViolation(error, product)
   );
+  await attachPhotos(transaction, member, current.id, product.photoIds);
   if (!new Big(current.price).eq(product.price)) {
     await recordActivity(transaction, member, {
       kind: "priceChanged",
@@ -91,6 +131,25 @@ export async function updateProduct(
     });
   }
   return product;
+}
+
+/** `current` must be locked. An archived product keeps its stock and history. */
+export async function changeProductArchived(
+  transaction: Transaction,
+  member: Member,
+  current: ProductRecord,
+  isArchived: boolean,
+  now: Date
+): Promise<void> {
+  if (current.isArchived === isArchived) return;
+  await updateProductArchived(transaction, current.id, isArchived);
+  if (!isArchived) return;
+  await recordActivity(transaction, member, {
+    kind: "productArchived",
+    subjectId: current.id,
+    parameters: { name: current.name },
+    occurredAt: now
+  });
 }
 
 /** The products must be locked. */

@@ -10,7 +10,8 @@ export async function countLowStockProducts(
     `SELECT count(*)::integer AS product_count
      FROM products product
      LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = $2
-     WHERE product.business_id = $1 AND coalesce(level.quantity, 0) <= product.reorder_level`,
+     WHERE product.business_id = $1 AND NOT product.is_archived
+       AND coalesce(level.quantity, 0) <= product.reorder_level`,
     [businessId, locationId]
   );
   return productCount;

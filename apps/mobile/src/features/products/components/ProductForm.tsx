@@ -57,6 +57,9 @@ export function ProductForm({ title, product, onSubmit }: ProductFormProps): Rea
     cost: null,
     openingQuantity: null,
     locationId: location.id,
+    barcode: null,
+    preferredSupplierId: product?.preferredSupplier?.id ?? null,
+    photoIds: product?.photos.map(photo => photo.id) ?? [],
     ...product
   });
   const { control } = form;

@@ -1,3 +1,0 @@
-import type { Scanner } from "../../src/platform/scanner";
-
-export const browserScanner: Scanner = {};
