@@ -1,5 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
   <color name="iconBackground">#007A64</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="colorPrimary">#007A64</color>
 </resources>
