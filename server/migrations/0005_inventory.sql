@@ -4,6 +4,9 @@ CREATE TABLE stock_levels (
   location_id uuid NOT NULL,
   -- Always the sum of the moves, and therefore negative when the product is oversold.
   quantity numeric NOT NULL,
+  -- The latest count of this product here. It already includes every move up to counted_at.
+  count_id uuid,
+  counted_at timestamptz(3),
   change_xid xid8 NOT NULL DEFAULT pg_current_xact_id(),
   PRIMARY KEY (product_id, location_id),
   FOREIGN KEY (business_id, product_id) REFERENCES products (business_id, id),
@@ -22,6 +25,8 @@ CREATE TABLE stock_moves (
   reason text NOT NULL
     CHECK (reason IN ('sale', 'refund', 'purchase', 'adjust', 'transfer', 'production')),
   reference_id uuid NOT NULL,
+  -- Set on the move that cancels one which arrived dated before the latest count.
+  is_cancellation boolean NOT NULL DEFAULT false,
   occurred_at timestamptz(3) NOT NULL,
   FOREIGN KEY (business_id, product_id) REFERENCES products (business_id, id),
   FOREIGN KEY (business_id, location_id) REFERENCES locations (business_id, id)

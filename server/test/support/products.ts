@@ -29,8 +29,11 @@ export async function createTestProduct(business, overrides = {}) {
 }
 
 export async function getProductStock(business, product, locationId = business.locationId) {
-  const { body } = await business.owner.client
-    .get(`${business.path}/products/${product.id}`)
-    .expect(200);
-  return body.stock.find(stock => stock.locationId === locationId);
+  const { stock } = await getTestProduct(business, product);
+  return stock.find(level => level.locationId === locationId);
+}
+
+export async function getTestProduct(business, product) {
+  return (await business.owner.client.get(`${business.path}/products/${product.id}`).expect(200))
+    .body;
 }

@@ -5,6 +5,9 @@ export interface StockLevel {
   locationId: string;
   /** The sum of the moves, which is negative when the product is oversold. */
   quantity: string;
+  /** The latest count, which includes every move up to `countedAt`. */
+  countId: string | null;
+  countedAt: string | null;
 }
 
 export interface StockChange {
@@ -20,4 +23,24 @@ export interface StockEvent {
   referenceId: string;
   occurredAt: Date;
   changes: StockChange[];
+}
+
+export interface StockMove extends StockChange {
+  reason: StockMoveReason;
+  referenceId: string;
+  occurredAt: Date;
+  isCancellation: boolean;
+}
+
+export interface CountedQuantity {
+  productId: string;
+  qty: string;
+  countedAt: Date;
+}
+
+export interface StockCount {
+  id: string;
+  locationId: string;
+  /** At most one for each product. */
+  lines: CountedQuantity[];
 }

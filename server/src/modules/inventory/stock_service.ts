@@ -1,21 +1,20 @@
 import { randomUUID } from "node:crypto";
-import { findStockShortages, sumDecimals, type ProductQuantity } from "@tradehall/shared";
+import { findStockShortages, type ProductQuantity } from "@tradehall/shared";
 import Big from "big.js";
 import type { Database, Transaction } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import type { Business } from "../businesses/business_schemas";
+import type { AccountKey } from "../ledger/chart_of_accounts";
+import type { JournalEntry } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
-import { lockProducts, setProductCosts, type LockedProducts } from "../products/product_service";
-import { insertStockMoves, selectStockLevels } from "./stock_repository";
-import type { StockChange, StockEvent, StockLevel } from "./stock_schemas";
-import { applyChangeToHolding, calculateHoldingValue, type Holding } from "./stock_valuation";
+import { lockProducts, setProductCosts } from "../products/product_service";
+import { findLevel, getHolding, type LockedStock } from "./locked_stock";
+import { createMoveBatch } from "./move_batch";
+import { selectStockLevels } from "./stock_repository";
+import type { StockChange, StockEvent, StockLevel, StockMove } from "./stock_schemas";
+import { calculateHoldingValue } from "./stock_valuation";
 
-/** Locked products with their levels at the time of locking. It serves one `moveStock` call. */
-export interface LockedStock extends LockedProducts {
-  business: Business;
-  /** Returns the product's level at each location that has one. */
-  getLevels(productId: string): StockLevel[];
-}
+export type { LockedStock };
 
 export function getStockLevels(database: Database, productIds: string[]): Promise<StockLevel[]> {
   return selectStockLevels(database, productIds);
@@ -44,7 +43,7 @@ export function findShortageError(
   if (stock.business.allowsNegativeStock) return null;
   const [shortage] = findStockShortages(lines, productId => {
     if (!stock.getProduct(productId).tracksInventory) return null;
-    return stock.getLevels(productId).find(level => level.locationId === locationId)?.quantity ?? 0;
+    return findLevel(stock, productId, locationId)?.quantity ?? 0;
   });
   if (!shortage) return null;
   const { productId, requestedQuantity, availableQuantity } = shortage;
@@ -55,45 +54,66 @@ export function findShortageError(
   );
 }
 
-function getHolding(stock: LockedStock, productId: string): Holding {
-  return {
-    quantity: sumDecimals(stock.getLevels(productId).map(level => level.quantity)),
-    cost: new Big(stock.getProduct(productId).cost)
-  };
+function isIncludedInCount(stock: LockedStock, move: StockMove): boolean {
+  const countedAt = findLevel(stock, move.productId, move.locationId)?.countedAt;
+  return countedAt != null && move.occurredAt <= new Date(countedAt);
 }
 
 /**
  * Writes the moves of the products that track inventory, and updates their levels and costs.
  * Returns the change in stock value, which the caller must post to the inventory account.
+ *
+ * A move dated up to the product's latest count is already part of the counted quantity. An
+ * opposite move cancels it, and this function posts that move's value itself.
  */
 export async function moveStock(
   transaction: Transaction,
   stock: LockedStock,
-  event: StockEvent
+  { changes, ...event }: StockEvent
 ): Promise<Big> {
-  const { currency } = stock.business;
-  const changes = event.changes.filter(
-    change => stock.getProduct(change.productId).tracksInventory && !new Big(change.delta).eq(0)
-  );
-  if (changes.length === 0) return new Big(0);
+  const moves = changes
+    .filter(change => stock.getProduct(change.productId).tracksInventory)
+    .map(change => ({ ...change, ...event, isCancellation: false }));
+  const batch = createMoveBatch(stock);
+  const valueChange = batch.addMoves(moves);
 
-  const holdings = new Map<string, Holding>();
-  let valueChange = new Big(0);
-  for (const change of changes) {
-    const before = holdings.get(change.productId) ?? getHolding(stock, change.productId);
-    const after = applyChangeToHolding(before, change);
-    holdings.set(change.productId, after);
-    valueChange = valueChange
-      .plus(calculateHoldingValue(after, currency))
-      .minus(calculateHoldingValue(before, currency));
+  const lateMoves = moves.filter(move => isIncludedInCount(stock, move));
+  for (const locationId of new Set(lateMoves.map(move => move.locationId))) {
+    const referenceId = randomUUID();
+    const cancellations = lateMoves
+      .filter(move => move.locationId === locationId)
+      .map(({ productId, delta, occurredAt }): StockMove => ({
+        productId,
+        locationId,
+        delta: new Big(delta).neg().toFixed(),
+        reason: "adjust",
+        referenceId,
+        occurredAt,
+        isCancellation: true
+      }));
+    await postStockValueChange(transaction, batch.addMoves(cancellations), "stockAdjustments", {
+      businessId: stock.business.id,
+      locationId,
+      sourceKind: "stockMoveCancellation",
+      sourceId: referenceId,
+      occurredAt: event.occurredAt
+    });
   }
-
-  await insertStockMoves(transaction, stock.business.id, { ...event, changes });
-  const changedCosts = [...holdings]
-    .filter(([id, holding]) => !holding.cost.eq(stock.getProduct(id).cost))
-    .map(([id, holding]) => ({ id, cost: holding.cost.toFixed() }));
-  await setProductCosts(transaction, changedCosts);
+  await batch.writeMoves(transaction);
   return valueChange;
+}
+
+/** Posts `valueChange` to the inventory account, against `oppositeAccountKey`. */
+export function postStockValueChange(
+  transaction: Transaction,
+  valueChange: Big,
+  oppositeAccountKey: AccountKey,
+  entry: Omit<JournalEntry, "lines">
+): Promise<void> {
+  return postJournalEntry(transaction, {
+    ...entry,
+    lines: [debitAccount("inventory", valueChange), creditAccount(oppositeAccountKey, valueChange)]
+  });
 }
 
 /** Replaces the product's cost, and posts the change in stock value as an adjustment. */
@@ -113,13 +133,12 @@ export async function revalueStock(
   const value = calculateHoldingValue({ ...before, cost: new Big(cost) }, currency).minus(
     calculateHoldingValue(before, currency)
   );
-  await postJournalEntry(transaction, {
+  await postStockValueChange(transaction, value, "stockAdjustments", {
     businessId,
     locationId: level.locationId,
     sourceKind: "stockRevaluation",
     sourceId: randomUUID(),
-    occurredAt,
-    lines: [debitAccount("inventory", value), creditAccount("stockAdjustments", value)]
+    occurredAt
   });
 }
 
@@ -137,12 +156,11 @@ export async function recordOpeningStock(
     occurredAt,
     changes: [change]
   });
-  await postJournalEntry(transaction, {
+  await postStockValueChange(transaction, value, "ownersEquity", {
     businessId: business.id,
     locationId: change.locationId,
     sourceKind: "openingStock",
     sourceId: change.productId,
-    occurredAt,
-    lines: [debitAccount("inventory", value), creditAccount("ownersEquity", value)]
+    occurredAt
   });
 }
