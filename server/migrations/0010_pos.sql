@@ -15,6 +15,7 @@ CREATE TABLE shifts (
   CHECK ((state = 'closed') = (closed_at IS NOT NULL))
 );
 CREATE UNIQUE INDEX ON shifts (business_id, device_id) WHERE state = 'open';
+CREATE INDEX ON shifts (location_id, opened_at, id);
 
 CREATE TABLE sales (
   id uuid PRIMARY KEY,
@@ -22,6 +23,7 @@ CREATE TABLE sales (
   location_id uuid NOT NULL,
   shift_id uuid NOT NULL,
   user_id uuid NOT NULL REFERENCES users,
+  contact_id uuid,
   -- Not unique: a device restored from a backup can repeat a number.
   number text NOT NULL,
   prices_include_tax boolean NOT NULL,
@@ -33,10 +35,12 @@ CREATE TABLE sales (
   received_at timestamptz(3) NOT NULL CHECK (received_at >= created_at),
   UNIQUE (business_id, id),
   FOREIGN KEY (business_id, location_id) REFERENCES locations (business_id, id),
-  FOREIGN KEY (business_id, shift_id) REFERENCES shifts (business_id, id)
+  FOREIGN KEY (business_id, shift_id) REFERENCES shifts (business_id, id),
+  FOREIGN KEY (business_id, contact_id) REFERENCES contacts (business_id, id)
 );
 CREATE INDEX ON sales (location_id, created_at, id);
 CREATE INDEX ON sales (shift_id);
+CREATE INDEX ON sales (contact_id, created_at) WHERE contact_id IS NOT NULL;
 
 CREATE TABLE sale_lines (
   business_id uuid NOT NULL,
@@ -61,7 +65,7 @@ CREATE TABLE sale_tenders (
   business_id uuid NOT NULL,
   sale_id uuid NOT NULL,
   line_number smallint NOT NULL,
-  method text NOT NULL CHECK (method IN ('cash', 'card')),
+  method text NOT NULL CHECK (method IN ('cash', 'card', 'account')),
   amount numeric NOT NULL CHECK (amount > 0),
   PRIMARY KEY (sale_id, line_number),
   FOREIGN KEY (business_id, sale_id) REFERENCES sales (business_id, id)
@@ -72,8 +76,11 @@ CREATE TABLE flagged_sales (
   business_id uuid NOT NULL,
   sale_id uuid PRIMARY KEY,
   reasons text[] NOT NULL,
+  -- Null until a manager has reviewed the sale.
+  reviewer_user_id uuid REFERENCES users,
   FOREIGN KEY (business_id, sale_id) REFERENCES sales (business_id, id)
 );
+CREATE INDEX ON flagged_sales (business_id);
 
 -- A completed sale of a removed member. It posts nothing until a manager approves it.
 CREATE TABLE held_sales (
@@ -81,6 +88,8 @@ CREATE TABLE held_sales (
   business_id uuid NOT NULL REFERENCES businesses,
   user_id uuid NOT NULL REFERENCES users,
   device_id uuid NOT NULL REFERENCES devices,
+  location_id uuid NOT NULL,
+  total numeric NOT NULL,
   sale jsonb NOT NULL,
   received_at timestamptz(3) NOT NULL
 );

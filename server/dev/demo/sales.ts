@@ -52,6 +52,7 @@ export async function createDemoSales(context: ServerContext, demo: DemoData): P
         id: randomUUID(),
         businessId: business.id,
         shift,
+        contactId: null,
         number: formatDocumentNumber({
           prefix: "POS",
           year: createdAt.getFullYear(),

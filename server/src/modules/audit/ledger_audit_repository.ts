@@ -55,6 +55,7 @@ export async function selectStockValue(
   return stockValue;
 }
 
+/** Net of refunds. */
 export function selectSalesTotals(
   database: Database,
   businessId: string
@@ -62,7 +63,44 @@ export function selectSalesTotals(
   return queryRow(
     database,
     `SELECT coalesce(sum(subtotal), 0) AS subtotal, coalesce(sum(tax), 0) AS tax
-     FROM sales WHERE business_id = $1`,
+     FROM (SELECT subtotal, tax FROM sales WHERE business_id = $1
+           UNION ALL
+           SELECT -subtotal, -tax FROM refunds WHERE business_id = $1) record`,
+    [businessId]
+  );
+}
+
+/** Net of refunds. `cashShortfall` is what tenders and counted drawers lack. */
+export function selectPaymentTotals(
+  database: Database,
+  businessId: string
+): Promise<{ card: string; account: string; cashShortfall: string }> {
+  return queryRow(
+    database,
+    `SELECT coalesce(sum(amount) FILTER (WHERE method = 'card'), 0) AS card,
+       coalesce(sum(amount) FILTER (WHERE method = 'account'), 0) AS account,
+       (SELECT coalesce(sum(total), 0) FROM sales WHERE business_id = $1)
+         - coalesce(sum(amount) FILTER (WHERE amount > 0), 0)
+         + (SELECT coalesce(sum(expected_cash - counted_cash), 0)
+            FROM shifts JOIN shift_cash ON shift_id = id WHERE business_id = $1) AS cash_shortfall
+     FROM shift_payments WHERE business_id = $1`,
+    [businessId]
+  );
+}
+
+export function selectMismatchedReceivables(
+  database: Database,
+  businessId: string
+): Promise<{ contactId: string; balance: string; expectedBalance: string }[]> {
+  return queryRows(
+    database,
+    `SELECT contact_id, coalesce(journal.total, 0) AS balance, coalesce(payment.total, 0) AS expected_balance
+     FROM (SELECT contact_id, sum(amount) AS total FROM journal_lines
+           WHERE business_id = $1 AND account_key = 'receivables' AND contact_id IS NOT NULL
+           GROUP BY contact_id) journal
+     FULL JOIN (SELECT contact_id, sum(amount) AS total FROM shift_payments
+                WHERE business_id = $1 AND method = 'account' GROUP BY contact_id) payment USING (contact_id)
+     WHERE coalesce(journal.total, 0) <> coalesce(payment.total, 0)`,
     [businessId]
   );
 }

@@ -8,7 +8,9 @@ import type { AccountKey } from "../ledger/chart_of_accounts";
 import { getAccountBalance } from "../ledger/ledger_service";
 import {
   selectBusinessCurrency,
+  selectMismatchedReceivables,
   selectMismatchedStockLevels,
+  selectPaymentTotals,
   selectSalesTotals,
   selectStockValue,
   selectUnbalancedEntries
@@ -25,12 +27,15 @@ async function calculateExpectedBalances(
   );
   const stockValue = await selectStockValue(transaction, businessId, getCurrencyDigits(currency));
   const sales = await selectSalesTotals(transaction, businessId);
+  const payments = await selectPaymentTotals(transaction, businessId);
   return [
     ["inventory", new Big(stockValue)],
     ["sales", new Big(sales.subtotal).neg()],
     ["taxCollected", new Big(sales.tax).neg()],
-    // No kind of record is left unpaid, so nothing can be owed in either direction.
-    ["receivables", new Big(0)],
+    ["card", new Big(payments.card)],
+    ["cashDifferences", new Big(payments.cashShortfall)],
+    ["receivables", new Big(payments.account)],
+    // No kind of record leaves the business owing a supplier.
     ["payables", new Big(0)]
   ];
 }
@@ -45,6 +50,11 @@ export function verifyLedger(pool: Pool, businessId: string): Promise<string[]> 
     for (const level of await selectMismatchedStockLevels(transaction, businessId)) {
       discrepancies.push(
         `productId ${level.productId} at locationId ${level.locationId} has level ${level.quantity}, expected ${level.moveTotal}`
+      );
+    }
+    for (const receivable of await selectMismatchedReceivables(transaction, businessId)) {
+      discrepancies.push(
+        `contactId ${receivable.contactId} owes ${receivable.balance}, expected ${receivable.expectedBalance}`
       );
     }
     for (const [accountKey, expectedBalance] of await calculateExpectedBalances(

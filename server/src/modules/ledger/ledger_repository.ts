@@ -34,9 +34,9 @@ const INSERT_JOURNAL_ENTRY = prepareStatement(`
     VALUES ($1, $2, $3, $4, $5)
     RETURNING id
   )
-  INSERT INTO journal_lines (business_id, entry_id, account_key, amount, line_number)
+  INSERT INTO journal_lines (business_id, entry_id, account_key, amount, contact_id, line_number)
   SELECT $1, entry.id, line.*
-  FROM entry, unnest($6::text[], $7::numeric[]) WITH ORDINALITY AS line`);
+  FROM entry, unnest($6::text[], $7::numeric[], $8::uuid[]) WITH ORDINALITY AS line`);
 
 export async function insertJournalEntry(
   transaction: Transaction,
@@ -49,7 +49,8 @@ export async function insertJournalEntry(
     entry.sourceId,
     entry.occurredAt,
     entry.lines.map(line => line.accountKey),
-    entry.lines.map(line => line.amount.toFixed())
+    entry.lines.map(line => line.amount.toFixed()),
+    entry.lines.map(line => line.contactId)
   ]);
 }
 
@@ -63,6 +64,22 @@ export async function selectAccountBalance(
     `SELECT coalesce(sum(amount), 0) AS balance FROM journal_lines
      WHERE business_id = $1 AND account_key = $2`,
     [businessId, accountKey]
+  );
+  return balance;
+}
+
+export async function selectReceivableBalance(
+  database: Database,
+  contactId: string,
+  locationIds: string[]
+): Promise<string> {
+  const { balance } = await queryRow<{ balance: string }>(
+    database,
+    `SELECT coalesce(sum(line.amount), 0) AS balance
+     FROM journal_lines line
+     JOIN journal_entries entry ON entry.business_id = line.business_id AND entry.id = line.entry_id
+     WHERE line.contact_id = $1 AND line.account_key = 'receivables' AND entry.location_id = ANY($2)`,
+    [contactId, locationIds]
   );
   return balance;
 }

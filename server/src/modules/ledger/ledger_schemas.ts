@@ -5,6 +5,8 @@ export interface JournalLine {
   accountKey: AccountKey;
   /** Positive for a debit and negative for a credit. */
   amount: Big;
+  /** Who owes the amount, on a receivables line. */
+  contactId?: string | null;
 }
 
 export interface JournalEntry {

@@ -1,7 +1,12 @@
 import Big from "big.js";
 import type { Database, Transaction } from "../../db/query";
 import { BUILT_IN_ACCOUNT_TYPES, getCashAccountKey, type AccountKey } from "./chart_of_accounts";
-import { insertAccounts, insertJournalEntry, selectAccountBalance } from "./ledger_repository";
+import {
+  insertAccounts,
+  insertJournalEntry,
+  selectAccountBalance,
+  selectReceivableBalance
+} from "./ledger_repository";
 import type { JournalEntry, JournalLine } from "./ledger_schemas";
 
 export function createBuiltInAccounts(transaction: Transaction, businessId: string): Promise<void> {
@@ -43,4 +48,13 @@ export async function getAccountBalance(
   accountKey: AccountKey
 ): Promise<Big> {
   return new Big(await selectAccountBalance(database, businessId, accountKey));
+}
+
+/** Returns what the contact owes from entries at `locationIds`. */
+export async function getReceivableBalance(
+  database: Database,
+  contactId: string,
+  locationIds: string[]
+): Promise<Big> {
+  return new Big(await selectReceivableBalance(database, contactId, locationIds));
 }

@@ -12,6 +12,15 @@ import type { Member } from "../businesses/business_schemas";
 import { findShortageError, type LockedStock } from "../inventory/stock_service";
 import type { SaleInput } from "./sale_schemas";
 
+export function assertPayableAmount(amount: string, currency: string, field: string): void {
+  if (!isPayableAmount(amount, currency))
+    throw new ApiError(
+      "VALIDATION_FAILED",
+      `${field} ${amount} has more decimals than ${currency}`,
+      { field }
+    );
+}
+
 /** Refuses amounts that no register can produce and that the ledger could not hold. */
 export function assertValidAmounts(sale: SaleInput, currency: string): void {
   sale.lines.forEach((line, index) => {
@@ -23,11 +32,13 @@ export function assertValidAmounts(sale: SaleInput, currency: string): void {
       throw new ApiError("VALIDATION_FAILED", detail, { field: `lines.${index}.discountAmount` });
     }
   });
-  sale.tenders.forEach(({ amount }, index) => {
-    if (!isPayableAmount(amount, currency) || new Big(amount).eq(0)) {
-      const detail = `amount ${amount} is not a positive ${currency} amount`;
-      throw new ApiError("VALIDATION_FAILED", detail, { field: `tenders.${index}.amount` });
-    }
+  sale.tenders.forEach(({ method, amount }, index) => {
+    assertPayableAmount(amount, currency, `tenders.${index}.amount`);
+    if (method === "account" && !sale.contactId)
+      throw new ApiError(
+        "CUSTOMER_REQUIRED",
+        `tenders.${index} has method account, but contactId is null`
+      );
   });
 }
 

@@ -1,12 +1,40 @@
-import { idSchema } from "@tradehall/shared";
-import { z } from "zod";
+import { calculateUnrefundedSale, toAmountString } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
-import { requireRecord } from "../../http/api_error";
+import { ApiError, requireRecord } from "../../http/api_error";
 import { loadPage, type Page } from "../../http/pagination";
-import { assertLocationAccess } from "../businesses/access_service";
-import type { Member } from "../businesses/business_schemas";
-import { selectSale, selectSalePage } from "./sale_read_repository";
-import type { Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
+import { assertLocationAccess, getLocationIds } from "../businesses/access_service";
+import type { Business, Member } from "../businesses/business_schemas";
+import { getReceivableBalance } from "../ledger/ledger_service";
+import {
+  isContactKnown,
+  selectAccountSales,
+  selectSale,
+  selectSalePage
+} from "./sale_read_repository";
+import { selectHeldSale } from "./sale_review_repository";
+import type { ContactAccount, Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
+import { timeKeySchema, type TimeKey } from "./time_key";
+
+const ACCOUNT_SALE_COUNT = 20;
+
+async function findHeldSale(
+  context: ServerContext,
+  business: Business,
+  saleId: string
+): Promise<Sale | null> {
+  const heldSale = await selectHeldSale(context.pool, business.id, saleId);
+  if (!heldSale) return null;
+  const { sale, userId, cashierName, contactName } = heldSale;
+  return {
+    ...sale,
+    ...calculateUnrefundedSale(sale, business.currency),
+    locationId: sale.shift.locationId,
+    userId,
+    cashierName,
+    contactName,
+    isHeld: true
+  };
+}
 
 export async function getSale(
   context: ServerContext,
@@ -14,7 +42,8 @@ export async function getSale(
   saleId: string
 ): Promise<Sale> {
   const sale = requireRecord(
-    await selectSale(context.pool, member.business.id, saleId),
+    (await selectSale(context.pool, member.business.id, saleId)) ??
+      (await findHeldSale(context, member.business, saleId)),
     `saleId ${saleId}`
   );
   assertLocationAccess(member, sale.locationId);
@@ -25,10 +54,24 @@ export function listSales(
   context: ServerContext,
   query: SaleListQuery
 ): Promise<Page<SaleSummary>> {
-  return loadPage<SaleSummary, [string, string]>(query, {
-    keySchema: z.tuple([z.iso.datetime(), idSchema]),
+  return loadPage<SaleSummary, TimeKey>(query, {
+    keySchema: timeKeySchema,
     getKey: sale => [sale.createdAt, sale.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectSalePage(context.pool, query.locationId, afterKey, rowLimit)
+    selectRows: (afterKey, rowLimit) => selectSalePage(context.pool, query, afterKey, rowLimit)
   });
+}
+
+export async function getContactAccount(
+  { pool }: ServerContext,
+  member: Member,
+  contactId: string
+): Promise<ContactAccount> {
+  if (!(await isContactKnown(pool, member.business.id, contactId)))
+    throw new ApiError("NOT_FOUND", `contactId ${contactId} does not exist`);
+  const locationIds = getLocationIds(member);
+  const balance = await getReceivableBalance(pool, contactId, locationIds);
+  return {
+    balance: toAmountString(balance, member.business.currency),
+    sales: await selectAccountSales(pool, contactId, locationIds, ACCOUNT_SALE_COUNT)
+  };
 }

@@ -1,8 +1,14 @@
-import { queryOptionalRow, queryRows, type Database } from "../../db/query";
-import type { Sale, SaleSummary } from "./sale_schemas";
+import { queryOptionalRow, queryRows, toContainsPattern, type Database } from "../../db/query";
+import type { Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
+import type { TimeKey } from "./time_key";
+
+export type StoredSaleLine = Sale["lines"][number] & { unitCost: string };
+export type StoredSale = Omit<Sale, "lines"> & { lines: StoredSaleLine[] };
 
 const SUMMARY_COLUMNS = `
   sale.id, sale.location_id, sale.number, sale.total, sale.created_at,
+  (SELECT name FROM contacts WHERE id = sale.contact_id) AS contact_name,
+  (SELECT coalesce(sum(total), 0) FROM refunds WHERE sale_id = sale.id) AS refunded_total,
   (SELECT coalesce(json_agg(
       json_build_object('method', method, 'amount', amount::text) ORDER BY line_number), '[]')
    FROM sale_tenders WHERE sale_id = sale.id) AS tenders`;
@@ -11,17 +17,26 @@ export function selectSale(
   database: Database,
   businessId: string,
   saleId: string
-): Promise<Sale | null> {
+): Promise<StoredSale | null> {
   return queryOptionalRow(
     database,
     `SELECT ${SUMMARY_COLUMNS}, sale.user_id, cashier.name AS cashier_name, sale.prices_include_tax,
-       sale.subtotal, sale.tax, sale.cash_received,
+       sale.subtotal, sale.tax, sale.cash_received, sale.contact_id, false AS is_held,
        (SELECT json_agg(json_build_object(
            'productId', product_id, 'description', description, 'qty', qty::text,
            'unitPrice', unit_price::text, 'taxRate', tax_rate::text,
-           'discountPct', discount_pct::text, 'discountAmount', discount_amount::text
+           'discountPct', discount_pct::text, 'discountAmount', discount_amount::text,
+           'unitCost', unit_cost::text, 'tax', tax::text, 'total', (subtotal + tax)::text,
+           'refundedQty', (SELECT coalesce(sum(qty), 0)::text FROM refund_lines
+                           WHERE sale_id = line.sale_id AND line_number = line.line_number)
          ) ORDER BY line_number)
-        FROM sale_lines WHERE sale_id = sale.id) AS lines
+        FROM sale_lines line WHERE sale_id = sale.id) AS lines,
+       (SELECT coalesce(json_agg(json_build_object(
+           'id', id, 'total', total::text, 'accountAmount', account_amount::text, 'method', method,
+           'restocksItems', restocks_items, 'note', note,
+           'createdAt', to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+         ) ORDER BY created_at, id), '[]')
+        FROM refunds WHERE sale_id = sale.id) AS refunds
      FROM sales sale
      JOIN users cashier ON cashier.id = sale.user_id
      WHERE sale.business_id = $1 AND sale.id = $2`,
@@ -31,8 +46,8 @@ export function selectSale(
 
 export function selectSalePage(
   database: Database,
-  locationId: string,
-  afterKey: [createdAt: string, id: string] | null,
+  { locationId, search }: SaleListQuery,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<SaleSummary[]> {
   return queryRows(
@@ -40,8 +55,41 @@ export function selectSalePage(
     `SELECT ${SUMMARY_COLUMNS} FROM sales sale
      WHERE sale.location_id = $1
        AND ($2::timestamptz IS NULL OR (sale.created_at, sale.id) < ($2, $3))
+       AND ($5 = '' OR sale.number ILIKE $6 OR sale.total::text = replace($5, ',', '.')
+         OR EXISTS (SELECT FROM contacts WHERE id = sale.contact_id AND name ILIKE $6)
+         OR EXISTS (SELECT FROM sale_lines WHERE sale_id = sale.id AND description ILIKE $6))
      ORDER BY sale.created_at DESC, sale.id DESC
      LIMIT $4`,
-    [locationId, afterKey?.[0], afterKey?.[1], rowLimit]
+    [locationId, afterKey?.[0], afterKey?.[1], rowLimit, search, toContainsPattern(search)]
   );
+}
+
+export function selectAccountSales(
+  database: Database,
+  contactId: string,
+  locationIds: string[],
+  rowLimit: number
+): Promise<SaleSummary[]> {
+  return queryRows(
+    database,
+    `SELECT ${SUMMARY_COLUMNS} FROM sales sale
+     WHERE sale.contact_id = $1 AND sale.location_id = ANY($2)
+       AND EXISTS (SELECT FROM sale_tenders WHERE sale_id = sale.id AND method = 'account')
+     ORDER BY sale.created_at DESC, sale.id DESC
+     LIMIT $3`,
+    [contactId, locationIds, rowLimit]
+  );
+}
+
+export async function isContactKnown(
+  database: Database,
+  businessId: string,
+  contactId: string
+): Promise<boolean> {
+  const contact = await queryOptionalRow(
+    database,
+    "SELECT id FROM contacts WHERE business_id = $1 AND id = $2",
+    [businessId, contactId]
+  );
+  return contact !== null;
 }

@@ -1,6 +1,7 @@
 import {
   calculateDocumentTotals,
   sumDecimals,
+  type ErrorCode,
   type NotificationKind,
   type Totals
 } from "@tradehall/shared";
@@ -12,12 +13,11 @@ import type { Caller } from "../../http/route";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { lockStock, moveStock } from "../inventory/stock_service";
-import { getCashAccountKey } from "../ledger/chart_of_accounts";
 import type { JournalLine } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
 import { notifyUsers } from "../notifications/notification_service";
 import { assertValidAmounts, findSaleErrors } from "./sale_checks";
-import { selectSale } from "./sale_read_repository";
+import { isContactKnown, selectSale } from "./sale_read_repository";
 import type { SaleInput } from "./sale_schemas";
 import {
   insertFlaggedSale,
@@ -26,13 +26,21 @@ import {
   insertSaleLines,
   insertSaleTenders
 } from "./sale_write_repository";
-import { findOrCreateShift } from "./shift_service";
+import type { Shift } from "./shift_schemas";
+import { assertShiftOpen, findOrCreateShift } from "./shift_service";
+import { buildTenderLine } from "./tender_accounts";
 
-function buildJournalLines(sale: SaleInput, totals: Totals, stockValueChange: Big): JournalLine[] {
-  const accountKeys = { cash: getCashAccountKey(sale.shift.locationId), card: "card" } as const;
+function buildJournalLines(
+  sale: SaleInput,
+  shift: Shift,
+  totals: Totals,
+  stockValueChange: Big
+): JournalLine[] {
   const tenderedAmount = sumDecimals(sale.tenders.map(tender => tender.amount));
   return [
-    ...sale.tenders.map(tender => debitAccount(accountKeys[tender.method], tender.amount)),
+    ...sale.tenders.map(tender =>
+      buildTenderLine(shift, sale.contactId, tender.method, tender.amount)
+    ),
     // Non-zero only for a completed sale that is flagged with TENDER_MISMATCH.
     debitAccount("cashDifferences", new Big(totals.total).minus(tenderedAmount)),
     creditAccount("sales", totals.subtotal),
@@ -71,19 +79,28 @@ export async function isSaleRecorded(
   return (await selectSale(transaction, sale.businessId, sale.id))?.userId === caller.userId;
 }
 
-/** Records the sale with its stock moves and journal entry, once for each `sale.id`. */
+/**
+ * Records the sale with its stock moves and journal entry, once for each `sale.id`.
+ * Returns the codes of the checks that a completed sale failed.
+ */
 export async function recordSale(
   transaction: Transaction,
   member: Member,
   caller: Caller,
   sale: SaleInput,
   now: Date
-): Promise<void> {
+): Promise<ErrorCode[]> {
   const { business } = member;
   const { locationId } = sale.shift;
   assertValidAmounts(sale, business.currency);
   const totals = calculateDocumentTotals({ ...sale, currency: business.currency });
   const createdAt = clampDeviceTime(sale.createdAt, now);
+
+  if (sale.contactId && !(await isContactKnown(transaction, business.id, sale.contactId)))
+    throw new ApiError(
+      "CUSTOMER_UNKNOWN",
+      `contactId ${sale.contactId} does not exist in businessId ${business.id}`
+    );
 
   const shift = await findOrCreateShift(transaction, business, caller, sale.shift, now);
   if (
@@ -93,7 +110,7 @@ export async function recordSale(
       receivedAt: now
     }))
   ) {
-    if (await isSaleRecorded(transaction, caller, sale)) return;
+    if (await isSaleRecorded(transaction, caller, sale)) return [];
     throw new ApiError("ID_CONFLICT", `id ${sale.id} belongs to another user's sale`);
   }
 
@@ -105,8 +122,7 @@ export async function recordSale(
   const errors = findSaleErrors(member, stock, sale, totals);
   if (!sale.isCompleted) {
     if (errors[0]) throw errors[0];
-    if (shift.state === "closed")
-      throw new ApiError("SHIFT_CLOSED", `shiftId ${shift.id} is closed`);
+    assertShiftOpen(shift);
   }
 
   const lines = sale.lines.map((line, index) => ({
@@ -128,26 +144,31 @@ export async function recordSale(
     sourceKind: "sale",
     sourceId: sale.id,
     occurredAt: createdAt,
-    lines: buildJournalLines(sale, totals, stockValueChange)
+    lines: buildJournalLines(sale, shift, totals, stockValueChange)
   });
+  return errors.map(error => error.problem.code);
+}
 
-  if (errors.length > 0) {
-    await insertFlaggedSale(
-      transaction,
-      sale,
-      errors.map(error => error.problem.code)
-    );
-    await notifyManagers(transaction, "saleFlagged", sale, now);
-  }
+export async function flagSale(
+  transaction: Transaction,
+  sale: SaleInput,
+  reasons: ErrorCode[],
+  now: Date
+): Promise<void> {
+  await insertFlaggedSale(transaction, sale, reasons);
+  await notifyManagers(transaction, "saleFlagged", sale, now);
 }
 
 /** Stores a removed member's completed sale for a manager's approval, and posts nothing. */
 export async function holdSale(
   transaction: Transaction,
+  { business: { currency } }: Member,
   caller: Caller,
   sale: SaleInput,
   now: Date
 ): Promise<void> {
-  if (await insertHeldSale(transaction, caller, sale, now))
+  assertValidAmounts(sale, currency);
+  const { total } = calculateDocumentTotals({ ...sale, currency });
+  if (await insertHeldSale(transaction, caller, sale, total, now))
     await notifyManagers(transaction, "saleHeld", sale, now);
 }

@@ -1,8 +1,11 @@
 import { z } from "zod";
 import { createPageSchema } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
-import { getSale, listSales } from "./sale_history_service";
+import { refundInputSchema } from "./refund_schemas";
+import { refundSale } from "./refund_service";
+import { getContactAccount, getSale, listSales } from "./sale_history_service";
 import {
+  contactAccountSchema,
   saleListQuerySchema,
   saleSchema,
   saleSummarySchema,
@@ -29,7 +32,7 @@ export const saleRoutes = [
     method: "get",
     path: "/businesses/{businessId}/sales",
     operationId: "listSales",
-    summary: "List a location's POS sales, newest first",
+    summary: "Search a location's POS sales, newest first",
     access: "pos.sell",
     query: saleListQuerySchema,
     response: createPageSchema(saleSummarySchema),
@@ -43,5 +46,24 @@ export const saleRoutes = [
     access: "pos.sell",
     response: saleSchema,
     handle: ({ context, member, params }) => getSale(context, member, params.saleId)
+  }),
+  defineRoute({
+    method: "post",
+    path: "/businesses/{businessId}/sales/{saleId}/refunds",
+    operationId: "refundSale",
+    summary: "Refund some or all of a POS sale, idempotently on the refund's id",
+    access: "pos.refund",
+    body: refundInputSchema,
+    handle: ({ context, member, caller, params, body }) =>
+      refundSale(context, member, caller, params.saleId, body)
+  }),
+  defineRoute({
+    method: "get",
+    path: "/businesses/{businessId}/contacts/{contactId}/account",
+    operationId: "getContactAccount",
+    summary: "Get a customer's balance and latest on-account sales",
+    access: "pos.sell",
+    response: contactAccountSchema,
+    handle: ({ context, member, params }) => getContactAccount(context, member, params.contactId)
   })
 ];

@@ -6,6 +6,7 @@ import {
   MAX_SALES_PER_SYNC,
   nameSchema,
   percentageSchema,
+  positiveAmountSchema,
   positiveQuantitySchema,
   taxRateSchema,
   TENDER_METHODS,
@@ -14,7 +15,8 @@ import {
 import { z } from "zod";
 import { problemSchema } from "../../http/api_error";
 import { deviceTimeSchema } from "../../http/device_time";
-import { pageQuerySchema } from "../../http/pagination";
+import { pageQuerySchema, searchSchema } from "../../http/pagination";
+import { refundSchema } from "./refund_schemas";
 import { shiftInputSchema } from "./shift_schemas";
 
 const saleLineSchema = z
@@ -31,7 +33,7 @@ const saleLineSchema = z
 export type SaleLine = z.infer<typeof saleLineSchema>;
 
 const tenderSchema = z
-  .object({ method: z.enum(TENDER_METHODS), amount: amountSchema })
+  .object({ method: z.enum(TENDER_METHODS), amount: positiveAmountSchema })
   .meta({ id: "Tender" });
 export type Tender = z.infer<typeof tenderSchema>;
 
@@ -40,6 +42,10 @@ export const saleInputSchema = z
     id: idSchema,
     businessId: idSchema,
     shift: shiftInputSchema,
+    contactId: idSchema
+      .nullable()
+      .default(null)
+      .describe("The customer. Required for an account tender."),
     number: createTextSchema(40).min(1),
     createdAt: deviceTimeSchema,
     isCompleted: z
@@ -78,6 +84,8 @@ export const saleSummarySchema = z
     locationId: z.uuid(),
     number: z.string(),
     total: z.string(),
+    refundedTotal: z.string(),
+    contactName: z.string().nullable(),
     createdAt: z.iso.datetime(),
     tenders: z.array(tenderSchema)
   })
@@ -93,10 +101,31 @@ export const saleSchema = z
     subtotal: z.string(),
     tax: z.string(),
     cashReceived: z.string().nullable(),
-    lines: z.array(saleLineSchema)
+    contactId: z.uuid().nullable(),
+    isHeld: z.boolean().describe("Whether the sale awaits a manager's approval."),
+    lines: z.array(
+      z.object({
+        ...saleLineSchema.shape,
+        tax: z.string(),
+        total: z.string(),
+        refundedQty: z.string()
+      })
+    ),
+    refunds: z.array(refundSchema)
   })
   .meta({ id: "Sale" });
 export type Sale = z.infer<typeof saleSchema>;
 
-export const saleListQuerySchema = pageQuerySchema.extend({ locationId: idSchema });
+export const saleListQuerySchema = pageQuerySchema.extend({
+  locationId: idSchema,
+  search: searchSchema
+});
 export type SaleListQuery = z.infer<typeof saleListQuerySchema>;
+
+export const contactAccountSchema = z
+  .object({
+    balance: z.string().describe("What the contact owes at the member's locations."),
+    sales: z.array(saleSummarySchema).describe("The latest on-account sales.")
+  })
+  .meta({ id: "ContactAccount" });
+export type ContactAccount = z.infer<typeof contactAccountSchema>;

@@ -3,7 +3,7 @@ import { runInTransaction } from "../../db/transaction";
 import { ApiError, parseInput } from "../../http/api_error";
 import type { Caller } from "../../http/route";
 import { createNotAMemberError, findMember } from "../businesses/access_service";
-import { holdSale, isSaleRecorded, recordSale } from "./sale_recording_service";
+import { flagSale, holdSale, isSaleRecorded, recordSale } from "./sale_recording_service";
 import { saleInputSchema, type SaleInput, type SaleSyncResult } from "./sale_schemas";
 
 function syncSale(
@@ -15,13 +15,14 @@ function syncSale(
   return runInTransaction(context.pool, async transaction => {
     const member = await findMember(transaction, sale.businessId, caller.userId);
     if (member?.status === "active") {
-      await recordSale(transaction, member, caller, sale, now);
+      const reasons = await recordSale(transaction, member, caller, sale, now);
+      if (reasons.length > 0) await flagSale(transaction, sale, reasons, now);
       return "recorded";
     }
     if (await isSaleRecorded(transaction, caller, sale)) return "recorded";
     if (!member?.hasJoined || !sale.isCompleted)
       throw createNotAMemberError(sale.businessId, caller.userId);
-    await holdSale(transaction, caller, sale, now);
+    await holdSale(transaction, member, caller, sale, now);
     return "held";
   });
 }

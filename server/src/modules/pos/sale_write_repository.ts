@@ -11,8 +11,8 @@ export interface SaleStamp {
 
 const INSERT_SALE = prepareStatement(`
   INSERT INTO sales (business_id, id, location_id, shift_id, number, prices_include_tax, cash_received,
-    subtotal, tax, total, user_id, created_at, received_at)
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+    subtotal, tax, total, user_id, created_at, received_at, contact_id)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
   ON CONFLICT DO NOTHING`);
 
 /** Claims `sale.id`. Returns false if it is taken, after waiting for a concurrent claim to end. */
@@ -35,7 +35,8 @@ export async function insertSale(
     totals.total,
     stamp.userId,
     stamp.createdAt,
-    stamp.receivedAt
+    stamp.receivedAt,
+    sale.contactId
   ]);
   return insertedCount === 1;
 }
@@ -98,14 +99,24 @@ export async function insertHeldSale(
   transaction: Transaction,
   caller: Caller,
   sale: SaleInput,
+  total: string,
   receivedAt: Date
 ): Promise<boolean> {
   const insertedCount = await executeStatement(
     transaction,
-    `INSERT INTO held_sales (id, business_id, user_id, device_id, sale, received_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO held_sales (id, business_id, user_id, device_id, location_id, total, sale, received_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT DO NOTHING`,
-    [sale.id, sale.businessId, caller.userId, caller.deviceId, sale, receivedAt]
+    [
+      sale.id,
+      sale.businessId,
+      caller.userId,
+      caller.deviceId,
+      sale.shift.locationId,
+      total,
+      sale,
+      receivedAt
+    ]
   );
   return insertedCount === 1;
 }

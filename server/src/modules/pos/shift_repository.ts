@@ -6,18 +6,23 @@ import {
   type Transaction
 } from "../../db/query";
 import type { Caller } from "../../http/route";
+import type { Member } from "../businesses/business_schemas";
 import type { Shift } from "./shift_schemas";
 
-const SHIFT_SELECT = "SELECT id, location_id, user_id, state, open_float, opened_at FROM shifts";
+const SHIFT_SELECT =
+  "SELECT id, location_id, user_id, state, open_float, opened_at, closed_at, counted_cash FROM shifts";
 
-const SELECT_SHIFT = prepareStatement(`${SHIFT_SELECT} WHERE business_id = $1 AND id = $2`);
+const SELECT_SHIFT = prepareStatement(
+  `${SHIFT_SELECT} WHERE business_id = $1 AND id = $2 FOR SHARE`
+);
 
-export function selectShift(
-  database: Database,
+/** The lock makes a concurrent close wait, so that its count includes this transaction's cash. */
+export function selectShiftForShare(
+  transaction: Transaction,
   businessId: string,
   shiftId: string
 ): Promise<Shift | null> {
-  return queryOptionalRow(database, SELECT_SHIFT, [businessId, shiftId]);
+  return queryOptionalRow(transaction, SELECT_SHIFT, [businessId, shiftId]);
 }
 
 export function selectOpenShift(
@@ -76,4 +81,55 @@ export async function closeShiftWithoutCount(
     "UPDATE shifts SET state = 'closed', closed_at = $2 WHERE id = $1 AND state = 'open'",
     [shiftId, closedAt]
   );
+}
+
+export function selectShiftForUpdate(
+  transaction: Transaction,
+  businessId: string,
+  shiftId: string
+): Promise<Shift | null> {
+  return queryOptionalRow(
+    transaction,
+    `${SHIFT_SELECT} WHERE business_id = $1 AND id = $2 FOR NO KEY UPDATE`,
+    [businessId, shiftId]
+  );
+}
+
+export async function updateShiftCount(
+  transaction: Transaction,
+  shiftId: string,
+  countedCash: string,
+  closedAt: Date
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE shifts SET state = 'closed', counted_cash = $2, closed_at = coalesce(closed_at, $3) WHERE id = $1",
+    [shiftId, countedCash, closedAt]
+  );
+}
+
+/** Returns false if `movement.id` is taken. */
+export async function insertCashMovement(
+  transaction: Transaction,
+  member: Member,
+  shiftId: string,
+  movement: { id: string; amount: string; note: string },
+  createdAt: Date
+): Promise<boolean> {
+  const insertedCount = await executeStatement(
+    transaction,
+    `INSERT INTO cash_movements (business_id, user_id, shift_id, id, amount, note, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT DO NOTHING`,
+    [
+      member.business.id,
+      member.userId,
+      shiftId,
+      movement.id,
+      movement.amount,
+      movement.note,
+      createdAt
+    ]
+  );
+  return insertedCount === 1;
 }

@@ -5,12 +5,13 @@ import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
 import { clampDeviceTime } from "../../http/device_time";
 import type { Caller } from "../../http/route";
+import { assertLocationAccess, assertPermission } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
 import {
   closeShiftWithoutCount,
   insertShift,
   selectOpenShift,
-  selectShift
+  selectShiftForShare
 } from "./shift_repository";
 import type { Shift, ShiftInput } from "./shift_schemas";
 
@@ -23,7 +24,7 @@ async function createShift(
   now: Date
 ): Promise<Shift | null> {
   await acquireTransactionLock(transaction, `shift:${caller.deviceId}`);
-  const concurrentlyCreatedShift = await selectShift(transaction, business.id, input.id);
+  const concurrentlyCreatedShift = await selectShiftForShare(transaction, business.id, input.id);
   if (concurrentlyCreatedShift) return concurrentlyCreatedShift;
 
   const openedAt = clampDeviceTime(input.openedAt, now);
@@ -34,7 +35,7 @@ async function createShift(
 
   const openFloat = toAmountString(input.openFloat, business.currency);
   await insertShift(transaction, business.id, caller, { ...input, openFloat, openedAt, closedAt });
-  return selectShift(transaction, business.id, input.id);
+  return selectShiftForShare(transaction, business.id, input.id);
 }
 
 /** A shift opened offline first reaches the server with one of its sales. */
@@ -46,7 +47,7 @@ export async function findOrCreateShift(
   now: Date
 ): Promise<Shift> {
   const shift =
-    (await selectShift(transaction, business.id, input.id)) ??
+    (await selectShiftForShare(transaction, business.id, input.id)) ??
     (await createShift(transaction, business, caller, input, now));
   if (shift?.userId !== caller.userId || shift.locationId !== input.locationId) {
     throw new ApiError(
@@ -66,4 +67,13 @@ export function openShift(
   return runInTransaction(context.pool, transaction =>
     findOrCreateShift(transaction, member.business, caller, input, context.clock.getNow())
   );
+}
+
+export function assertShiftAccess(member: Member, shift: Shift): void {
+  assertLocationAccess(member, shift.locationId);
+  if (shift.userId !== member.userId) assertPermission(member, "pos.manage");
+}
+
+export function assertShiftOpen(shift: Shift): void {
+  if (shift.state === "closed") throw new ApiError("SHIFT_CLOSED", `shiftId ${shift.id} is closed`);
 }

@@ -6,7 +6,7 @@ export interface TimeRange {
   endTime: Date;
 }
 
-/** Returns one total for each range, in order. */
+/** Returns sales less refunds for each range, in order. */
 export async function selectSalesTotals(
   database: Database,
   locationId: string,
@@ -15,7 +15,9 @@ export async function selectSalesTotals(
   const rows = await queryRows<{ total: string }>(
     database,
     `SELECT (SELECT coalesce(sum(total), 0) FROM sales
-             WHERE location_id = $1 AND created_at >= start_time AND created_at < end_time) AS total
+             WHERE location_id = $1 AND created_at >= start_time AND created_at < end_time)
+       - (SELECT coalesce(sum(total), 0) FROM refunds
+          WHERE location_id = $1 AND created_at >= start_time AND created_at < end_time) AS total
      FROM unnest($2::timestamptz[], $3::timestamptz[]) WITH ORDINALITY AS input (start_time, end_time, index)
      ORDER BY index`,
     [

@@ -1,0 +1,47 @@
+import type { ServerContext } from "../../context";
+import { runInSnapshot } from "../../db/transaction";
+import { requireRecord } from "../../http/api_error";
+import { loadPage, type Page } from "../../http/pagination";
+import type { Member } from "../businesses/business_schemas";
+import {
+  selectCashMovements,
+  selectMethodTotals,
+  selectShiftPage,
+  selectShiftSummary
+} from "./shift_report_repository";
+import type { ShiftListQuery, ShiftReport, ShiftSummary } from "./shift_schemas";
+import { assertShiftAccess } from "./shift_service";
+import { timeKeySchema, type TimeKey } from "./time_key";
+
+export function getShiftReport(
+  context: ServerContext,
+  member: Member,
+  shiftId: string
+): Promise<ShiftReport> {
+  return runInSnapshot(context.pool, async transaction => {
+    const summary = requireRecord(
+      await selectShiftSummary(transaction, member.business.id, shiftId),
+      `shiftId ${shiftId}`
+    );
+    assertShiftAccess(member, summary);
+    return {
+      ...summary,
+      methodTotals: await selectMethodTotals(transaction, shiftId),
+      cashMovements: await selectCashMovements(transaction, shiftId)
+    };
+  });
+}
+
+export function listShifts(
+  context: ServerContext,
+  member: Member,
+  query: ShiftListQuery
+): Promise<Page<ShiftSummary>> {
+  const userId = member.permissions.includes("pos.manage") ? null : member.userId;
+  return loadPage<ShiftSummary, TimeKey>(query, {
+    keySchema: timeKeySchema,
+    getKey: shift => [shift.openedAt, shift.id],
+    selectRows: (afterKey, rowLimit) =>
+      selectShiftPage(context.pool, { locationId: query.locationId, userId }, afterKey, rowLimit)
+  });
+}
