@@ -1,3 +1,8 @@
 import type { Printer } from "../../src/platform/printer";
 
-export const browserPrinter: Printer = {};
+/** A browser cannot make a PDF file, so both actions open the page in a tab that can print it. */
+async function openHtml(html: string): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: "text/html" })));
+}
+
+export const browserPrinter: Printer = { printHtml: openHtml, shareHtmlAsPdf: openHtml };

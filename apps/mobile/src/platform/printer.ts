@@ -1,1 +1,6 @@
-export type Printer = object;
+/** Each function also resolves when the user cancels the system's dialog. */
+export interface Printer {
+  printHtml(html: string): Promise<void>;
+  /** Renders `html` as a PDF file and opens the share sheet. */
+  shareHtmlAsPdf(html: string, title: string): Promise<void>;
+}

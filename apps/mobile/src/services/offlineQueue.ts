@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { MAX_JSON_BODY_BYTES } from "@tradehall/shared";
 import { createStore, type StoreApi } from "zustand";
 import type { KeyValueStorage } from "../platform/storage";
 import type { RequestProblem } from "./api/requestError";
@@ -6,6 +7,8 @@ import { readItemsWithPrefix } from "./storedState";
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
+// A UTF-16 code unit takes up to 3 bytes in UTF-8, and the divisor leaves room for the envelope.
+const MAX_BATCH_JSON_LENGTH = MAX_JSON_BODY_BYTES / 4;
 
 /** The stored format. Every later release must read what an earlier one wrote. */
 export interface QueuedItem<Payload> {
@@ -43,6 +46,18 @@ export interface OfflineQueue<Payload> {
   flushItems(): Promise<void>;
   /** Sends now, on reconnect, on foreground and after a backoff. Returns a function that stops. */
   start(): () => void;
+}
+
+/** Returns the first payload, and as many of the following ones as fit in one request. */
+function takeBatch<Payload>(payloads: Payload[], maxBatchSize: number): Payload[] {
+  const batch: Payload[] = [];
+  let jsonLength = 0;
+  for (const payload of payloads.slice(0, maxBatchSize)) {
+    jsonLength += JSON.stringify(payload).length;
+    if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) break;
+    batch.push(payload);
+  }
+  return batch;
 }
 
 export function createOfflineQueue<Payload extends { id: string }>(
@@ -93,9 +108,8 @@ export function createOfflineQueue<Payload extends { id: string }>(
   async function sendWaitingItems(): Promise<void> {
     const sentIds = new Set<string>();
     while (isStarted) {
-      const batch = getWaitingPayloads()
-        .filter(payload => !sentIds.has(payload.id))
-        .slice(0, options.maxBatchSize);
+      const unsentPayloads = getWaitingPayloads().filter(payload => !sentIds.has(payload.id));
+      const batch = takeBatch(unsentPayloads, options.maxBatchSize);
       if (batch.length === 0) return;
       for (const payload of batch) sentIds.add(payload.id);
       const outcome = await options.sendBatch(batch);

@@ -1,16 +1,12 @@
 import { calculateUnrefundedSale, toAmountString } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
-import { ApiError, requireRecord } from "../../http/api_error";
+import { requireRecord } from "../../http/api_error";
 import { loadPage, type Page } from "../../http/pagination";
 import { assertLocationAccess, getLocationIds } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
+import { findContact } from "../contacts/contact_service";
 import { getReceivableBalance } from "../ledger/ledger_service";
-import {
-  isContactKnown,
-  selectAccountSales,
-  selectSale,
-  selectSalePage
-} from "./sale_read_repository";
+import { selectAccountSales, selectSale, selectSalePage } from "./sale_read_repository";
 import { selectHeldSale } from "./sale_review_repository";
 import type { ContactAccount, Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
 import { timeKeySchema, type TimeKey } from "./time_key";
@@ -66,8 +62,7 @@ export async function getContactAccount(
   member: Member,
   contactId: string
 ): Promise<ContactAccount> {
-  if (!(await isContactKnown(pool, member.business.id, contactId)))
-    throw new ApiError("NOT_FOUND", `contactId ${contactId} does not exist`);
+  requireRecord(await findContact(pool, member.business.id, contactId), `contactId ${contactId}`);
   const locationIds = getLocationIds(member);
   const balance = await getReceivableBalance(pool, contactId, locationIds);
   return {

@@ -80,16 +80,3 @@ export function selectAccountSales(
     [contactId, locationIds, rowLimit]
   );
 }
-
-export async function isContactKnown(
-  database: Database,
-  businessId: string,
-  contactId: string
-): Promise<boolean> {
-  const contact = await queryOptionalRow(
-    database,
-    "SELECT id FROM contacts WHERE business_id = $1 AND id = $2",
-    [businessId, contactId]
-  );
-  return contact !== null;
-}

@@ -12,12 +12,13 @@ import { clampDeviceTime } from "../../http/device_time";
 import type { Caller } from "../../http/route";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
+import { createUnknownContactError, findContact } from "../contacts/contact_service";
 import { lockStock, moveStock } from "../inventory/stock_service";
 import type { JournalLine } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
 import { notifyUsers } from "../notifications/notification_service";
 import { assertValidAmounts, findSaleErrors } from "./sale_checks";
-import { isContactKnown, selectSale } from "./sale_read_repository";
+import { selectSale } from "./sale_read_repository";
 import type { SaleInput } from "./sale_schemas";
 import {
   insertFlaggedSale,
@@ -96,11 +97,8 @@ export async function recordSale(
   const totals = calculateDocumentTotals({ ...sale, currency: business.currency });
   const createdAt = clampDeviceTime(sale.createdAt, now);
 
-  if (sale.contactId && !(await isContactKnown(transaction, business.id, sale.contactId)))
-    throw new ApiError(
-      "CUSTOMER_UNKNOWN",
-      `contactId ${sale.contactId} does not exist in businessId ${business.id}`
-    );
+  if (sale.contactId && !(await findContact(transaction, business.id, sale.contactId)))
+    throw createUnknownContactError(sale.contactId, "contactId");
 
   const shift = await findOrCreateShift(transaction, business, caller, sale.shift, now);
   if (

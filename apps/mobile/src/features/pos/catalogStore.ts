@@ -5,6 +5,7 @@ import type { QueryState } from "../../components/ui";
 import { isSignedIn, memoizePerAccount, useAccount, type Account } from "../../services/account";
 import type { Schemas } from "../../services/api/types";
 import { readItemsWithPrefix } from "../../services/storedState";
+import { mergeProducts } from "./productIndex";
 
 export type RegisterProduct = Schemas["RegisterProduct"];
 
@@ -73,12 +74,8 @@ function createCatalog(account: Account, businessId: string, locationId: string)
     storage.setItem(syncTokenKey, syncToken);
 
     const { productsById, recordedLines } = store.getState();
-    const changedEntries = products.map(product => [product.id, product] as const);
     updateState({
-      productsById:
-        productsById && products.length === 0
-          ? productsById
-          : new Map([...(productsById ?? []), ...changedEntries]),
+      productsById: mergeProducts(productsById ?? new Map(), products),
       recordedLines: recordedLines.slice(includedLineCount)
     });
   }

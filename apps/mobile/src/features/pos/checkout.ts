@@ -3,22 +3,26 @@ import { formatDocumentNumber } from "@tradehall/shared";
 import type { Account } from "../../services/account";
 import { RequestError } from "../../services/api/requestError";
 import type { Schemas } from "../../services/api/types";
+import { EMPTY_CART } from "./cart";
 import { getSaleQueryKey } from "./queries";
 import { toReceipt } from "./receipt";
-import { getRegisterStore } from "./registerStore";
-import { applyRecordedSales, getSaleQueue, type SaleInput } from "./saleQueue";
+import { getRegisterStore, selectCart } from "./registerStore";
+import { applyRecordedSales, getSaleQueue, type LocalSale } from "./saleQueue";
 
 // A customer is waiting, so a slow server is treated as an absent one well before the usual timeout.
 const CHECKOUT_TIMEOUT_MS = 5000;
 
-export type SaleDraft = Pick<SaleInput, "shift" | "lines" | "tenders" | "cashReceived">;
+export type SaleDraft = Pick<
+  LocalSale,
+  "shift" | "lines" | "tenders" | "cashReceived" | "contactId" | "contactName"
+>;
 
 function createSale(
   account: Account,
   business: Schemas["Business"],
   draft: SaleDraft,
   sequence: number
-): SaleInput {
+): LocalSale {
   const now = account.runtime.clock.getNow();
   const year = Number(
     new Intl.DateTimeFormat("en-US", { year: "numeric", timeZone: business.timeZone }).format(now)
@@ -27,6 +31,8 @@ function createSale(
     ...draft,
     id: account.runtime.services.device.generateId(),
     businessId: business.id,
+    businessName: business.name,
+    currency: business.currency,
     number: formatDocumentNumber({
       prefix: business.numberPrefixes.sale,
       year,
@@ -42,7 +48,7 @@ function createSale(
 /** Asks the server to apply every check. Returns undefined if it gives no answer. */
 async function submitOnline(
   account: Account,
-  sale: SaleInput
+  sale: LocalSale
 ): Promise<Schemas["SaleSyncResult"] | undefined> {
   if (!onlineManager.isOnline()) return undefined;
   const response = await account.api
@@ -65,23 +71,21 @@ export async function completeSale(
 ): Promise<string> {
   const register = getRegisterStore(account, business.id);
   const queue = getSaleQueue(account);
-  const { cartLines, lastSequence } = register.getState();
+  const { lastSequence } = register.getState();
+  const cart = selectCart(register.getState());
   const sale = createSale(account, business, draft, lastSequence + 1);
   queue.reserveItem(sale);
-  register.setState({ cartLines: [], lastSequence: lastSequence + 1 });
+  register.setState({ ...EMPTY_CART, lastSequence: lastSequence + 1 });
 
   const result = await submitOnline(account, sale);
   if (result?.problem) {
     queue.removeItem(sale.id);
-    register.setState({ cartLines, lastSequence });
+    register.setState({ ...cart, lastSequence });
     throw new RequestError(result.problem);
   }
 
   // The receipt stays available when the sale leaves the queue, even without a connection.
-  account.queryClient.setQueryData(
-    getSaleQueryKey(business.id, sale.id),
-    toReceipt(sale, business.currency)
-  );
+  account.queryClient.setQueryData(getSaleQueryKey(business.id, sale.id), toReceipt(sale));
   if (result?.status === "recorded") {
     applyRecordedSales(account, [sale]);
     queue.removeItem(sale.id);

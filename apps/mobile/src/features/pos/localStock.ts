@@ -10,10 +10,10 @@ import { useStore } from "zustand";
 import { useAccount, type Account } from "../../services/account";
 import type { QueuedItem } from "../../services/offlineQueue";
 import { getCatalog } from "./catalogStore";
-import { getSaleQueue, useQueuedSales, type SaleInput } from "./saleQueue";
+import { getSaleQueue, useQueuedSales, type LocalSale } from "./saleQueue";
 
 function sumPendingQuantities(
-  queuedSales: QueuedItem<SaleInput>[],
+  queuedSales: QueuedItem<LocalSale>[],
   recordedLines: ProductQuantity[],
   locationId: string
 ): Map<string, Big> {

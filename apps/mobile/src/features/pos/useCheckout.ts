@@ -10,13 +10,13 @@ import { getProblem } from "../../services/api/requestError";
 import { useWorkspace } from "../business/workspace";
 import type { PricedCart } from "./cart";
 import { getCatalog } from "./catalogStore";
-import { completeSale, type SaleDraft } from "./checkout";
+import { completeSale } from "./checkout";
 import { findLocalShortage } from "./localStock";
+import type { Payment } from "./payment";
 import { useRegisterStore, type Shift } from "./registerStore";
+import { useDiscountCheck } from "./useCartActions";
 
-export type Payment = Pick<SaleDraft, "tenders" | "cashReceived">;
-
-interface Checkout {
+export interface Checkout {
   /** The cart being paid for, fixed at the moment the payment sheet opened. */
   chargedCart: PricedCart | null;
   isBusy: boolean;
@@ -32,6 +32,7 @@ export function useCheckout(shift: Shift, locationName: string): Checkout {
   const register = useRegisterStore();
   const { business, formatNumber } = useWorkspace();
   const { showAlert } = useFeedback();
+  const isDiscountPermitted = useDiscountCheck();
   const { haptics } = account.runtime.services;
   const [chargedCart, setChargedCart] = useState<PricedCart | null>(null);
   const [isBusy, setIsBusy] = useState(false);
@@ -58,6 +59,8 @@ export function useCheckout(shift: Shift, locationName: string): Checkout {
   async function startPayment(cart: PricedCart): Promise<void> {
     // Reset only here: a second tap can arrive after a sale completes but before its sheet closes.
     isPayingRef.current = false;
+    if (!isDiscountPermitted(cart))
+      return showAlert(t("pos.discount.tooLarge"), t("errors.DISCOUNT_DENIED"));
     if (business.allowsNegativeStock) return setChargedCart(cart);
     let shortage = findLocalShortage(account, business.id, shift.locationId, cart.lines);
     if (shortage && onlineManager.isOnline()) {
@@ -80,10 +83,13 @@ export function useCheckout(shift: Shift, locationName: string): Checkout {
     if (!chargedCart || isPayingRef.current) return;
     isPayingRef.current = true;
     setIsBusy(true);
+    const { customer } = register.getState();
     try {
       const saleId = await completeSale(account, business, {
         ...payment,
         shift,
+        contactId: customer?.id ?? null,
+        contactName: customer?.name ?? null,
         lines: chargedCart.lines
       });
       haptics.playFeedback("success");

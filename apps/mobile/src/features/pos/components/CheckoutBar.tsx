@@ -1,31 +1,26 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { useStore } from "zustand";
 import { Button, Row, ScreenFooter } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { priceCart } from "../cart";
-import type { RegisterProduct } from "../catalogStore";
-import { useRegisterStore, type Shift } from "../registerStore";
-import { useCheckout } from "../useCheckout";
+import type { ProductsById } from "../productIndex";
+import { useCart } from "../registerStore";
+import type { Checkout } from "../useCheckout";
 import { CartSheet } from "./CartSheet";
+import { HeldCartsButton } from "./HeldCartsButton";
 import { PaymentSheet } from "./PaymentSheet";
 
-interface CheckoutBarProps {
-  productsById: ReadonlyMap<string, RegisterProduct>;
-  shift: Shift;
-  locationName: string;
-}
-
-export function CheckoutBar({ productsById, shift, locationName }: CheckoutBarProps): ReactElement {
+export function CheckoutBar({
+  productsById,
+  checkout
+}: {
+  productsById: ProductsById;
+  checkout: Checkout;
+}): ReactElement {
   const { t } = useTranslation();
   const { business, formatMoney } = useWorkspace();
-  const cart = priceCart(
-    useStore(useRegisterStore(), state => state.cartLines),
-    productsById,
-    business
-  );
-  const checkout = useCheckout(shift, locationName);
+  const cart = priceCart(useCart(), productsById, business);
   const [isCartOpen, setIsCartOpen] = useState(false);
   const isEmpty = cart.lines.length === 0;
   if (isEmpty && isCartOpen) setIsCartOpen(false);
@@ -38,6 +33,7 @@ export function CheckoutBar({ productsById, shift, locationName }: CheckoutBarPr
   return (
     <ScreenFooter>
       <Row gap="sm">
+        <HeldCartsButton productsById={productsById} />
         <Button
           label={String(cart.itemCount)}
           accessibilityLabel={t("pos.cart.open", { count: cart.itemCount })}
@@ -55,7 +51,13 @@ export function CheckoutBar({ productsById, shift, locationName }: CheckoutBarPr
           onPress={chargeCart}
         />
       </Row>
-      {isCartOpen && <CartSheet cart={cart} onClose={() => setIsCartOpen(false)} />}
+      {isCartOpen && (
+        <CartSheet
+          pricedCart={cart}
+          productsById={productsById}
+          onClose={() => setIsCartOpen(false)}
+        />
+      )}
       {checkout.chargedCart && (
         <PaymentSheet
           cart={checkout.chargedCart}

@@ -1,24 +1,27 @@
-import { amountSchema, toAmountString } from "@tradehall/shared";
+import { toAmountString } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { FormDecimalField, FormScreen, useSchemaForm } from "../../../components/form";
-import { Card, Column, IconTile, Text } from "../../../components/ui";
+import { Card, Chips, Column, IconTile, Section, Text } from "../../../components/ui";
 import { useAccount } from "../../../services/account";
-import { useWorkspace } from "../../business/workspace";
+import { getOpenLocations, useSelectWorkspace, useWorkspace } from "../../business/workspace";
+import { createPayableSchema } from "../amountInput";
 import { useRegisterStore } from "../registerStore";
 import { useOfflineMessage } from "../useOfflineMessage";
-
-const formSchema = z.object({ openFloat: amountSchema });
 
 export function OpenShiftForm(): ReactElement {
   const { t } = useTranslation();
   const { api, runtime } = useAccount();
-  const { business, businessId, location } = useWorkspace();
+  const { business, businessId, location, member } = useWorkspace();
+  const locations = getOpenLocations(member);
+  const selectWorkspace = useSelectWorkspace();
   const register = useRegisterStore();
-  const form = useSchemaForm(formSchema, { openFloat: "0" });
+  const form = useSchemaForm(z.object({ openFloat: createPayableSchema(business.currency) }), {
+    openFloat: "0"
+  });
 
-  async function openShift({ openFloat }: z.infer<typeof formSchema>): Promise<void> {
+  async function openShift({ openFloat }: { openFloat: string }): Promise<void> {
     const shift = {
       id: runtime.services.device.generateId(),
       locationId: location.id,
@@ -52,6 +55,16 @@ export function OpenShiftForm(): ReactElement {
             {t("pos.shift.message")}
           </Text>
         </Column>
+        {locations.length > 1 && (
+          <Section title={t("pos.shift.location")}>
+            <Chips
+              layout="inline"
+              value={location.id}
+              onChange={locationId => selectWorkspace({ businessId, locationId })}
+              options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+            />
+          </Section>
+        )}
         <FormDecimalField
           control={form.control}
           name="openFloat"

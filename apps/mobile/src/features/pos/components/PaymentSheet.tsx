@@ -1,13 +1,11 @@
-import { amountSchema, toAmountString, type TenderMethod } from "@tradehall/shared";
-import Big from "big.js";
+import type { TenderMethod } from "@tradehall/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { z } from "zod";
-import { FormDecimalField, useFormSubmission, useSchemaForm } from "../../../components/form";
 import {
   Button,
   Column,
+  Divider,
   Gutter,
   IconTile,
   ListRow,
@@ -20,39 +18,42 @@ import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
 import type { PricedCart } from "../cart";
 import { suggestCashAmounts } from "../cashSuggestions";
-import type { Payment } from "../useCheckout";
+import { METHOD_STYLES, buildPayment, type Payment, type HandedAmounts } from "../payment";
+import { useCart } from "../registerStore";
+import { CustomerPicker } from "./CustomerPicker";
+import { PaymentForm } from "./PaymentForm";
 
-function OtherCashForm({
-  total,
-  onSubmit
-}: {
+interface CashOptionsProps {
   total: string;
-  onSubmit(cashReceived: string): Promise<void>;
-}): ReactElement {
+  isBusy: boolean;
+  onPay(cashReceived: string): void;
+  onEnterAmount(): void;
+}
+
+function CashOptions({ total, isBusy, onPay, onEnterAmount }: CashOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { business, formatMoney } = useWorkspace();
-  const sufficientAmountSchema = z.string().refine(amount => new Big(amount).gte(total), {
-    params: { message: t("pos.payment.tooLittle", { amount: formatMoney(total) }) }
-  });
-  const form = useSchemaForm(z.object({ amount: amountSchema.pipe(sufficientAmountSchema) }), {});
-  const { submitForm, isSubmitting } = useFormSubmission(form, ({ amount }) => onSubmit(amount));
+  const { formatMoney, formatRoundMoney } = useWorkspace();
+  const buttonProps = { variant: "tonal", isDisabled: isBusy, style: styles.suggestion } as const;
   return (
-    <>
-      <FormDecimalField
-        control={form.control}
-        name="amount"
-        label={t("pos.payment.cashReceived")}
-        suffix={business.currency}
-        autoFocus
-        onSubmitEditing={submitForm}
-      />
+    <Section title={t("pos.payment.cashReceived")}>
       <Button
-        label={t("pos.payment.confirmCash")}
+        label={t("pos.payment.exact", { amount: formatMoney(total) })}
         icon="cash"
-        onPress={submitForm}
-        isLoading={isSubmitting}
+        isLoading={isBusy}
+        onPress={() => onPay(total)}
       />
-    </>
+      <Row gap="sm" style={styles.suggestions}>
+        {suggestCashAmounts(total).map(amount => (
+          <Button
+            key={amount}
+            {...buttonProps}
+            label={formatRoundMoney(amount)}
+            onPress={() => onPay(amount)}
+          />
+        ))}
+        <Button {...buttonProps} label={t("pos.payment.other")} onPress={onEnterAmount} />
+      </Row>
+    </Section>
   );
 }
 
@@ -70,16 +71,16 @@ export function PaymentSheet({
   onClose
 }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { business, formatMoney, formatRoundMoney } = useWorkspace();
-  const [isEnteringAmount, setIsEnteringAmount] = useState(false);
+  const { business, formatMoney, hasPermission } = useWorkspace();
+  const { customer } = useCart();
+  const [typedMethods, setTypedMethods] = useState<TenderMethod[] | null>(null);
+  const [isPickingCustomer, setIsPickingCustomer] = useState(false);
 
-  function payWith(method: TenderMethod, cashReceived: string | null): Promise<void> {
-    return onPay({
-      tenders: new Big(total).eq(0) ? [] : [{ method, amount: total }],
-      cashReceived: cashReceived && toAmountString(cashReceived, business.currency)
-    });
+  function payWith(handed: HandedAmounts): Promise<void> {
+    return onPay(buildPayment(total, handed, business.currency));
   }
 
+  if (isPickingCustomer) return <CustomerPicker onClose={() => setIsPickingCustomer(false)} />;
   return (
     <Sheet title={t("pos.payment.title")} isTitleHidden onClose={onClose}>
       <Gutter gap="lg">
@@ -87,45 +88,64 @@ export function PaymentSheet({
           <Text variant="secondary">{t("pos.payment.totalFor", { count: itemCount })}</Text>
           <Text variant="amount">{formatMoney(total)}</Text>
         </Column>
-        {isEnteringAmount ? (
-          <OtherCashForm total={total} onSubmit={amount => payWith("cash", amount)} />
-        ) : (
-          <Section title={t("pos.payment.cashReceived")}>
+        {typedMethods ? (
+          <Column gap="md">
+            <PaymentForm total={total} methods={typedMethods} onPay={payWith} />
             <Button
-              label={t("pos.payment.exact", { amount: formatMoney(total) })}
-              icon="cash"
-              isLoading={isBusy}
-              onPress={() => payWith("cash", total)}
+              label={t("pos.payment.back")}
+              variant="plain"
+              isDisabled={isBusy}
+              onPress={() => setTypedMethods(null)}
             />
-            <Row gap="sm" style={styles.suggestions}>
-              {suggestCashAmounts(total).map(amount => (
-                <Button
-                  key={amount}
-                  label={formatRoundMoney(amount)}
-                  variant="tonal"
-                  isDisabled={isBusy}
-                  style={styles.suggestion}
-                  onPress={() => payWith("cash", amount)}
-                />
-              ))}
-              <Button
-                label={t("pos.payment.other")}
-                variant="tonal"
-                isDisabled={isBusy}
-                style={styles.suggestion}
-                onPress={() => setIsEnteringAmount(true)}
-              />
-            </Row>
-          </Section>
+          </Column>
+        ) : (
+          <CashOptions
+            total={total}
+            isBusy={isBusy}
+            onPay={cash => payWith({ cash })}
+            onEnterAmount={() => setTypedMethods(["cash"])}
+          />
         )}
       </Gutter>
-      <ListRow
-        title={t("pos.methods.card")}
-        subtitle={t("pos.payment.cardHint")}
-        leading={<IconTile icon="credit-card-outline" tone="blue" />}
-        disabled={isBusy}
-        onPress={() => payWith("card", null)}
-      />
+      {!typedMethods && (
+        <>
+          <ListRow
+            title={t("pos.methods.card")}
+            subtitle={t("pos.payment.cardHint")}
+            leading={<IconTile {...METHOD_STYLES.card} />}
+            disabled={isBusy}
+            onPress={() => payWith({ card: total })}
+          />
+          <Divider isInset />
+          {hasPermission("contacts.view") && (
+            <>
+              <ListRow
+                title={t("pos.methods.account")}
+                subtitle={
+                  customer
+                    ? t("pos.payment.accountHint", { name: customer.name })
+                    : t("pos.payment.chooseCustomer")
+                }
+                leading={<IconTile {...METHOD_STYLES.account} />}
+                disabled={isBusy}
+                onPress={() =>
+                  customer ? payWith({ account: total }) : setIsPickingCustomer(true)
+                }
+              />
+              <Divider isInset />
+            </>
+          )}
+          <ListRow
+            title={t("pos.payment.split")}
+            subtitle={t(customer ? "pos.payment.splitWithAccountHint" : "pos.payment.splitHint")}
+            leading={<IconTile icon="call-split" tone="amber" />}
+            disabled={isBusy}
+            onPress={() =>
+              setTypedMethods(customer ? ["cash", "card", "account"] : ["cash", "card"])
+            }
+          />
+        </>
+      )}
     </Sheet>
   );
 }

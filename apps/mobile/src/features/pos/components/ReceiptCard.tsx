@@ -1,62 +1,47 @@
-import { calculateLineAmount } from "@tradehall/shared";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Card, Column, Divider, Row, Text, ValueRow } from "../../../components/ui";
+import { StyleSheet } from "react-native";
+import { Card, Column, Divider, RemoteImage, Text } from "../../../components/ui";
+import { radius, spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
-import { calculateChange, type Receipt } from "../receipt";
-import { TotalsBlock } from "./TotalsBlock";
+import { buildReceiptContent, type Receipt } from "../receipt";
+import { ReceiptRows } from "./ReceiptRows";
+
+function CenteredLines({ lines }: { lines: string[] }): ReactElement {
+  return (
+    <Column>
+      {lines.map((line, index) => (
+        <Text key={index} variant="secondary" align="center">
+          {line}
+        </Text>
+      ))}
+    </Column>
+  );
+}
 
 export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
-  const { t } = useTranslation();
-  const { business, member, formatMoney, formatNumber, formatDateTime } = useWorkspace();
-  const location = member.locations.find(location => location.id === receipt.locationId);
-  const change = calculateChange(receipt);
+  const workspace = useWorkspace();
+  const { logoUrl } = workspace.business;
+  const { title, headerLines, sections, footerLines } = buildReceiptContent(receipt, workspace);
   return (
     <Card>
-      <Column>
+      <Column align="center">
+        {logoUrl && <RemoteImage url={logoUrl} style={styles.logo} />}
         <Text variant="rowTitle" align="center">
-          {business.name}
+          {title}
         </Text>
-        <Text variant="secondary" align="center">
-          {location?.address || location?.name}
-        </Text>
-        <Text variant="secondary" align="center">
-          {formatDateTime(receipt.createdAt)}
-        </Text>
+        <CenteredLines lines={headerLines} />
       </Column>
-      <Divider />
-      {receipt.lines.map((line, index) => (
-        <Row key={index} gap="lg">
-          <Column isFlexible>
-            <Text variant="rowTitle">{line.description}</Text>
-            <Text variant="secondary">
-              {t("pos.receipt.line", {
-                quantity: formatNumber(line.qty),
-                price: formatMoney(line.unitPrice)
-              })}
-            </Text>
-          </Column>
-          <Text>{formatMoney(calculateLineAmount(line, business.currency))}</Text>
-        </Row>
+      {sections.map((rows, index) => (
+        <Column key={index} gap="md">
+          <Divider />
+          <ReceiptRows rows={rows} />
+        </Column>
       ))}
-      <Divider />
-      <TotalsBlock totals={receipt} pricesIncludeTax={receipt.pricesIncludeTax} />
-      <Divider />
-      <Column gap="sm">
-        {receipt.tenders.map(({ method, amount }, index) => (
-          <ValueRow
-            key={index}
-            label={t(`pos.methods.${method}`)}
-            value={formatMoney(method === "cash" ? change.plus(amount) : amount)}
-          />
-        ))}
-        {change.gt(0) && <ValueRow label={t("pos.receipt.change")} value={formatMoney(change)} />}
-      </Column>
-      {receipt.cashierName && (
-        <Text variant="secondary" align="center">
-          {t("pos.receipt.servedBy", { name: receipt.cashierName })}
-        </Text>
-      )}
+      {footerLines.length > 0 && <CenteredLines lines={footerLines} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  logo: { width: 52, height: 52, borderRadius: radius.field, marginBottom: spacing.sm }
+});

@@ -5,8 +5,10 @@ import {
   Button,
   Card,
   Column,
+  EmptyState,
   IconTile,
   QueryContent,
+  Row,
   Screen,
   ScreenFooter,
   ScrollContent,
@@ -16,10 +18,11 @@ import { describeProblem } from "../../../i18n/describeError";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../../services/account";
 import { useWorkspace } from "../../business/workspace";
+import { ReceiptActions } from "../components/ReceiptActions";
 import { ReceiptCard } from "../components/ReceiptCard";
-import { SyncBadge } from "../components/SyncBadge";
+import { SyncBadge, RefundBadge } from "../components/SaleBadges";
 import { useSaleQuery } from "../queries";
-import { calculateChange, toReceipt, type Receipt } from "../receipt";
+import { toReceipt, calculateChange, isRefundable, type Receipt } from "../receipt";
 import { getSaleQueue, useQueuedSales } from "../saleQueue";
 import { useOfflineMessage } from "../useOfflineMessage";
 
@@ -35,11 +38,11 @@ function HeadlineAmount({
   const { formatMoney } = useWorkspace();
   const change = calculateChange(receipt);
   const showsChange = isNewSale && change.gt(0);
+  const isOnAccount = receipt.tenders.some(tender => tender.method === "account");
+  const totalLabel = t(isOnAccount ? "pos.receipt.sold" : "pos.receipt.paid");
   return (
     <Column align="center">
-      <Text variant="secondary">
-        {t(showsChange ? "pos.receipt.changeDue" : "pos.receipt.paid")}
-      </Text>
+      <Text variant="secondary">{showsChange ? t("pos.receipt.changeDue") : totalLabel}</Text>
       <Text variant="amount">{formatMoney(showsChange ? change : receipt.total)}</Text>
     </Column>
   );
@@ -49,19 +52,35 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
   const { saleId, isNewSale } = route.params;
   const { t } = useTranslation();
   const account = useAccount();
-  const { business } = useWorkspace();
+  const { businessId, hasPermission } = useWorkspace();
+  const offlineMessage = useOfflineMessage();
   const queuedSale = useQueuedSales().find(item => item.payload.id === saleId);
   const saleQuery = useSaleQuery(saleId, !queuedSale);
   const query = queuedSale
-    ? { ...saleQuery, error: null, data: toReceipt(queuedSale.payload, business.currency) }
+    ? { ...saleQuery, error: null, data: toReceipt(queuedSale.payload) }
     : saleQuery;
+  const canRefund =
+    !queuedSale && hasPermission("pos.refund") && query.data && isRefundable(query.data);
 
+  if (queuedSale && queuedSale.payload.businessId !== businessId) {
+    return (
+      <Screen title={queuedSale.payload.number}>
+        <EmptyState
+          icon="storefront-outline"
+          tone="amber"
+          title={t("pos.receipt.otherBusinessTitle", { name: queuedSale.payload.businessName })}
+          message={t("pos.receipt.otherBusinessMessage")}
+          action={{ label: t("pos.sync.title"), onPress: () => navigation.popTo("Sync") }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={query.data?.number ?? t("pos.receipt.title")}
       subtitle={query.data && t("pos.receipt.title")}
       isGrouped
-      offlineMessage={useOfflineMessage()}
+      offlineMessage={offlineMessage}
     >
       <QueryContent query={query}>
         {receipt => (
@@ -70,7 +89,10 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
               <Column align="center" gap="sm">
                 <IconTile icon="check" tone="green" size={56} isRound />
                 <HeadlineAmount receipt={receipt} isNewSale={isNewSale} />
-                <SyncBadge queuedSale={queuedSale} />
+                <Row gap="sm">
+                  <SyncBadge queuedSale={queuedSale} isHeld={receipt.isHeld} />
+                  <RefundBadge sale={receipt} />
+                </Row>
               </Column>
               {queuedSale?.problem && (
                 <>
@@ -82,6 +104,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
                   />
                 </>
               )}
+              <ReceiptActions receipt={receipt} />
             </Card>
             <ReceiptCard receipt={receipt} />
           </ScrollContent>
@@ -90,6 +113,16 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
       {isNewSale && (
         <ScreenFooter>
           <Button label={t("pos.receipt.newSale")} onPress={() => navigation.popTo("Pos")} />
+        </ScreenFooter>
+      )}
+      {!isNewSale && canRefund && (
+        <ScreenFooter>
+          <Button
+            label={t("pos.refund.title")}
+            icon="cash-refund"
+            requiresConnection
+            onPress={() => navigation.navigate("Refund", { saleId })}
+          />
         </ScreenFooter>
       )}
     </Screen>
