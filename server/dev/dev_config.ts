@@ -8,6 +8,7 @@ export function createDevConfig(overrides: Record<string, string | undefined>): 
     MAIL_FROM: "Tradehall <no-reply@tradehall.test>",
     TOKEN_SECRET: "development-only-secret-of-32-characters",
     LOG_LEVEL: "warn",
+    UPGRADE_CONTACT: "sales@tradehall.test",
     REQUESTS_PER_IP_PER_MINUTE: "1000000",
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: "1000000",
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: "1000000",

@@ -133,6 +133,13 @@ export function readMediaContent(
   return context.storage.readFile(getStorageKey(mediaId, variant));
 }
 
+export async function deleteMediaFiles(context: ServerContext, mediaIds: string[]): Promise<void> {
+  const keys = mediaIds.flatMap(mediaId =>
+    mediaVariantSchema.options.map(variant => getStorageKey(mediaId, variant))
+  );
+  await Promise.all(keys.map(key => context.storage.deleteFile(key)));
+}
+
 /** Deletes the uploads that were never attached, or no longer are. */
 export async function deleteUnusedMedia(context: ServerContext): Promise<void> {
   const createdBefore = subHours(context.clock.getNow(), UNATTACHED_LIFETIME_HOURS);
@@ -141,10 +148,7 @@ export async function deleteUnusedMedia(context: ServerContext): Promise<void> {
     // The rows are deleted only if their files are, so a storage failure is retried.
     deletedCount = await runInTransaction(context.pool, async transaction => {
       const mediaIds = await deleteUnattachedMedia(transaction, createdBefore, DELETION_BATCH_SIZE);
-      const keys = mediaIds.flatMap(mediaId =>
-        mediaVariantSchema.options.map(variant => getStorageKey(mediaId, variant))
-      );
-      await Promise.all(keys.map(key => context.storage.deleteFile(key)));
+      await deleteMediaFiles(context, mediaIds);
       return mediaIds.length;
     });
   } while (deletedCount === DELETION_BATCH_SIZE);
