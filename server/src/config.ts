@@ -8,6 +8,7 @@ export const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   TOKEN_SECRET: z.string().min(32),
+  UPGRADE_CONTACT: z.string().max(200).default(""),
   STORAGE_DIRECTORY: z.string().min(1).default("storage"),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),

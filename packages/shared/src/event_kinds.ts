@@ -1,17 +1,49 @@
-export const NOTIFICATION_KINDS = ["saleFlagged", "saleHeld"] as const;
+export const NOTIFICATION_KINDS = [
+  "invitationReceived",
+  "invitationAccepted",
+  "invitationDeclined",
+  "accessChanged",
+  "ownershipReceived",
+  "membershipEnded",
+  "businessClosed",
+  "saleFlagged",
+  "saleHeld"
+] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const ACTIVITY_KINDS = [
-  "priceChanged",
-  "productArchived",
-  "stockAdjusted",
-  "stockTransferred",
-  "stockCounted",
-  "saleRefunded",
-  "cashAdded",
-  "cashRemoved",
-  "shiftClosed",
-  "saleReviewed",
-  "productsImported"
-] as const;
-export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+export const ACTIVITY_CATEGORIES = ["team", "prices", "stock", "money", "settings"] as const;
+export type ActivityCategory = (typeof ACTIVITY_CATEGORIES)[number];
+
+export const CATEGORY_BY_ACTIVITY_KIND = {
+  memberInvited: "team",
+  invitationCancelled: "team",
+  memberJoined: "team",
+  memberAccessChanged: "team",
+  memberRemoved: "team",
+  memberLeft: "team",
+  ownershipTransferred: "team",
+  roleCreated: "team",
+  roleChanged: "team",
+  roleDeleted: "team",
+  priceChanged: "prices",
+  productArchived: "stock",
+  productsImported: "stock",
+  stockAdjusted: "stock",
+  stockTransferred: "stock",
+  stockCounted: "stock",
+  saleRefunded: "money",
+  cashAdded: "money",
+  cashRemoved: "money",
+  shiftClosed: "money",
+  saleReviewed: "money",
+  settingsChanged: "settings",
+  moduleActivated: "settings",
+  moduleDeactivated: "settings",
+  locationAdded: "settings",
+  locationArchived: "settings",
+  locationRestored: "settings",
+  planUpgraded: "settings"
+} as const satisfies Record<string, ActivityCategory>;
+export type ActivityKind = keyof typeof CATEGORY_BY_ACTIVITY_KIND;
+
+export const ACTIVITY_KINDS = Object.keys(CATEGORY_BY_ACTIVITY_KIND) as ActivityKind[];

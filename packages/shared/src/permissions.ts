@@ -31,10 +31,38 @@ export const UNRESTRICTED_DISCOUNT_PCT = "10";
 
 const OWNER_ONLY_PERMISSIONS: readonly Permission[] = ["business.own"];
 
+/** What a manager holds, and the most that a custom role can hold. */
+export const CUSTOM_ROLE_PERMISSIONS = PERMISSIONS.filter(
+  permission => !OWNER_ONLY_PERMISSIONS.includes(permission)
+);
+
+/** The permission without which each key's screens cannot be reached. */
+export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> = {
+  "team.manage": "team.view",
+  "products.viewCost": "products.view",
+  "products.manage": "products.view",
+  "contacts.create": "contacts.view",
+  "contacts.manage": "contacts.view",
+  "inventory.count": "products.view",
+  "inventory.adjust": "products.view",
+  "pos.discount": "pos.sell",
+  "pos.refund": "pos.sell",
+  "pos.manage": "pos.sell"
+};
+
+/** Returns `permissions` with their prerequisites, without duplicates, in declaration order. */
+export function addPrerequisites(permissions: readonly Permission[]): Permission[] {
+  return PERMISSIONS.filter(candidate =>
+    permissions.some(
+      permission => permission === candidate || PERMISSION_PREREQUISITES[permission] === candidate
+    )
+  );
+}
+
 // Built-in roles are defined in code, so that a new permission needs no data migration.
 const BUILT_IN_ROLE_PERMISSIONS: Record<BuiltInRoleKind, readonly Permission[]> = {
   owner: PERMISSIONS,
-  manager: PERMISSIONS.filter(permission => !OWNER_ONLY_PERMISSIONS.includes(permission)),
+  manager: CUSTOM_ROLE_PERMISSIONS,
   cashier: ["pos.sell", "products.view", "contacts.view", "contacts.create"],
   staff: ["products.view", "inventory.count"]
 };
@@ -60,5 +88,27 @@ export function hasPermission(holder: PermissionHolder, permission: Permission):
   return (
     holder.permissions.includes(permission) &&
     isModuleActive(holder.business.activeModules, getPermissionModule(permission))
+  );
+}
+
+export interface AccessGrant {
+  permissions: readonly Permission[];
+  /** Null means every location. */
+  locationIds: readonly string[] | null;
+}
+
+interface Grantor {
+  permissions: readonly Permission[];
+  hasAllLocations: boolean;
+  locations: readonly { id: string }[];
+}
+
+/** Returns whether `grantor` holds every permission and location of `grant`. */
+export function canGrantAccess(grantor: Grantor, grant: AccessGrant): boolean {
+  const hasLocations = grant.locationIds
+    ? grant.locationIds.every(id => grantor.locations.some(location => location.id === id))
+    : grantor.hasAllLocations;
+  return (
+    hasLocations && grant.permissions.every(permission => grantor.permissions.includes(permission))
   );
 }

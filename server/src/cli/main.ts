@@ -2,6 +2,7 @@ import { idSchema } from "@tradehall/shared";
 import { Command } from "commander";
 import { migrateDatabase } from "../db/migrate";
 import { verifyLedger } from "../modules/audit/ledger_audit_service";
+import { issueActivationCode } from "../modules/team/plan_service";
 import { getDatabaseUrl, runWithPool } from "./database";
 
 const program = new Command("tradehall").description("Operator commands. They need DATABASE_URL.");
@@ -23,5 +24,12 @@ program
     console.log(discrepancies.join("\n") || "No discrepancies");
     process.exitCode = discrepancies.length > 0 ? 1 : 0;
   });
+
+program
+  .command("issue-activation-code")
+  .description("print a single-use code that moves one business to the Pro plan")
+  .action(async () =>
+    console.log(await runWithPool(pool => issueActivationCode(pool, new Date())))
+  );
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -19,6 +19,7 @@ export function buildUser(overrides = {}) {
     headline: "",
     avatarMediaId: null,
     avatarUrl: null,
+    deletionRequestedAt: null,
     createdAt: "2026-01-01T00:00:00.000Z",
     ...overrides
   };

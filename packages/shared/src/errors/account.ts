@@ -1,4 +1,5 @@
 export const ACCOUNT_ERRORS = {
+  SOLE_OWNER: 409,
   SIGN_IN_CODE_INVALID: 422,
   SIGN_IN_LOCKED: 429
 } as const;

@@ -14,3 +14,12 @@ export const profileInputSchema = z.object({
   avatarMediaId: idSchema.nullable()
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const ACCOUNT_DELETION_CONFIRMATION = "DELETE";
+export const ACCOUNT_PURGE_DELAY_DAYS = 28;
+
+export const accountDeletionInputSchema = z.object({
+  confirmation: z.literal(ACCOUNT_DELETION_CONFIRMATION)
+});
+
+export const MIN_USER_SEARCH_LENGTH = 2;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { isCurrencyCode } from "../currencies";
 import { INDUSTRIES } from "../modules";
+import { DEFAULT_NUMBER_PREFIXES, type NumberedKind } from "../numbering";
 import { createTextSchema, idSchema, nameSchema, taxRateSchema } from "./primitives";
 
 function isTimeZoneName(name: string): boolean {
@@ -41,3 +42,59 @@ export const newBusinessInputSchema = z.object({
   location: locationInputSchema
 });
 export type NewBusinessInput = z.infer<typeof newBusinessInputSchema>;
+
+export const newLocationInputSchema = locationInputSchema.extend({ id: idSchema });
+export type NewLocationInput = z.infer<typeof newLocationInputSchema>;
+
+export const NUMBERED_KINDS = Object.keys(DEFAULT_NUMBER_PREFIXES) as NumberedKind[];
+export const MAX_NUMBER_PREFIX_LENGTH = 8;
+
+const numberPrefixSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .max(MAX_NUMBER_PREFIX_LENGTH)
+  .regex(/^[A-Z0-9]+$/);
+
+export const businessSettingsInputSchema = newBusinessInputSchema
+  .pick({
+    name: true,
+    timeZone: true,
+    isTaxRegistered: true,
+    pricesIncludeTax: true,
+    defaultTaxRate: true
+  })
+  .extend({
+    logoMediaId: idSchema.nullable(),
+    description: createTextSchema(1000),
+    address: createTextSchema(300),
+    taxNumber: createTextSchema(40),
+    allowsNegativeStock: z.boolean(),
+    numberPrefixes: z.object(
+      Object.fromEntries(NUMBERED_KINDS.map(kind => [kind, numberPrefixSchema])) as Record<
+        NumberedKind,
+        z.ZodString
+      >
+    ),
+    receiptFooter: createTextSchema(500),
+    invoiceFooter: createTextSchema(1000)
+  });
+export type BusinessSettingsInput = z.infer<typeof businessSettingsInputSchema>;
+
+export type TaxSettings = Pick<
+  NewBusinessInput,
+  "isTaxRegistered" | "pricesIncludeTax" | "defaultTaxRate"
+>;
+
+/** Clears the tax settings of a business that charges no tax. */
+export function applyTaxRegistration<Settings extends TaxSettings>(settings: Settings): Settings {
+  return settings.isTaxRegistered
+    ? settings
+    : { ...settings, pricesIncludeTax: false, defaultTaxRate: "0" };
+}
+
+export const activationInputSchema = z.object({ code: createTextSchema(40).min(1) });
+
+export const businessClosureInputSchema = z.object({
+  name: nameSchema.describe("The business's name, as confirmation.")
+});

@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { activityRoutes } from "./activity_router";
 
-export const activityModule: ServerModule = { routes: [] };
+export const activityModule: ServerModule = { routes: activityRoutes };

@@ -1,5 +1,6 @@
-import { executeStatement, type Transaction } from "../../db/query";
-import type { NewActivity } from "./activity_schemas";
+import type { ActivityKind } from "@tradehall/shared";
+import { executeStatement, queryRows, type Database, type Transaction } from "../../db/query";
+import type { ActivityEntry, NewActivity } from "./activity_schemas";
 
 export async function insertActivityEntry(
   transaction: Transaction,
@@ -20,5 +21,27 @@ export async function insertActivityEntry(
       activity.parameters,
       activity.occurredAt
     ]
+  );
+}
+
+export function selectActivityEntries(
+  database: Database,
+  filter: { businessId: string; locationIds: string[]; kinds: ActivityKind[] },
+  afterId: string | null,
+  rowLimit: number
+): Promise<ActivityEntry[]> {
+  return queryRows(
+    database,
+    `SELECT entry.id::text AS id, entry.kind, entry.parameters, entry.occurred_at,
+       actor.name AS actor_name, subject.name AS subject_user_name, location.name AS location_name
+     FROM activity_entries entry
+     JOIN users actor ON actor.id = entry.user_id
+     LEFT JOIN users subject ON subject.id = entry.subject_id
+     LEFT JOIN locations location ON location.id = entry.location_id
+     WHERE entry.business_id = $1 AND (entry.location_id IS NULL OR entry.location_id = ANY($2))
+       AND entry.kind = ANY($3) AND ($4::bigint IS NULL OR entry.id < $4)
+     ORDER BY entry.id DESC
+     LIMIT $5`,
+    [filter.businessId, filter.locationIds, filter.kinds, afterId, rowLimit]
   );
 }

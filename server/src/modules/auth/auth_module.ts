@@ -1,11 +1,12 @@
 import { defineJobHandler } from "../../jobs/job";
 import type { ServerModule } from "../server_module";
 import { authRoutes } from "./auth_router";
+import { deviceRoutes } from "./device_router";
 import { deleteExpiredRefreshTokens } from "./session_service";
 import { deleteExpiredSignInRecords, sendSignInCode, sendSignInCodeJob } from "./sign_in_service";
 
 export const authModule: ServerModule = {
-  routes: authRoutes,
+  routes: [...authRoutes, ...deviceRoutes],
   jobHandlers: [
     defineJobHandler(sendSignInCodeJob, sendSignInCode),
     {

@@ -83,7 +83,7 @@ export async function clearDeviceSession(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    "UPDATE devices SET session_id = NULL, current_token_hash = NULL WHERE id = $1",
+    "UPDATE devices SET session_id = NULL, current_token_hash = NULL, push_token = NULL WHERE id = $1",
     [deviceId]
   );
 }

@@ -1,17 +1,16 @@
 import {
   BUILT_IN_ROLE_KINDS,
-  DEFAULT_NUMBER_PREFIXES,
   INDUSTRIES,
+  NUMBERED_KINDS,
   OPTIONAL_MODULES,
   PERMISSIONS,
+  PLANS,
   type NumberedKind
 } from "@tradehall/shared";
 import { z } from "zod";
 
 export const permissionSchema = z.enum(PERMISSIONS).meta({ id: "Permission" });
 export const roleKindSchema = z.enum([...BUILT_IN_ROLE_KINDS, "custom"]);
-
-const numberedKinds = Object.keys(DEFAULT_NUMBER_PREFIXES) as NumberedKind[];
 
 export const businessSchema = z
   .object({
@@ -27,14 +26,14 @@ export const businessSchema = z
     industry: z.enum(INDUSTRIES),
     currency: z.string(),
     timeZone: z.string(),
-    plan: z.enum(["free", "pro"]),
+    plan: z.enum(PLANS),
     activeModules: z.array(z.enum(OPTIONAL_MODULES)),
     isTaxRegistered: z.boolean(),
     pricesIncludeTax: z.boolean(),
     defaultTaxRate: z.string(),
     allowsNegativeStock: z.boolean(),
     numberPrefixes: z.object(
-      Object.fromEntries(numberedKinds.map(kind => [kind, z.string()])) as Record<
+      Object.fromEntries(NUMBERED_KINDS.map(kind => [kind, z.string()])) as Record<
         NumberedKind,
         z.ZodString
       >

@@ -1,4 +1,5 @@
 import {
+  applyTaxRegistration,
   getDefaultModules,
   MAX_OWNED_BUSINESS_COUNT,
   type NewBusinessInput
@@ -45,9 +46,7 @@ export async function createBusiness(
     );
   }
 
-  const business = input.isTaxRegistered
-    ? input
-    : { ...input, pricesIncludeTax: false, defaultTaxRate: "0" };
+  const business = applyTaxRegistration(input);
   if (!(await insertBusiness(transaction, business, getDefaultModules(input.industry), now))) {
     throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another business`);
   }

@@ -1,6 +1,17 @@
+import type { NotificationKind } from "@tradehall/shared";
+import { z } from "zod";
+import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
-import { insertNotifications } from "./notification_repository";
-import type { NewNotification } from "./notification_schemas";
+import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import {
+  insertNotifications,
+  selectNotifications,
+  selectNotificationSettings,
+  selectUnreadCount,
+  updateKindMuted,
+  updateReadAt
+} from "./notification_repository";
+import type { NewNotification, Notification, NotificationSettings } from "./notification_schemas";
 
 export function notifyUsers(
   transaction: Transaction,
@@ -8,4 +19,49 @@ export function notifyUsers(
   notification: NewNotification
 ): Promise<void> {
   return insertNotifications(transaction, userIds, notification);
+}
+
+export function listNotifications(
+  context: ServerContext,
+  userId: string,
+  query: PageQuery
+): Promise<Page<Notification>> {
+  return loadPage<Notification, [string, string]>(query, {
+    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
+    getKey: notification => [notification.createdAt, notification.id],
+    selectRows: (afterKey, rowLimit) =>
+      selectNotifications(context.pool, userId, afterKey, rowLimit)
+  });
+}
+
+export function getUnreadCount(
+  context: ServerContext,
+  userId: string
+): Promise<{ unreadCount: number }> {
+  return selectUnreadCount(context.pool, userId);
+}
+
+/** A null `notificationId` marks all of the user's notifications. */
+export function markNotificationsRead(
+  context: ServerContext,
+  userId: string,
+  notificationId: string | null
+): Promise<void> {
+  return updateReadAt(context.pool, userId, notificationId, context.clock.getNow());
+}
+
+export function getNotificationSettings(
+  context: ServerContext,
+  userId: string
+): Promise<NotificationSettings> {
+  return selectNotificationSettings(context.pool, userId);
+}
+
+export function setKindMuted(
+  context: ServerContext,
+  userId: string,
+  kind: NotificationKind,
+  isMuted: boolean
+): Promise<void> {
+  return updateKindMuted(context.pool, userId, kind, isMuted);
 }

@@ -1,6 +1,14 @@
 import type { ProfileInput } from "@tradehall/shared";
-import { executeStatement, queryRow, type Database, type Transaction } from "../../db/query";
-import type { UserRecord } from "./user_schemas";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  toContainsPattern,
+  type Database,
+  type Transaction
+} from "../../db/query";
+import type { UserRecord, UserSummaryRecord } from "./user_schemas";
 
 export async function upsertUser(
   transaction: Transaction,
@@ -20,7 +28,7 @@ export async function upsertUser(
 export function selectUser(database: Database, userId: string): Promise<UserRecord> {
   return queryRow(
     database,
-    "SELECT id, email, name, headline, avatar_media_id, created_at FROM users WHERE id = $1",
+    "SELECT id, email, name, headline, avatar_media_id, created_at, deletion_requested_at FROM users WHERE id = $1",
     [userId]
   );
 }
@@ -34,5 +42,48 @@ export async function updateUserProfile(
     transaction,
     "UPDATE users SET name = $2, headline = $3, avatar_media_id = $4 WHERE id = $1",
     [userId, profile.name, profile.headline, profile.avatarMediaId]
+  );
+}
+
+/** Selects the users whom others can find: those with a profile and no pending deletion. */
+const LISTED_USER_SELECT = `
+  SELECT id, name, headline, avatar_media_id FROM users
+  WHERE name <> '' AND deletion_requested_at IS NULL`;
+
+export function selectListedUser(
+  database: Database,
+  userId: string
+): Promise<UserSummaryRecord | null> {
+  return queryOptionalRow(database, `${LISTED_USER_SELECT} AND id = $1`, [userId]);
+}
+
+export function selectMatchingUsers(
+  database: Database,
+  search: string,
+  afterKey: [name: string, id: string] | null,
+  rowLimit: number
+): Promise<UserSummaryRecord[]> {
+  return queryRows(
+    database,
+    `${LISTED_USER_SELECT} AND (name ILIKE $1 OR email = lower($2))
+       AND ($3::text IS NULL OR (name, id) > ($3, $4::uuid))
+     ORDER BY name, id
+     LIMIT $5`,
+    [toContainsPattern(search), search, afterKey?.[0], afterKey?.[1], rowLimit]
+  );
+}
+
+/** A repeated request keeps the first time, so that it cannot delay the purge. */
+export async function updateDeletionRequestedAt(
+  database: Database,
+  userId: string,
+  requestedAt: Date | null
+): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE users
+     SET deletion_requested_at = CASE WHEN $2::timestamptz IS NOT NULL THEN coalesce(deletion_requested_at, $2) END
+     WHERE id = $1 AND purged_at IS NULL`,
+    [userId, requestedAt]
   );
 }

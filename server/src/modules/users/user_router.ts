@@ -1,7 +1,8 @@
 import { profileInputSchema } from "@tradehall/shared";
+import { createPageSchema } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
-import { currentUserSchema } from "./user_schemas";
-import { getCurrentUser, updateProfile } from "./user_service";
+import { currentUserSchema, userSearchQuerySchema, userSummarySchema } from "./user_schemas";
+import { getCurrentUser, getUserSummary, searchUsers, updateProfile } from "./user_service";
 
 export const userRoutes = [
   defineRoute({
@@ -22,5 +23,24 @@ export const userRoutes = [
     body: profileInputSchema,
     response: currentUserSchema,
     handle: ({ context, caller, body }) => updateProfile(context, caller.userId, body)
+  }),
+  defineRoute({
+    method: "get",
+    path: "/users",
+    operationId: "searchUsers",
+    summary: "Find users by name or email address",
+    access: "signedIn",
+    query: userSearchQuerySchema,
+    response: createPageSchema(userSummarySchema),
+    handle: ({ context, query }) => searchUsers(context, query)
+  }),
+  defineRoute({
+    method: "get",
+    path: "/users/{userId}",
+    operationId: "getUserSummary",
+    summary: "Get a user's name, headline and avatar",
+    access: "signedIn",
+    response: userSummarySchema,
+    handle: ({ context, params }) => getUserSummary(context, params.userId)
   })
 ];

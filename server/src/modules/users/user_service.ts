@@ -1,11 +1,21 @@
-import type { ProfileInput } from "@tradehall/shared";
+import { MIN_USER_SEARCH_LENGTH, nameSchema, type ProfileInput } from "@tradehall/shared";
+import { z } from "zod";
 import type { ServerContext } from "../../context";
-import type { Transaction } from "../../db/query";
+import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
+import { requireRecord } from "../../http/api_error";
+import { loadPage, type Page } from "../../http/pagination";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { setAttachedImages } from "../uploads/media_service";
-import { selectUser, updateUserProfile, upsertUser } from "./user_repository";
-import type { CurrentUser } from "./user_schemas";
+import {
+  selectListedUser,
+  selectMatchingUsers,
+  selectUser,
+  updateDeletionRequestedAt,
+  updateUserProfile,
+  upsertUser
+} from "./user_repository";
+import type { CurrentUser, UserSearchQuery, UserSummary, UserSummaryRecord } from "./user_schemas";
 
 /** Returns the id of the user with `email`, who is created on first sign-in. */
 export function findOrCreateUser(
@@ -32,4 +42,42 @@ export async function updateProfile(
     await updateUserProfile(transaction, userId, profile);
   });
   return getCurrentUser(context, userId);
+}
+
+export async function searchUsers(
+  context: ServerContext,
+  query: UserSearchQuery
+): Promise<Page<UserSummary>> {
+  if (query.search.length < MIN_USER_SEARCH_LENGTH) return { items: [], nextCursor: null };
+  const page = await loadPage<UserSummaryRecord, [string, string]>(query, {
+    keySchema: z.tuple([nameSchema, z.uuid()]),
+    getKey: user => [user.name, user.id],
+    selectRows: (afterKey, rowLimit) =>
+      selectMatchingUsers(context.pool, query.search, afterKey, rowLimit)
+  });
+  return { ...page, items: page.items.map(user => toUserSummary(context, user)) };
+}
+
+function toUserSummary(context: ServerContext, user: UserSummaryRecord): UserSummary {
+  return { ...user, avatarUrl: createThumbnailUrl(context, user.avatarMediaId) };
+}
+
+/** Throws NOT_FOUND for a user whom the search would not list. */
+export async function getListedUser(
+  database: Database,
+  userId: string
+): Promise<UserSummaryRecord> {
+  return requireRecord(await selectListedUser(database, userId), `userId ${userId}`);
+}
+
+export async function getUserSummary(context: ServerContext, userId: string): Promise<UserSummary> {
+  return toUserSummary(context, await getListedUser(context.pool, userId));
+}
+
+export function setDeletionRequestedAt(
+  database: Database,
+  userId: string,
+  requestedAt: Date | null
+): Promise<void> {
+  return updateDeletionRequestedAt(database, userId, requestedAt);
 }

@@ -5,6 +5,8 @@ import { getActiveMember } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { createBusiness } from "../businesses/business_service";
 import { createBuiltInAccounts, createCashAccount } from "../ledger/ledger_service";
+import { selectSetupProgress } from "./setup_progress_repository";
+import type { SetupProgress } from "./workspace_schemas";
 
 /** Creates a business with its books, and returns the owner's membership. */
 export function setUpBusiness(
@@ -20,4 +22,8 @@ export function setUpBusiness(
     }
     return getActiveMember(transaction, input.id, ownerId);
   });
+}
+
+export function getSetupProgress(context: ServerContext, member: Member): Promise<SetupProgress> {
+  return selectSetupProgress(context.pool, member.business.id);
 }

@@ -3,8 +3,8 @@ import { z } from "zod";
 import { defineRoute } from "../../http/route";
 import { toMemberResponse } from "../businesses/access_service";
 import { memberSchema } from "../businesses/business_schemas";
-import { setUpBusiness } from "./business_setup_service";
-import { workspaceSummarySchema } from "./workspace_schemas";
+import { getSetupProgress, setUpBusiness } from "./business_setup_service";
+import { setupProgressSchema, workspaceSummarySchema } from "./workspace_schemas";
 import { getWorkspaceSummary } from "./workspace_service";
 
 export const workspaceRoutes = [
@@ -28,5 +28,14 @@ export const workspaceRoutes = [
     query: z.object({ locationId: idSchema }),
     response: workspaceSummarySchema,
     handle: ({ context, member, query }) => getWorkspaceSummary(context, member, query.locationId)
+  }),
+  defineRoute({
+    method: "get",
+    path: "/businesses/{businessId}/setup-progress",
+    operationId: "getSetupProgress",
+    summary: "Get which first steps the business has completed",
+    access: "business.manage",
+    response: setupProgressSchema,
+    handle: ({ context, member }) => getSetupProgress(context, member)
   })
 ];

@@ -21,3 +21,13 @@ export const workspaceSummarySchema = z
   })
   .meta({ id: "WorkspaceSummary" });
 export type WorkspaceSummary = z.infer<typeof workspaceSummarySchema>;
+
+export const setupProgressSchema = z
+  .object({
+    hasDetails: z.boolean(),
+    hasProducts: z.boolean(),
+    hasSales: z.boolean(),
+    hasTeammates: z.boolean()
+  })
+  .meta({ id: "SetupProgress" });
+export type SetupProgress = z.infer<typeof setupProgressSchema>;

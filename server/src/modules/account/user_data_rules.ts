@@ -1,0 +1,95 @@
+/** What a purge and a data export do with one foreign key to `users`. In each statement, $1 is the user's id. */
+interface UserDataRule {
+  reference: `${string}.${string}`;
+  /** Null keeps the rows, which then refer to the anonymised user. */
+  purgeStatement: string | null;
+  /** Null leaves the rows out of the export. */
+  export: { name: string; query: string } | null;
+}
+
+/** A test compares this list with the database's foreign keys. The statements run in this order. */
+export const USER_DATA_RULES: UserDataRule[] = [
+  {
+    reference: "media.owner_id",
+    // The hourly media job deletes unattached files. Those attached to business records stay.
+    purgeStatement: `
+      UPDATE media SET attached_kind = NULL, attached_id = NULL
+      WHERE owner_id = $1 AND attached_kind = 'avatar'`,
+    export: {
+      name: "files",
+      query:
+        "SELECT id, kind, mime, size_bytes, attached_kind, created_at FROM media WHERE owner_id = $1"
+    }
+  },
+  {
+    reference: "devices.user_id",
+    // Shifts and sales refer to their device, so the row stays without its details.
+    purgeStatement: `
+      WITH deleted_tokens AS (
+        DELETE FROM refresh_tokens WHERE device_id IN (SELECT id FROM devices WHERE user_id = $1))
+      UPDATE devices SET name = '', installation_id = gen_random_uuid(), session_id = NULL,
+        current_token_hash = NULL, push_token = NULL
+      WHERE user_id = $1`,
+    export: {
+      name: "devices",
+      query: "SELECT name, last_active_at FROM devices WHERE user_id = $1"
+    }
+  },
+  {
+    reference: "memberships.user_id",
+    purgeStatement: "UPDATE memberships SET status = 'removed' WHERE user_id = $1",
+    export: {
+      name: "memberships",
+      query: `
+        SELECT business.name AS business_name, coalesce(role.name, role.kind) AS role, status, joined_at
+        FROM memberships
+        JOIN businesses business ON business.id = memberships.business_id
+        JOIN roles role ON role.id = memberships.role_id
+        WHERE user_id = $1`
+    }
+  },
+  { reference: "memberships.inviter_user_id", purgeStatement: null, export: null },
+  {
+    reference: "notifications.user_id",
+    purgeStatement: "DELETE FROM notifications WHERE user_id = $1",
+    export: {
+      name: "notifications",
+      query: "SELECT kind, parameters, created_at, read_at FROM notifications WHERE user_id = $1"
+    }
+  },
+  { reference: "notifications.actor_user_id", purgeStatement: null, export: null },
+  {
+    reference: "muted_notification_kinds.user_id",
+    purgeStatement: "DELETE FROM muted_notification_kinds WHERE user_id = $1",
+    export: {
+      name: "mutedNotifications",
+      query: "SELECT kind FROM muted_notification_kinds WHERE user_id = $1"
+    }
+  },
+  // Business records. The export says what the user did and when; the amounts are the business's.
+  {
+    reference: "activity_entries.user_id",
+    purgeStatement: null,
+    export: {
+      name: "activity",
+      query: "SELECT business_id, kind, occurred_at FROM activity_entries WHERE user_id = $1"
+    }
+  },
+  {
+    reference: "shifts.user_id",
+    purgeStatement: null,
+    export: {
+      name: "shifts",
+      query: "SELECT business_id, opened_at FROM shifts WHERE user_id = $1"
+    }
+  },
+  {
+    reference: "sales.user_id",
+    purgeStatement: null,
+    export: {
+      name: "sales",
+      query: "SELECT business_id, number, created_at FROM sales WHERE user_id = $1"
+    }
+  },
+  { reference: "held_sales.user_id", purgeStatement: null, export: null }
+];
