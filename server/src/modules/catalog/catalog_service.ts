@@ -105,13 +105,8 @@ export async function addProduct(
   await runInTransaction(context.pool, async transaction => {
     const isCreated = await createProduct(transaction, member, { ...input, cost }, now);
     if (!isCreated || !input.openingQuantity) return;
-    const change = {
-      productId: input.id,
-      locationId: input.locationId,
-      delta: input.openingQuantity,
-      unitCost: cost
-    };
-    await recordOpeningStock(transaction, member.business, change, now);
+    const change = { productId: input.id, delta: input.openingQuantity, unitCost: cost };
+    await recordOpeningStock(transaction, member.business, input.locationId, [change], now);
   });
   return getProduct(context, member, input.id);
 }

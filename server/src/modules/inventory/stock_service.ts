@@ -142,25 +142,38 @@ export async function revalueStock(
   });
 }
 
-/** Opening stock is the owner's contribution, not an expense. */
+/** Opening stock is the owner's contribution, not an expense. The products must be new. */
 export async function recordOpeningStock(
   transaction: Transaction,
   business: Business,
-  change: Required<StockChange>,
+  locationId: string,
+  changes: Omit<Required<StockChange>, "locationId">[],
   occurredAt: Date
 ): Promise<void> {
-  const stock = await lockStock(transaction, business, [change.productId]);
-  const value = await moveStock(transaction, stock, {
-    reason: "adjust",
-    referenceId: change.productId,
-    occurredAt,
-    changes: [change]
-  });
+  const productIds = changes.map(change => change.productId);
+  const [sourceId] = productIds;
+  if (!sourceId) return;
+  const stock = await lockStock(transaction, business, productIds);
+  const batch = createMoveBatch(stock);
+  // A move that refers to its own product is what marks it as opening stock.
+  const value = batch.addMoves(
+    changes
+      .filter(change => stock.getProduct(change.productId).tracksInventory)
+      .map(change => ({
+        ...change,
+        locationId,
+        reason: "adjust",
+        referenceId: change.productId,
+        occurredAt,
+        isCancellation: false
+      }))
+  );
+  await batch.writeMoves(transaction);
   await postStockValueChange(transaction, value, "ownersEquity", {
     businessId: business.id,
-    locationId: change.locationId,
+    locationId,
     sourceKind: "openingStock",
-    sourceId: change.productId,
+    sourceId,
     occurredAt
   });
 }

@@ -44,11 +44,15 @@ export async function lockProducts(
   };
 }
 
+export function generateSku(productId: string): string {
+  return productId.slice(-8).toUpperCase();
+}
+
 function normalizeProduct(member: Member, productId: string, input: ProductInput): ProductInput {
   const tracksInventory = input.type === "good" && input.tracksInventory;
   return {
     ...input,
-    sku: input.sku || productId.slice(-8).toUpperCase(),
+    sku: input.sku || generateSku(productId),
     barcode: input.barcode || null,
     photoIds: [...new Set(input.photoIds)],
     taxRate: member.business.isTaxRegistered ? input.taxRate : "0",
