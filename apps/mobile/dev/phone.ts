@@ -1,10 +1,12 @@
-// The entry of debug builds: the native adapters, plus demo sign-in.
+// The entry of debug builds: the native adapters, plus demo sign-in and a fake push service.
 import { createNativeServices, getBuildSetting } from "../src/platform/native";
 import { registerApp } from "../src/registerApp";
 import { DemoSignIn } from "./DemoSignIn";
 import { DEV_API_URL } from "./devServer";
+import { createFakePushService } from "./fakePushService";
 
+const services = createNativeServices(getBuildSetting("API_URL", DEV_API_URL));
 registerApp({
-  services: createNativeServices(getBuildSetting("API_URL", DEV_API_URL)),
+  services: { ...services, pushService: createFakePushService(services.device) },
   signInFooter: DemoSignIn
 });

@@ -8,10 +8,15 @@ import { createBrowserServices } from "./browser/services";
 import { loadPreviewFonts } from "./browser/fonts";
 import { DemoSignIn } from "./DemoSignIn";
 import { DEV_API_URL } from "./devServer";
+import { createFakePushService } from "./fakePushService";
 
 // End-to-end tests point the preview at their own server, and check that each route has a screenshot.
 const apiUrl = localStorage.getItem("preview.apiUrl") ?? DEV_API_URL;
 Object.assign(window, { routeNames: [...TABS.map(tab => tab.name), ...Object.keys(ROUTES)] });
 
 loadPreviewFonts();
-registerApp({ services: createBrowserServices(apiUrl), signInFooter: DemoSignIn });
+const services = createBrowserServices(apiUrl);
+registerApp({
+  services: { ...services, pushService: createFakePushService(services.device) },
+  signInFooter: DemoSignIn
+});

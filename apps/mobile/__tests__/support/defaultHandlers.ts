@@ -5,6 +5,14 @@ import { buildProduct } from "./productFixtures";
 export function buildDefaultHandlers() {
   return {
     "GET /me": buildUser(),
+    "GET /me/invitations": [],
+    "GET /me/notifications/unread-count": { unreadCount: 0 },
+    [`GET ${BUSINESS_PATH}/setup-progress`]: {
+      hasDetails: true,
+      hasProducts: true,
+      hasSales: true,
+      hasTeammates: true
+    },
     "GET /me/memberships": [buildMember()],
     [`GET ${BUSINESS_PATH}/workspace`]: { dailySales: null, lastWeekTotal: null, lowStockCount: 0 },
     [`GET ${BUSINESS_PATH}/catalog`]: { ...buildPage([buildProduct()]), syncToken: "1" }

@@ -5,8 +5,9 @@ import { Column, QueryContent, Screen } from "../components/ui";
 import type { SignInRouteParams } from "../features/auth/routes";
 import { SignInCodeScreen } from "../features/auth/screens/SignInCodeScreen";
 import { SignInScreen } from "../features/auth/screens/SignInScreen";
-import { useCurrentUserQuery } from "../features/profile/queries";
+import { useCurrentUserQuery, type CurrentUser } from "../features/profile/queries";
 import { ProfileSetupScreen } from "../features/profile/screens/ProfileSetupScreen";
+import { DeletionPendingScreen } from "../features/settings/screens/DeletionPendingScreen";
 import { AccountProvider } from "../services/AccountProvider";
 import { useAppRuntime } from "../services/appRuntime";
 import { useTheme } from "../styles/ThemeProvider";
@@ -41,6 +42,24 @@ function GateNavigator({ name, children }: { name: string; children: ReactElemen
   );
 }
 
+function UserNavigator({ user }: { user: CurrentUser }): ReactElement {
+  if (user.deletionRequestedAt) {
+    return (
+      <GateNavigator name="DeletionPending">
+        <DeletionPendingScreen requestedAt={user.deletionRequestedAt} />
+      </GateNavigator>
+    );
+  }
+  if (!user.name) {
+    return (
+      <GateNavigator name="ProfileSetup">
+        <ProfileSetupScreen user={user} />
+      </GateNavigator>
+    );
+  }
+  return <MainNavigator />;
+}
+
 function AccountNavigator(): ReactElement {
   return (
     <QueryContent
@@ -53,15 +72,7 @@ function AccountNavigator(): ReactElement {
         </GateNavigator>
       )}
     >
-      {user =>
-        user.name ? (
-          <MainNavigator />
-        ) : (
-          <GateNavigator name="ProfileSetup">
-            <ProfileSetupScreen user={user} />
-          </GateNavigator>
-        )
-      }
+      {user => <UserNavigator user={user} />}
     </QueryContent>
   );
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { CUSTOM_ROLE_PERMISSIONS } from "../permissions";
+import { CUSTOM_ROLE_PERMISSIONS, PERMISSIONS } from "../permissions";
 import { PLAN_LIMITS } from "../plans";
 import { createTextSchema, idSchema } from "./primitives";
 
@@ -19,6 +19,15 @@ export type InvitationInput = z.infer<typeof invitationInputSchema>;
 
 export const roleInputSchema = z.object({
   name: createTextSchema(40).min(1),
-  permissions: z.array(z.enum(CUSTOM_ROLE_PERMISSIONS)).min(1).max(CUSTOM_ROLE_PERMISSIONS.length)
+  permissions: z
+    .array(
+      z
+        .enum(PERMISSIONS)
+        .refine(permission => CUSTOM_ROLE_PERMISSIONS.includes(permission), {
+          message: "expected a permission that is not reserved for owners"
+        })
+    )
+    .min(1)
+    .max(CUSTOM_ROLE_PERMISSIONS.length)
 });
 export type RoleInput = z.infer<typeof roleInputSchema>;

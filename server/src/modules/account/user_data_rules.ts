@@ -91,5 +91,30 @@ export const USER_DATA_RULES: UserDataRule[] = [
       query: "SELECT business_id, number, created_at FROM sales WHERE user_id = $1"
     }
   },
+  {
+    reference: "refunds.user_id",
+    purgeStatement: null,
+    export: {
+      name: "refunds",
+      query: "SELECT business_id, created_at FROM refunds WHERE user_id = $1"
+    }
+  },
+  {
+    reference: "cash_movements.user_id",
+    purgeStatement: null,
+    export: {
+      name: "cashMovements",
+      query: "SELECT business_id, note, created_at FROM cash_movements WHERE user_id = $1"
+    }
+  },
+  {
+    reference: "stock_operations.user_id",
+    purgeStatement: null,
+    export: {
+      name: "stockOperations",
+      query: "SELECT business_id, kind, occurred_at FROM stock_operations WHERE user_id = $1"
+    }
+  },
+  { reference: "flagged_sales.reviewer_user_id", purgeStatement: null, export: null },
   { reference: "held_sales.user_id", purgeStatement: null, export: null }
 ];

@@ -1,21 +1,30 @@
 import { useEffect, useRef } from "react";
-import { deleteBusinessCache, useAccount } from "../../services/account";
-import { useMembershipsQuery } from "./queries";
+import { useTranslation } from "react-i18next";
+import { useFeedback } from "../../components/ui";
+import { deleteBusinessCache, memoizePerAccount, useAccount } from "../../services/account";
+import { useMembershipsQuery, type Member } from "./queries";
+
+/** The businesses that the user has just left or closed, whose loss needs no explanation. */
+export const getDepartedBusinessIds = memoizePerAccount(() => new Set<string>());
 
 /** Checks memberships at start, and deletes the cached data of each business that the user lost. */
 export function useLostMembershipCleanup(): void {
+  const { t } = useTranslation();
+  const { showAlert } = useFeedback();
   const account = useAccount();
   const { data: members, refetch } = useMembershipsQuery();
-  const knownBusinessIds = useRef<string[]>([]);
+  const knownMembers = useRef<Member[]>([]);
 
   useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
 
   useEffect(() => {
     if (!members) return;
-    const businessIds = members.map(member => member.business.id);
-    for (const businessId of knownBusinessIds.current) {
-      if (!businessIds.includes(businessId)) deleteBusinessCache(account, businessId);
+    for (const { business } of knownMembers.current) {
+      if (members.some(member => member.business.id === business.id)) continue;
+      deleteBusinessCache(account, business.id);
+      if (getDepartedBusinessIds(account).delete(business.id)) continue;
+      showAlert(t("common.states.deniedTitle"), t("business.accessLost", { name: business.name }));
     }
-    knownBusinessIds.current = businessIds;
-  }, [account, members]);
+    knownMembers.current = members;
+  }, [account, members, showAlert, t]);
 }

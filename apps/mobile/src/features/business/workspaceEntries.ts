@@ -10,8 +10,8 @@ export interface Tool {
   icon: IconName;
   tone: Tone;
   route: PlainRouteName;
-  /** The tile shows only with this permission, while its module is active. */
-  permission: Permission;
+  /** The tile shows only with this permission, while its module is active. Null shows it to all. */
+  permission: Permission | null;
 }
 
 /** A row of the Workspace tab's "Needs attention" list. It shows while `count` is above zero. */

@@ -18,3 +18,16 @@ export function useWorkspaceSummaryQuery(): UseQueryResult<WorkspaceSummary> {
       })
   });
 }
+
+export function useSetupProgressQuery(
+  isEnabled: boolean
+): UseQueryResult<Schemas["SetupProgress"]> {
+  const api = useApi();
+  const { businessId } = useWorkspace();
+  return useQuery({
+    queryKey: [businessId, "setupProgress"],
+    queryFn: ({ signal }) =>
+      api.get("/businesses/{businessId}/setup-progress", { path: { businessId }, signal }),
+    enabled: isEnabled
+  });
+}

@@ -6,20 +6,12 @@ import {
   type NewBusinessInput
 } from "@tradehall/shared";
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import {
-  FormDecimalField,
-  FormScreen,
-  FormSelect,
-  FormSwitch,
-  FormTextField,
-  useSchemaForm
-} from "../../../components/form";
+import { FormScreen, FormSelect, FormTextField, useSchemaForm } from "../../../components/form";
 import { Card, Section } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
 import { useGeneratedId, useServices } from "../../../services/appRuntime";
+import { ignoreHiddenTaxFields, TaxFields } from "../components/TaxFields";
 import { useCreateBusiness } from "../queries";
 import { useSelectWorkspace } from "../workspace";
 
@@ -28,12 +20,7 @@ const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
   label: `${name} (${code})`
 }));
 
-// The rate is hidden without tax, so whatever it holds then must not block the form.
-const formSchema = z.preprocess(
-  (values: NewBusinessInput) =>
-    values.isTaxRegistered ? values : { ...values, defaultTaxRate: "0" },
-  newBusinessInputSchema
-);
+const formSchema = ignoreHiddenTaxFields(newBusinessInputSchema);
 
 export function CreateBusinessScreen({ navigation }: ScreenProps<"CreateBusiness">): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +38,6 @@ export function CreateBusinessScreen({ navigation }: ScreenProps<"CreateBusiness
     location: { name: "", address: "" }
   });
   const { control } = form;
-  const isTaxRegistered = useWatch({ control, name: "isTaxRegistered" });
 
   async function saveBusiness(values: NewBusinessInput): Promise<void> {
     await createBusiness.mutateAsync(values);
@@ -111,28 +97,7 @@ export function CreateBusinessScreen({ navigation }: ScreenProps<"CreateBusiness
       </Section>
       <Section title={t("business.taxSection")}>
         <Card>
-          <FormSwitch
-            control={control}
-            name="isTaxRegistered"
-            label={t("business.chargesTax")}
-            hint={t("business.chargesTaxHint")}
-          />
-          {isTaxRegistered && (
-            <>
-              <FormDecimalField
-                control={control}
-                name="defaultTaxRate"
-                label={t("business.defaultTaxRate")}
-                isPercentage
-              />
-              <FormSwitch
-                control={control}
-                name="pricesIncludeTax"
-                label={t("business.pricesIncludeTax")}
-                hint={t("business.pricesIncludeTaxHint")}
-              />
-            </>
-          )}
+          <TaxFields control={control} />
         </Card>
       </Section>
     </FormScreen>

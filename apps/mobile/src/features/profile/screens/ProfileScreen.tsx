@@ -1,20 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Avatar,
-  Card,
-  Column,
-  IconTile,
-  ListRow,
-  QueryContent,
-  Row,
-  RowGroup,
-  Screen,
-  ScrollContent,
-  Section,
-  Text
-} from "../../../components/ui";
+import { QueryContent, RowGroup, Screen, ScrollContent, Section } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
+import { NotificationButton } from "../../notifications/components/NotificationButton";
+import { SyncLink } from "../../pos/components/SyncLink";
+import { SettingsRow } from "../../settings/components/SettingsRow";
+import { IdentityCard } from "../../team/components/IdentityCard";
 import { useCurrentUserQuery } from "../queries";
 import { useSignOut } from "../useSignOut";
 
@@ -25,39 +16,41 @@ export function ProfileScreen(): ReactElement {
   const signOut = useSignOut();
 
   return (
-    <Screen kind="tab" title={t("common.tabs.profile")} isGrouped>
+    <Screen kind="tab" title={t("common.tabs.profile")} isGrouped actions={<NotificationButton />}>
       <QueryContent query={userQuery}>
         {user => (
           <ScrollContent onRefresh={userQuery.refetch}>
-            <Card>
-              <Row gap="lg">
-                <Avatar name={user.name} url={user.avatarUrl} size={72} />
-                <Column isFlexible>
-                  <Text variant="screenTitle">{user.name}</Text>
-                  {user.headline ? <Text color="textSecondary">{user.headline}</Text> : null}
-                </Column>
-              </Row>
-            </Card>
+            <SyncLink />
+            <IdentityCard name={user.name} headline={user.headline} avatarUrl={user.avatarUrl} />
             <Section title={t("profile.account")}>
               <RowGroup>
-                <ListRow
+                <SettingsRow
+                  icon="account-edit-outline"
+                  tone="green"
                   title={t("profile.editTitle")}
                   subtitle={t("profile.editSummary")}
-                  leading={<IconTile icon="account-edit-outline" tone="green" />}
                   onPress={() => navigation.navigate("EditProfile")}
                 />
-                <ListRow
+                <SettingsRow
+                  icon="cog-outline"
+                  tone="violet"
+                  title={t("settings.title")}
+                  subtitle={t("profile.settingsSummary")}
+                  onPress={() => navigation.navigate("Settings")}
+                />
+                <SettingsRow
+                  icon="email-outline"
+                  tone="blue"
                   title={t("profile.email")}
                   subtitle={user.email}
-                  leading={<IconTile icon="email-outline" tone="blue" />}
                 />
               </RowGroup>
             </Section>
             <RowGroup>
-              <ListRow
+              <SettingsRow
+                icon="logout"
+                tone="red"
                 title={t("profile.signOut")}
-                titleTone="red"
-                leading={<IconTile icon="logout" tone="red" />}
                 trailing={null}
                 onPress={signOut}
               />

@@ -66,11 +66,17 @@ function SalesFigures(): ReactElement | null {
 export function SalesCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { hasPermission } = useWorkspace();
-  if (!hasPermission("pos.sell")) return null;
+  const { business, hasPermission } = useWorkspace();
+  const hasFigures = hasPermission("reports.view") && business.activeModules.includes("pos");
+  if (!hasPermission("pos.sell"))
+    return hasFigures ? (
+      <Card>
+        <SalesFigures />
+      </Card>
+    ) : null;
   return (
     <Card>
-      {hasPermission("reports.view") && <SalesFigures />}
+      {hasFigures && <SalesFigures />}
       <Row gap="sm">
         <Button
           label={t("workspace.newSale")}

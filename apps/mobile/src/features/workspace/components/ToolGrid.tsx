@@ -2,22 +2,21 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, IconTile, Section, Text, Touchable } from "../../../components/ui";
-import { useStackNavigation } from "../../../navigation/hooks";
 import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
 import { TOOLS } from "../tools";
+import { useOpenRoute } from "../useOpenRoute";
 
-export function ToolGrid(): ReactElement | null {
+export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const openRoute = useOpenRoute();
   const { hasPermission } = useWorkspace();
-  const tools = TOOLS.filter(tool => hasPermission(tool.permission));
-  if (tools.length === 0) return null;
+  const tools = TOOLS.filter(({ permission }) => !permission || hasPermission(permission));
   return (
     <Section title={t("workspace.tools")}>
       <Card style={styles.grid}>
         {tools.map(({ labelKey, icon, tone, route }) => (
-          <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.tool}>
+          <Touchable key={route} onPress={() => openRoute(route)} style={styles.tool}>
             <IconTile icon={icon} tone={tone} size={52} />
             <Text variant="label" color="textPrimary" align="center" maxFontSizeMultiplier={1.4}>
               {t(labelKey)}

@@ -45,7 +45,7 @@ export function WorkspaceSwitcher(): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Avatar name={workspace.business.name} tone="green" />
+        <Avatar name={workspace.business.name} url={workspace.business.logoUrl} tone="green" />
         <Column isFlexible>
           <Row gap="xs">
             <Text variant="screenTitle" numberOfLines={1} style={styles.name}>
@@ -67,7 +67,9 @@ export function WorkspaceSwitcher(): ReactElement {
                 key={location.id}
                 title={member.business.name}
                 subtitle={`${location.name} · ${getRoleName(member)}`}
-                leading={<Avatar name={member.business.name} tone="green" />}
+                leading={
+                  <Avatar name={member.business.name} url={member.business.logoUrl} tone="green" />
+                }
                 isSelected={location.id === workspace.location.id}
                 onPress={() => selectLocation(member.business.id, location.id)}
               />

@@ -1,21 +1,33 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, QueryContent, Screen, ScrollContent } from "../../../components/ui";
+import { Button, EmptyState, QueryContent, Screen, ScrollContent } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspaceQuery, WorkspaceContext } from "../../business/workspace";
+import { NotificationButton } from "../../notifications/components/NotificationButton";
+import { InvitationList } from "../../team/components/InvitationList";
+import { useInvitationsQuery } from "../../team/queries";
 import { AttentionList } from "../components/AttentionList";
 import { SalesCard } from "../components/SalesCard";
+import { SetupChecklist } from "../components/SetupChecklist";
 import { ToolGrid } from "../components/ToolGrid";
 import { WorkspaceSwitcher } from "../components/WorkspaceSwitcher";
 
 function WorkspaceHome(): ReactElement {
   const queryClient = useQueryClient();
+  const invitations = useInvitationsQuery().data ?? [];
   return (
-    <Screen kind="tab" isGrouped headerContent={<WorkspaceSwitcher />}>
+    <Screen
+      kind="tab"
+      isGrouped
+      headerContent={<WorkspaceSwitcher />}
+      actions={<NotificationButton />}
+    >
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
+        <InvitationList invitations={invitations} />
         <SalesCard />
         <AttentionList />
+        <SetupChecklist />
         <ToolGrid />
       </ScrollContent>
     </Screen>
@@ -25,18 +37,32 @@ function WorkspaceHome(): ReactElement {
 function NoBusinessState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { data: invitations = [], refetch } = useInvitationsQuery();
+  const createAction = {
+    label: t("business.createTitle"),
+    requiresConnection: true,
+    onPress: () => navigation.navigate("CreateBusiness")
+  };
   return (
-    <Screen kind="tab" title={t("common.tabs.workspace")}>
-      <EmptyState
-        icon="storefront-outline"
-        title={t("workspace.emptyTitle")}
-        message={t("workspace.emptyMessage")}
-        action={{
-          label: t("business.createTitle"),
-          requiresConnection: true,
-          onPress: () => navigation.navigate("CreateBusiness")
-        }}
-      />
+    <Screen
+      kind="tab"
+      title={t("common.tabs.workspace")}
+      isGrouped={invitations.length > 0}
+      actions={<NotificationButton />}
+    >
+      {invitations.length > 0 ? (
+        <ScrollContent onRefresh={refetch}>
+          <InvitationList invitations={invitations} />
+          <Button {...createAction} variant="tonal" />
+        </ScrollContent>
+      ) : (
+        <EmptyState
+          icon="storefront-outline"
+          title={t("workspace.emptyTitle")}
+          message={t("workspace.emptyMessage")}
+          action={createAction}
+        />
+      )}
     </Screen>
   );
 }

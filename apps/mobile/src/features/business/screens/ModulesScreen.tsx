@@ -1,0 +1,78 @@
+import { AVAILABLE_MODULES, getDefaultModules, type AvailableModule } from "@tradehall/shared";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Card,
+  IconTile,
+  Screen,
+  ScrollContent,
+  Section,
+  SwitchRow,
+  Text,
+  useFeedback,
+  type IconName
+} from "../../../components/ui";
+import { useIsOnline } from "../../../services/appRuntime";
+import type { Tone } from "../../../styles/theme";
+import { useSetModuleActive } from "../settingsQueries";
+import { useWorkspace } from "../workspace";
+
+const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
+  pos: { icon: "cash-register", tone: "green" },
+  inventory: { icon: "warehouse", tone: "orange" },
+  reports: { icon: "chart-box-outline", tone: "blue" }
+};
+
+function ModuleSwitch({ module }: { module: AvailableModule }): ReactElement {
+  const { t } = useTranslation();
+  const { business } = useWorkspace();
+  const { showErrorToast } = useFeedback();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, variables } = useSetModuleActive(module);
+  return (
+    <SwitchRow
+      label={t(`business.modules.names.${module}`)}
+      hint={t(`business.modules.hints.${module}`)}
+      leading={<IconTile {...MODULE_ICONS[module]} />}
+      value={isPending ? variables : business.activeModules.includes(module)}
+      isDisabled={isPending || !isOnline}
+      onChange={isActive => mutate(isActive, { onError: showErrorToast })}
+    />
+  );
+}
+
+export function ModulesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { business } = useWorkspace();
+  const defaultModules = getDefaultModules(business.industry);
+  const groups = [
+    {
+      title: t("business.modules.suggested", {
+        industry: t(`business.industries.${business.industry}`)
+      }),
+      modules: AVAILABLE_MODULES.filter(module => defaultModules.includes(module))
+    },
+    {
+      title: t("business.modules.more"),
+      modules: AVAILABLE_MODULES.filter(module => !defaultModules.includes(module))
+    }
+  ].filter(group => group.modules.length > 0);
+  return (
+    <Screen title={t("business.modules.title")} subtitle={business.name} isGrouped>
+      <ScrollContent>
+        {groups.map(({ title, modules }) => (
+          <Section key={title} title={title}>
+            <Card>
+              {modules.map(module => (
+                <ModuleSwitch key={module} module={module} />
+              ))}
+            </Card>
+          </Section>
+        ))}
+        <Text variant="secondary" align="center">
+          {t("business.modules.explanation")}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { NotificationKind } from "@tradehall/shared";
+import type { IconName } from "../../components/ui";
+import type { useStackNavigation } from "../../navigation/hooks";
+import type { Tone } from "../../styles/theme";
+
+type Navigation = ReturnType<typeof useStackNavigation>;
+
+interface NotificationKindDefinition {
+  icon: IconName;
+  tone: Tone;
+  /** The subject is a business screen, so that business is selected first. */
+  requiresMembership: boolean;
+  openSubject(navigation: Navigation, subjectId: string): void;
+}
+
+function openWorkspace(navigation: Navigation): void {
+  navigation.popTo("Tabs", { screen: "Workspace" });
+}
+
+function openBusinessSettings(navigation: Navigation): void {
+  navigation.navigate("BusinessSettings");
+}
+
+function openSaleReview(navigation: Navigation, saleId: string): void {
+  navigation.navigate("SaleReview", { saleId });
+}
+
+export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, NotificationKindDefinition> = {
+  invitationReceived: {
+    icon: "email-open-outline",
+    tone: "violet",
+    requiresMembership: false,
+    openSubject: (navigation, invitationId) => navigation.navigate("Invitation", { invitationId })
+  },
+  invitationAccepted: {
+    icon: "account-check-outline",
+    tone: "green",
+    requiresMembership: true,
+    openSubject: (navigation, membershipId) => navigation.navigate("TeamMember", { membershipId })
+  },
+  invitationDeclined: {
+    icon: "account-cancel-outline",
+    tone: "amber",
+    requiresMembership: true,
+    openSubject: navigation => navigation.navigate("Team")
+  },
+  accessChanged: {
+    icon: "shield-account-outline",
+    tone: "blue",
+    requiresMembership: true,
+    openSubject: openBusinessSettings
+  },
+  ownershipReceived: {
+    icon: "crown-outline",
+    tone: "amber",
+    requiresMembership: true,
+    openSubject: openBusinessSettings
+  },
+  membershipEnded: {
+    icon: "account-off-outline",
+    tone: "red",
+    requiresMembership: false,
+    openSubject: openWorkspace
+  },
+  businessClosed: {
+    icon: "store-off-outline",
+    tone: "red",
+    requiresMembership: false,
+    openSubject: openWorkspace
+  },
+  saleFlagged: {
+    icon: "flag-outline",
+    tone: "orange",
+    requiresMembership: true,
+    openSubject: openSaleReview
+  },
+  saleHeld: {
+    icon: "pause-circle-outline",
+    tone: "orange",
+    requiresMembership: true,
+    openSubject: openSaleReview
+  }
+};

@@ -1,0 +1,96 @@
+import {
+  addPrerequisites,
+  CUSTOM_ROLE_PERMISSIONS,
+  getPermissionModule,
+  isModuleActive,
+  PERMISSION_PREREQUISITES,
+  roleInputSchema,
+  type Permission,
+  type RoleInput
+} from "@tradehall/shared";
+import type { ReactElement, ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FormScreen, FormTextField, useSchemaForm } from "../../../components/form";
+import { Banner, Card, RowGroup, Section } from "../../../components/ui";
+import { useGoBack } from "../../../navigation/hooks";
+import { useWorkspace } from "../../business/workspace";
+import { describePermission } from "../accessLabels";
+import { CheckboxRow } from "./CheckboxRow";
+
+type ModuleOf<Name> = Name extends `${infer Module}.${string}` ? Module : never;
+
+// Declaration order runs from administration to daily work, which most roles need first.
+const PERMISSION_MODULES = [
+  ...new Set(CUSTOM_ROLE_PERMISSIONS.map(getPermissionModule))
+].reverse() as ModuleOf<Permission>[];
+
+interface RoleFormProps {
+  title: string;
+  role: RoleInput;
+  onSave(role: RoleInput): Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function RoleForm({ title, role, onSave, children }: RoleFormProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { member, business } = useWorkspace();
+  const form = useSchemaForm(roleInputSchema, role);
+  const { field, fieldState } = useController({ control: form.control, name: "permissions" });
+
+  function setPermission(permission: Permission, isChecked: boolean): void {
+    field.onChange(
+      isChecked
+        ? addPrerequisites([...field.value, permission])
+        : field.value.filter(
+            other => other !== permission && PERMISSION_PREREQUISITES[other] !== permission
+          )
+    );
+  }
+
+  function describeRestriction(permission: Permission): string | undefined {
+    if (!member.permissions.includes(permission)) return t("team.roles.notHeld");
+    return isModuleActive(business.activeModules, getPermissionModule(permission))
+      ? undefined
+      : t("team.roles.moduleInactive");
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t("common.save")}
+      onSubmit={values => onSave(values).then(goBack)}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t("team.roles.name")}
+          placeholder={t("team.roles.namePlaceholder")}
+        />
+      </Card>
+      {fieldState.error && <Banner message={t("team.roles.choosePermission")} />}
+      {PERMISSION_MODULES.map(module => (
+        <Section key={module} title={t(`business.modules.names.${module}`)}>
+          <RowGroup>
+            {CUSTOM_ROLE_PERMISSIONS.filter(
+              permission => getPermissionModule(permission) === module
+            ).map(permission => (
+              <CheckboxRow
+                key={permission}
+                title={describePermission(permission)}
+                subtitle={describeRestriction(permission)}
+                isChecked={field.value.includes(permission)}
+                isDisabled={!member.permissions.includes(permission)}
+                onChange={isChecked => setPermission(permission, isChecked)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+      {children}
+    </FormScreen>
+  );
+}
