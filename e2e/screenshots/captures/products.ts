@@ -1,4 +1,5 @@
 import { findButton, findField } from "../../support/device";
+import { denyCamera } from "../../support/scanner";
 
 const productList = { login: "Owner", path: "/products" };
 
@@ -8,6 +9,30 @@ function openCheddar(page) {
 
 export const captures = [
   { name: "product-list", route: "ProductList", ...productList },
+  {
+    name: "product-low-stock",
+    route: "ProductList",
+    login: "Owner",
+    path: "/products?status=lowStock"
+  },
+  {
+    name: "product-scan-denied",
+    route: "ProductList",
+    ...productList,
+    async prepare(page) {
+      await denyCamera(page);
+      await findButton(page, "Scan barcode").click();
+    }
+  },
+  {
+    name: "product-moves",
+    route: "StockMoveList",
+    ...productList,
+    async prepare(page) {
+      await openCheddar(page);
+      await findButton(page, "See all moves").click();
+    }
+  },
   { name: "product-detail", route: "ProductDetail", ...productList, prepare: openCheddar },
   {
     name: "product-edit",

@@ -4,6 +4,9 @@ import type { ServerContext } from "../../src/context";
 import type { Product } from "../../src/modules/catalog/catalog_schemas";
 import { addProduct } from "../../src/modules/catalog/catalog_service";
 import type { DemoBusiness } from "./businesses";
+import { createPastContext } from "./past_context";
+
+const OPENING_AGE_DAYS = 14;
 
 type ProductRow = [
   name: string,
@@ -58,7 +61,7 @@ export async function createDemoProducts(
   const products: Product[] = [];
   for (const [name, category, icon, price, cost, taxRate, openingQuantity, unit = "each"] of rows) {
     products.push(
-      await addProduct(context, business.owner, {
+      await addProduct(createPastContext(context, OPENING_AGE_DAYS), business.owner, {
         id: randomUUID(),
         sku: `${category.slice(0, 3).toUpperCase()}-${101 + products.length}`,
         type: openingQuantity ? "good" : "service",

@@ -5,7 +5,8 @@ export const CONTACT_KINDS = ["customer", "supplier", "partner"] as const;
 export type ContactKind = (typeof CONTACT_KINDS)[number];
 
 export const MAX_CONTACT_TAG_COUNT = 20;
-export const contactTagSchema = createTextSchema(40).min(1);
+export const MAX_CONTACT_TAG_LENGTH = 40;
+export const contactTagSchema = createTextSchema(MAX_CONTACT_TAG_LENGTH).min(1);
 
 const optionalEmailSchema = createTextSchema(254)
   .toLowerCase()

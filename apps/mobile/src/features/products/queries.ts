@@ -1,5 +1,5 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
-import type { NewProductInput, ProductInput } from "@tradehall/shared";
+import type { EditedProductInput, NewProductInput } from "@tradehall/shared";
 import { useApi } from "../../services/account";
 import type { Schemas } from "../../services/api/types";
 import { usePagedQuery, type PagedQuery } from "../../services/usePagedQuery";
@@ -8,16 +8,19 @@ import { useWorkspace } from "../business/workspace";
 
 export type Product = Schemas["Product"];
 
-export function useProductListQuery(search: string): PagedQuery<Product> {
+export const PRODUCT_STATUSES = ["active", "lowStock", "archived"] as const;
+export type ProductStatus = (typeof PRODUCT_STATUSES)[number];
+
+export function useProductListQuery(status: ProductStatus, search: string): PagedQuery<Product> {
   const api = useApi();
-  const { businessId } = useWorkspace();
+  const { businessId, location } = useWorkspace();
   return usePagedQuery({
-    queryKey: [businessId, "products"],
+    queryKey: [businessId, "products", status, location.id],
     search,
     fetchPage: (cursor, signal) =>
       api.get("/businesses/{businessId}/products", {
         path: { businessId },
-        query: { search, cursor },
+        query: { status, search, cursor, locationId: location.id },
         signal
       })
   });
@@ -44,13 +47,30 @@ export function useAddProduct(): UseMutationResult<Product, Error, NewProductInp
   );
 }
 
-export function useEditProduct(productId: string): UseMutationResult<Product, Error, ProductInput> {
+export function useEditProduct(
+  productId: string
+): UseMutationResult<Product, Error, EditedProductInput> {
   const api = useApi();
   const { businessId } = useWorkspace();
   return useBusinessMutation(body =>
     api.put("/businesses/{businessId}/products/{productId}", {
       path: { businessId, productId },
       body
+    })
+  );
+}
+
+export function useSetProductArchived(): UseMutationResult<
+  Product,
+  Error,
+  { productId: string; isArchived: boolean }
+> {
+  const api = useApi();
+  const { businessId } = useWorkspace();
+  return useBusinessMutation(({ productId, isArchived }) =>
+    api.put("/businesses/{businessId}/products/{productId}/archived", {
+      path: { businessId, productId },
+      body: { isArchived }
     })
   );
 }

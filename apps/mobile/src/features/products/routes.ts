@@ -1,4 +1,5 @@
 import type { RouteTable } from "../../navigation/types";
+import type { ProductStatus } from "./queries";
 import { EditProductScreen } from "./screens/EditProductScreen";
 import { NewProductScreen } from "./screens/NewProductScreen";
 import { ProductDetailScreen } from "./screens/ProductDetailScreen";
@@ -6,8 +7,8 @@ import { ProductListScreen } from "./screens/ProductListScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
-    ProductList: undefined;
-    NewProduct: undefined;
+    ProductList: { status?: ProductStatus } | undefined;
+    NewProduct: { barcode?: string } | undefined;
     ProductDetail: { productId: string };
     EditProduct: { productId: string };
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useStackNavigation } from "../../navigation/hooks";
 import type { AttentionItem, Tool } from "../business/workspaceEntries";
+import { useQueuedCounts } from "../inventory/countQueue";
 import { useWorkspaceSummaryQuery } from "../workspace/queries";
 
 export const PRODUCT_TOOLS: Tool[] = [
@@ -10,6 +11,20 @@ export const PRODUCT_TOOLS: Tool[] = [
     tone: "orange",
     route: "ProductList",
     permission: "products.view"
+  },
+  {
+    labelKey: "inventory.title",
+    icon: "warehouse",
+    tone: "orange",
+    route: "Stock",
+    permission: "inventory.count"
+  },
+  {
+    labelKey: "contacts.title",
+    icon: "card-account-details-outline",
+    tone: "violet",
+    route: "ContactList",
+    permission: "contacts.view"
   }
 ];
 
@@ -17,6 +32,7 @@ export function useProductAttentionItems(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const count = useWorkspaceSummaryQuery().data?.lowStockCount ?? 0;
+  const refusedCount = useQueuedCounts().filter(item => item.problem).length;
   return [
     {
       count,
@@ -24,7 +40,15 @@ export function useProductAttentionItems(): AttentionItem[] {
       subtitle: t("products.lowStockHint"),
       icon: "package-variant",
       tone: "amber",
-      onPress: () => navigation.navigate("ProductList")
+      onPress: () => navigation.navigate("ProductList", { status: "lowStock" })
+    },
+    {
+      count: refusedCount,
+      title: t("inventory.count.refused", { count: refusedCount }),
+      subtitle: t("inventory.count.refusedHint"),
+      icon: "clipboard-alert-outline",
+      tone: "red",
+      onPress: () => navigation.navigate("Stock")
     }
   ];
 }

@@ -1,6 +1,11 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Camera, useCameraDevice, useCameraPermission } from "react-native-vision-camera";
+import {
+  Camera,
+  getAllCameraDevices,
+  useCameraDevice,
+  useCameraPermission
+} from "react-native-vision-camera";
 import {
   useBarcodeScannerOutput,
   type TargetBarcodeFormat
@@ -31,7 +36,12 @@ function useCameraStatus(): CameraStatus {
     if (canRequestPermission) requestPermission().then(markAnswered, markAnswered);
   }, [canRequestPermission, requestPermission]);
 
-  if (hasPermission) return device ? "ready" : "unavailable";
+  if (hasPermission) {
+    // The hook returns no device on its first render, while the list is loaded at import.
+    const hasBackCamera =
+      device || getAllCameraDevices().some(({ position }) => position === "back");
+    return hasBackCamera ? "ready" : "unavailable";
+  }
   return canRequestPermission && !isAnswered ? "pending" : "denied";
 }
 

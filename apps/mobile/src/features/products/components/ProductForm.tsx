@@ -5,7 +5,7 @@ import {
   PRODUCT_UNITS,
   type NewProductInput
 } from "@tradehall/shared";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -23,6 +23,7 @@ import { useGeneratedId } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import { PRODUCT_ICON_STYLES } from "../productIcons";
 import type { Product } from "../queries";
+import { BarcodeField, PhotosField, SupplierField } from "./productFields";
 
 // The stock fields are hidden without tracking, so whatever they hold then must not block the form.
 const formSchema = z.preprocess(
@@ -35,14 +36,17 @@ const formSchema = z.preprocess(
 
 interface ProductFormProps {
   title: string;
-  /** The product to edit. Without it, the form also asks for cost and opening stock. */
+  /** The product to edit. Without it, the form also asks for opening stock. */
   product?: Product;
+  /** The initial barcode of a new product. */
+  barcode?: string;
   onSubmit(values: NewProductInput): Promise<unknown>;
 }
 
-export function ProductForm({ title, product, onSubmit }: ProductFormProps): ReactElement {
+export function ProductForm({ title, product, barcode, onSubmit }: ProductFormProps): ReactElement {
   const { t } = useTranslation();
-  const { business, location } = useWorkspace();
+  const { business, location, hasPermission } = useWorkspace();
+  const [isUploading, setIsUploading] = useState(false);
   const form = useSchemaForm(formSchema, {
     id: useGeneratedId(),
     name: "",
@@ -57,7 +61,7 @@ export function ProductForm({ title, product, onSubmit }: ProductFormProps): Rea
     cost: null,
     openingQuantity: null,
     locationId: location.id,
-    barcode: null,
+    barcode: barcode ?? null,
     preferredSupplierId: product?.preferredSupplier?.id ?? null,
     photoIds: product?.photos.map(photo => photo.id) ?? [],
     ...product
@@ -68,8 +72,20 @@ export function ProductForm({ title, product, onSubmit }: ProductFormProps): Rea
     business.pricesIncludeTax ? "products.priceWithTax" : "products.priceWithoutTax"
   );
 
+  // A receipt can change the average cost while the form is open, so an unedited cost is not sent.
+  function submitProduct(values: NewProductInput): Promise<unknown> {
+    const isCostEdited = values.cost !== form.formState.defaultValues?.cost;
+    return onSubmit({ ...values, cost: isCostEdited ? values.cost : null });
+  }
+
   return (
-    <FormScreen title={title} form={form} submitLabel={t("products.save")} onSubmit={onSubmit}>
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={t("products.save")}
+      isSubmitDisabled={isUploading}
+      onSubmit={submitProduct}
+    >
       <Card>
         <FormChips
           control={control}
@@ -91,17 +107,23 @@ export function ProductForm({ title, product, onSubmit }: ProductFormProps): Rea
             isPercentage
           />
         )}
-        {!product && (
+        {hasPermission("products.viewCost") && (
           <FormDecimalField
             control={control}
             name="cost"
             label={t("products.cost")}
-            hint={t("products.costHint")}
+            hint={t(product?.tracksInventory ? "products.editedCostHint" : "products.costHint")}
             suffix={business.currency}
             isOptional
           />
         )}
+        <BarcodeField control={control} />
       </Card>
+      <Section title={t("products.photosSection")}>
+        <Card>
+          <PhotosField control={control} product={product} onUploadingChange={setIsUploading} />
+        </Card>
+      </Section>
       {type === "good" && (
         <Section title={t("products.stockSection")}>
           <Card>
@@ -149,6 +171,7 @@ export function ProductForm({ title, product, onSubmit }: ProductFormProps): Rea
             label={t("products.category")}
             isOptional
           />
+          {hasPermission("contacts.view") && <SupplierField control={control} product={product} />}
           <FormSelect
             control={control}
             name="unit"

@@ -1,32 +1,23 @@
 import type { ProductIcon } from "@tradehall/shared";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Icon, RemoteImage } from "../../../components/ui";
 import { radius } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { PRODUCT_ICON_STYLES } from "../productIcons";
-import { useProductQuery } from "../queries";
 
 interface ProductPictureProps {
-  product: { id: string; icon: ProductIcon; thumbnailUrl?: string | null };
+  product: { icon: ProductIcon; thumbnailUrl?: string | null };
   /** The edge of the square. The icon is half of it. */
   size?: number;
   /** Overrides the size or the corner radius, as a grid tile does. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** The address in the device's catalogue expires, so this loads the product for a current one. */
-function RefreshedPhoto({ productId }: { productId: string }): ReactElement | null {
-  const url = useProductQuery(productId).data?.thumbnailUrl;
-  return url ? <RemoteImage url={url} style={StyleSheet.absoluteFill} /> : null;
-}
-
 /** The product's first photo, over its icon tile. The tile shows until a photo has loaded. */
 export function ProductPicture({ product, size = 44, style }: ProductPictureProps): ReactElement {
   const { icon, tone } = PRODUCT_ICON_STYLES[product.icon];
   const backgroundColor = useTheme().tones[tone].tint;
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const url = product.thumbnailUrl;
   const borderRadius = size > 44 ? radius.field : radius.tile;
   return (
     <View
@@ -34,10 +25,9 @@ export function ProductPicture({ product, size = 44, style }: ProductPictureProp
       style={[styles.frame, { width: size, height: size, borderRadius, backgroundColor }, style]}
     >
       <Icon name={icon} tone={tone} size={size / 2} />
-      {url && url !== failedUrl && (
-        <RemoteImage url={url} style={StyleSheet.absoluteFill} onError={() => setFailedUrl(url)} />
+      {product.thumbnailUrl && (
+        <RemoteImage url={product.thumbnailUrl} style={StyleSheet.absoluteFill} />
       )}
-      {url && url === failedUrl && <RefreshedPhoto productId={product.id} />}
     </View>
   );
 }

@@ -1,80 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Card,
-  Column,
+  Banner,
+  Button,
   IconButton,
-  IconTile,
-  ListRow,
   QueryContent,
-  Row,
-  RowGroup,
   Screen,
-  ScrollContent,
-  Section,
-  Text,
-  ValueRow
+  ScreenFooter,
+  ScrollContent
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
 import { useWorkspace } from "../../business/workspace";
-import { StockLabel } from "../components/StockLabel";
-import { PRODUCT_ICON_STYLES } from "../productIcons";
-import { useProductQuery, type Product } from "../queries";
-
-function ProductDetails({ product }: { product: Product }): ReactElement {
-  const { t } = useTranslation();
-  const { business, member, formatMoney, formatNumber, formatPercent } = useWorkspace();
-  return (
-    <>
-      <Card>
-        <Row gap="lg">
-          <IconTile {...PRODUCT_ICON_STYLES[product.icon]} size={72} />
-          <Column isFlexible>
-            <Text variant="rowTitle">{product.name}</Text>
-            <Text variant="amount">{formatMoney(product.price)}</Text>
-          </Column>
-        </Row>
-      </Card>
-      {product.tracksInventory && (
-        <Section title={t("products.stockSection")}>
-          <RowGroup>
-            {product.stock.map(stock => (
-              <ListRow
-                key={stock.locationId}
-                title={
-                  member.locations.find(location => location.id === stock.locationId)?.name ?? ""
-                }
-                leading={<IconTile icon="storefront-outline" tone="green" />}
-                trailing={<StockLabel product={product} stock={stock} />}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <Section title={t("products.detailsSection")}>
-        <Card>
-          <ValueRow label={t("products.sku")} value={product.sku} />
-          {product.category ? (
-            <ValueRow label={t("products.category")} value={product.category} />
-          ) : null}
-          <ValueRow label={t("products.unit")} value={t(`products.units.${product.unit}`)} />
-          {business.isTaxRegistered && (
-            <ValueRow label={t("products.taxRate")} value={formatPercent(product.taxRate)} />
-          )}
-          {product.cost && (
-            <ValueRow label={t("products.cost")} value={formatMoney(product.cost)} />
-          )}
-          {product.reorderLevel && (
-            <ValueRow
-              label={t("products.reorderLevel")}
-              value={formatNumber(product.reorderLevel)}
-            />
-          )}
-        </Card>
-      </Section>
-    </>
-  );
-}
+import { RecentStockMoves } from "../../inventory/components/RecentStockMoves";
+import { StockActionButtons } from "../../inventory/components/StockActionButtons";
+import { ProductFacts } from "../components/ProductFacts";
+import { ProductHeaderCard } from "../components/ProductHeaderCard";
+import { ProductStockSection } from "../components/ProductStockSection";
+import { useProductQuery } from "../queries";
+import { useProductArchiving } from "../useProductArchiving";
 
 export function ProductDetailScreen({
   navigation,
@@ -83,6 +26,7 @@ export function ProductDetailScreen({
   const { t } = useTranslation();
   const { hasPermission } = useWorkspace();
   const query = useProductQuery(route.params.productId);
+  const toggleArchived = useProductArchiving();
   const canEdit = hasPermission("products.manage") && query.data !== undefined;
   return (
     <Screen
@@ -101,9 +45,34 @@ export function ProductDetailScreen({
     >
       <QueryContent query={query}>
         {product => (
-          <ScrollContent onRefresh={query.refetch}>
-            <ProductDetails product={product} />
-          </ScrollContent>
+          <>
+            <ScrollContent onRefresh={query.refetch}>
+              {product.isArchived && (
+                <Banner
+                  tone="amber"
+                  icon="archive-outline"
+                  message={t("products.archivedNotice")}
+                />
+              )}
+              <ProductHeaderCard product={product} />
+              {product.tracksInventory && <ProductStockSection product={product} />}
+              <ProductFacts product={product} />
+              {product.tracksInventory && <RecentStockMoves product={product} />}
+              {canEdit && (
+                <Button
+                  label={t(product.isArchived ? "products.restore" : "products.archive")}
+                  variant={product.isArchived ? "tonal" : "danger"}
+                  requiresConnection
+                  onPress={() => void toggleArchived(product)}
+                />
+              )}
+            </ScrollContent>
+            {product.tracksInventory && hasPermission("inventory.adjust") && (
+              <ScreenFooter>
+                <StockActionButtons productId={product.id} />
+              </ScreenFooter>
+            )}
+          </>
         )}
       </QueryContent>
     </Screen>

@@ -1,53 +1,69 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Chips,
   EmptyState,
   IconButton,
-  IconTile,
-  ListRow,
   NoResultsState,
   PagedList,
   Screen,
-  SearchField,
-  Text
+  SearchField
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
 import { useWorkspace } from "../../business/workspace";
-import { StockLabel } from "../components/StockLabel";
-import { PRODUCT_ICON_STYLES } from "../productIcons";
-import { useProductListQuery, type Product } from "../queries";
+import { ScanButton } from "../../scanner/components/ScanButton";
+import { ProductRow } from "../components/ProductRow";
+import { PRODUCT_STATUSES, useProductListQuery } from "../queries";
 
-function ProductRow({ product, onPress }: { product: Product; onPress(): void }): ReactElement {
-  const { location, formatMoney } = useWorkspace();
-  const stock = product.stock.find(stock => stock.locationId === location.id);
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={[product.sku, product.category].filter(Boolean).join(" · ")}
-      leading={<IconTile {...PRODUCT_ICON_STYLES[product.icon]} size={44} />}
-      onPress={onPress}
-      trailing={
-        <>
-          <Text variant="rowTitle">{formatMoney(product.price)}</Text>
-          {stock && <StockLabel product={product} stock={stock} />}
-        </>
-      }
-    />
-  );
-}
-
-export function ProductListScreen({ navigation }: ScreenProps<"ProductList">): ReactElement {
+export function ProductListScreen({ navigation, route }: ScreenProps<"ProductList">): ReactElement {
   const { t } = useTranslation();
   const { location, hasPermission } = useWorkspace();
+  const status = PRODUCT_STATUSES.find(value => value === route.params?.status) ?? "active";
   const [searchText, setSearchText] = useState("");
+  const [scannedCode, setScannedCode] = useState<string | null>(null);
   const search = useDebouncedValue(searchText.trim());
-  const query = useProductListQuery(search);
+  const query = useProductListQuery(status, search);
   const addAction = hasPermission("products.manage") && {
     label: t("products.add"),
     requiresConnection: true,
-    onPress: () => navigation.navigate("NewProduct")
+    onPress: () =>
+      navigation.navigate("NewProduct", search === scannedCode ? { barcode: search } : undefined)
   };
+
+  function resetFilters(text: string): void {
+    setSearchText(text);
+    navigation.setParams({ status: undefined });
+  }
+
+  function searchBarcode(code: string): void {
+    setScannedCode(code);
+    resetFilters(code);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (search === scannedCode) {
+      return (
+        <EmptyState
+          icon="barcode"
+          tone="blue"
+          title={t("products.unknownBarcode")}
+          message={search}
+          action={addAction && { ...addAction, label: t("products.addWithBarcode") }}
+        />
+      );
+    }
+    if (search) return <NoResultsState search={search} onClear={() => resetFilters("")} />;
+    return (
+      <EmptyState
+        icon="package-variant-closed"
+        tone="orange"
+        title={t(`products.empty.${status}.title`)}
+        message={t(`products.empty.${status}.message`)}
+        action={status === "active" && addAction}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -59,28 +75,17 @@ export function ProductListScreen({ navigation }: ScreenProps<"ProductList">): R
         placeholder={t("products.searchPlaceholder")}
         value={searchText}
         onChangeText={setSearchText}
+        accessory={<ScanButton onScan={searchBarcode} />}
+      />
+      <Chips
+        options={PRODUCT_STATUSES.map(value => ({ value, label: t(`products.filters.${value}`) }))}
+        value={status}
+        onChange={value => navigation.setParams({ status: value })}
       />
       <PagedList
         query={query}
-        renderItem={product => (
-          <ProductRow
-            product={product}
-            onPress={() => navigation.navigate("ProductDetail", { productId: product.id })}
-          />
-        )}
-        emptyState={
-          search ? (
-            <NoResultsState search={search} onClear={() => setSearchText("")} />
-          ) : (
-            <EmptyState
-              icon="package-variant-closed"
-              tone="orange"
-              title={t("products.emptyTitle")}
-              message={t("products.emptyMessage")}
-              action={addAction}
-            />
-          )
-        }
+        renderItem={product => <ProductRow product={product} />}
+        emptyState={renderEmptyState()}
       />
     </Screen>
   );

@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Button,
+  IconButton,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  useFeedback
+} from "../../../components/ui";
+import type { ScreenProps } from "../../../navigation/types";
+import { useWorkspace } from "../../business/workspace";
+import { ContactAccountCard } from "../../pos/components/ContactAccountCard";
+import { ContactDetailsSection, ContactHeaderCard } from "../components/ContactCards";
+import { useContactQuery, useSetContactArchived, type Contact } from "../queries";
+
+function ArchiveButton({ contact: { id, name, isArchived } }: { contact: Contact }): ReactElement {
+  const { t } = useTranslation();
+  const { requestConfirmation, showErrorToast } = useFeedback();
+  const { mutate, isPending } = useSetContactArchived(id);
+
+  async function toggleArchived(): Promise<void> {
+    const confirmation = {
+      title: t("contacts.archiveTitle", { name }),
+      message: t("contacts.archiveMessage"),
+      confirmLabel: t("contacts.archiveConfirm"),
+      isDestructive: true
+    };
+    if (isArchived || (await requestConfirmation(confirmation)))
+      mutate(!isArchived, { onError: showErrorToast });
+  }
+
+  return (
+    <Button
+      label={t(isArchived ? "contacts.restore" : "contacts.archive")}
+      variant={isArchived ? "tonal" : "danger"}
+      isLoading={isPending}
+      requiresConnection
+      onPress={toggleArchived}
+    />
+  );
+}
+
+export function ContactDetailScreen({
+  navigation,
+  route
+}: ScreenProps<"ContactDetail">): ReactElement {
+  const { t } = useTranslation();
+  const query = useContactQuery(route.params.contactId);
+  const canManage = useWorkspace().hasPermission("contacts.manage");
+  const editButton = (
+    <IconButton
+      icon="pencil-outline"
+      label={t("contacts.editTitle")}
+      requiresConnection
+      onPress={() => navigation.navigate("EditContact", route.params)}
+    />
+  );
+  return (
+    <Screen
+      title={t("contacts.detailTitle")}
+      isGrouped
+      actions={canManage && query.data && editButton}
+    >
+      <QueryContent query={query}>
+        {contact => (
+          <ScrollContent onRefresh={query.refetch}>
+            {contact.isArchived && (
+              <Banner tone="amber" icon="archive-outline" message={t("contacts.archivedNotice")} />
+            )}
+            <ContactHeaderCard contact={contact} />
+            <ContactAccountCard contactId={contact.id} />
+            <ContactDetailsSection contact={contact} />
+            {canManage && <ArchiveButton contact={contact} />}
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
