@@ -115,7 +115,7 @@ test("saved business details show on the workspace", async ({ page }) => {
   await openAppAs(page, business.owner, "/workspace");
   await findButton(page, "Add your address or logo").click();
   await findField(page, "Business name").fill(name);
-  await findField(page, "Address (optional)").fill("1 Mill Lane");
+  await findField(page, "Address").fill("1 Mill Lane");
   await findButton(page, "Save").click();
   await expect(findText(page, name)).toBeVisible();
   await expect(findText(page, "Get set up · 1 of 4")).toBeVisible();
