@@ -3,6 +3,7 @@ export * from "./currencies";
 export * from "./decimal_input";
 export * from "./errors";
 export * from "./event_kinds";
+export * from "./imports";
 export * from "./inputs/account";
 export * from "./inputs/business";
 export * from "./inputs/contact";

@@ -3,6 +3,7 @@ import { businessesModule } from "./businesses/businesses_module";
 import { catalogModule } from "./catalog/catalog_module";
 import { downloadsModule } from "./downloads/downloads_module";
 import { posModule } from "./pos/pos_module";
+import { importsModule } from "./imports/imports_module";
 import { notificationsModule } from "./notifications/notifications_module";
 import { activityModule } from "./activity/activity_module";
 import { contactsModule } from "./contacts/contacts_module";
@@ -26,6 +27,7 @@ const MODULES: ServerModule[] = [
   catalogModule,
   stockControlModule,
   posModule,
+  importsModule,
   workspaceModule,
   accountModule,
   downloadsModule

@@ -3,6 +3,7 @@ import { posRoutes } from "../features/pos/routes";
 import { productRoutes } from "../features/products/routes";
 import { profileRoutes } from "../features/profile/routes";
 import { contactRoutes } from "../features/contacts/routes";
+import { importRoutes } from "../features/imports/routes";
 import { inventoryRoutes } from "../features/inventory/routes";
 import { notificationRoutes } from "../features/notifications/routes";
 import { settingsRoutes } from "../features/settings/routes";
@@ -16,6 +17,7 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...productRoutes,
   ...profileRoutes,
   ...contactRoutes,
+  ...importRoutes,
   ...inventoryRoutes,
   ...notificationRoutes,
   ...settingsRoutes,

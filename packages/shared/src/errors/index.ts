@@ -2,6 +2,7 @@ import { ACCOUNT_ERRORS } from "./account";
 import { BUSINESS_ERRORS } from "./business";
 import { COMMON_ERRORS } from "./common";
 import { CONTACT_ERRORS } from "./contact";
+import { IMPORT_ERRORS } from "./import";
 import { INVENTORY_ERRORS } from "./inventory";
 import { MEDIA_ERRORS } from "./media";
 import { POS_ERRORS } from "./pos";
@@ -13,6 +14,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...BUSINESS_ERRORS,
   ...COMMON_ERRORS,
   ...CONTACT_ERRORS,
+  ...IMPORT_ERRORS,
   ...INVENTORY_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,

@@ -20,7 +20,7 @@ interface PagedListProps<Item> {
   header?: ReactElement;
 }
 
-function RowDivider(): ReactElement {
+export function RowDivider(): ReactElement {
   return <Divider isInset />;
 }
 

@@ -3,6 +3,7 @@ import auth from "./auth.json";
 import business from "./business.json";
 import common from "./common.json";
 import feed from "./feed.json";
+import imports from "./imports.json";
 import inventory from "./inventory.json";
 import media from "./media.json";
 import pos from "./pos.json";
@@ -21,6 +22,7 @@ const errors = {
   ...business.errors,
   ...common.errors,
   ...contacts.errors,
+  ...imports.errors,
   ...inventory.errors,
   ...media.errors,
   ...pos.errors,
@@ -33,6 +35,7 @@ export const en = {
   common,
   errors,
   feed,
+  imports,
   inventory,
   media,
   pos,
