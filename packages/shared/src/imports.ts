@@ -47,6 +47,7 @@ export const IMPORT_SKIP_REASONS = [
   "scientific",
   "duplicate",
   "taken",
-  "extraCells"
+  "extraCells",
+  "total"
 ] as const;
 export type ImportSkipReason = (typeof IMPORT_SKIP_REASONS)[number];

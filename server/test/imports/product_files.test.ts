@@ -59,6 +59,11 @@ describe("a product file as people save it", () => {
     expect(rows.map(row => row.name)).toEqual(["Shirt, Small", "Shirt, Large"]);
   });
 
+  it("does not match a yes-or-no column as the stock quantity", async () => {
+    const { body } = await uploadImportFile(business, "products", "Name,In stock?,Stock\nTea,1,");
+    expect(body.mapping).toEqual({ name: 0 });
+  });
+
   it("starts negative stock at zero", async () => {
     expect(await previewRows("Name,Price,Stock\nTea,2,-3")).toMatchObject([
       { action: "create", stock: "0" }
@@ -77,6 +82,7 @@ describe("a skipped row", () => {
   it.each([
     ["Tea,variable,,", { reason: "invalid", field: "price", value: "variable" }],
     ['Tea,"1,250",,', { reason: "ambiguous", field: "price", value: "1,250" }],
+    ["Total,1305.48,,", { reason: "total" }],
     ["Tea,,,", { reason: "missing", field: "price" }],
     [",,,photo.jpg", { reason: "missing", field: "name" }],
     ["Tea,2,5.01235E+12,", { reason: "scientific", field: "barcode", value: "5.01235E+12" }],

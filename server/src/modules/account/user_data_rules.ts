@@ -50,6 +50,11 @@ export const USER_DATA_RULES: UserDataRule[] = [
   },
   { reference: "memberships.inviter_user_id", purgeStatement: null, export: null },
   {
+    reference: "imports.user_id",
+    purgeStatement: "DELETE FROM imports WHERE user_id = $1",
+    export: null
+  },
+  {
     reference: "notifications.user_id",
     purgeStatement: "DELETE FROM notifications WHERE user_id = $1",
     export: {

@@ -46,12 +46,15 @@ const HEADER_NAMES: { [Kind in ImportKind]: Record<ImportField<Kind>, string> } 
   }
 };
 
-/** Drops case, accents, punctuation, and qualifiers such as the store in "Price [High Street]". */
+/**
+ * Drops case, accents, punctuation, and qualifiers such as the store in "Price [High Street]".
+ * A question mark stays, because "In stock?" holds a yes or no, not a quantity.
+ */
 function normalizeHeader(header: Cell): string {
   return String(header)
     .normalize("NFD")
     .toLowerCase()
-    .replace(/\[.*?\]|\(.*?\)|[^a-z0-9]/g, "");
+    .replace(/\[.*?\]|\(.*?\)|[^a-z0-9?]/g, "");
 }
 
 /** Matches each field to the column with its best name, among the columns that `isUsable` accepts. */

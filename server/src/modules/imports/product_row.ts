@@ -17,6 +17,7 @@ const { shape } = productInputSchema;
 const DEFAULT_VARIANT_PATTERN = /^(default title|default|regular)$/i;
 // A spreadsheet program shows a long number as 5.01235E+12, and saves it that way, digits lost.
 const SCIENTIFIC_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const TOTAL_ROW_PATTERN = /^(grand |sub-?)?total(s|es)?:?$/i;
 const UNIT_ALIASES: Record<string, ProductUnit> = {
   item: "each",
   unit: "each",
@@ -110,6 +111,9 @@ function readName(reader: RowReader, previousName: string): string {
 }
 
 export function readProductRow(reader: RowReader, previousName: string): ProductRow {
+  const hasCode = reader.readText("sku") || reader.readText("barcode");
+  if (!hasCode && TOTAL_ROW_PATTERN.test(reader.readText("name")))
+    throw new SkippedRow({ reason: "total" });
   // A shop's export lists categories as "Clothing > Hoodies, Sale"; the first one's leaf is used.
   const categoryText = reader.readText("category");
   const category = categoryText.includes(">")

@@ -133,7 +133,7 @@ export function readMediaContent(
   return context.storage.readFile(getStorageKey(mediaId, variant));
 }
 
-export async function deleteMediaFiles(context: ServerContext, mediaIds: string[]): Promise<void> {
+async function deleteMediaFiles(context: ServerContext, mediaIds: string[]): Promise<void> {
   const keys = mediaIds.flatMap(mediaId =>
     mediaVariantSchema.options.map(variant => getStorageKey(mediaId, variant))
   );
