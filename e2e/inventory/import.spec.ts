@@ -49,7 +49,7 @@ test("the product list exports as CSV", async ({ page }) => {
   await createTestProduct(business, { name: "Oat milk", sku: "MILK-1" });
   await openAppAs(page, business.owner, "/products");
   const download = page.waitForEvent("download");
-  await findButton(page, "More").click();
+  await findButton(page, "Import or export").click();
   await findButton(page, /^Export as CSV/).click();
 
   expect(await text(await (await download).createReadStream())).toContain("Oat milk,MILK-1");

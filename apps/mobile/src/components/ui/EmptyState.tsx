@@ -12,6 +12,7 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps | false;
+  secondaryAction?: ButtonProps | false;
 }
 
 export function EmptyState({
@@ -19,7 +20,8 @@ export function EmptyState({
   tone = "green",
   title,
   message,
-  action
+  action,
+  secondaryAction
 }: EmptyStateProps): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
@@ -33,6 +35,7 @@ export function EmptyState({
         </Text>
       </Column>
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button variant="plain" {...secondaryAction} />}
     </ScrollView>
   );
 }

@@ -21,6 +21,7 @@ export * from "./Skeleton";
 export * from "./Sparkline";
 export * from "./States";
 export * from "./StatusBadge";
+export * from "./SwipeableRow";
 export * from "./SwitchRow";
 export * from "./Text";
 export * from "./TextField";

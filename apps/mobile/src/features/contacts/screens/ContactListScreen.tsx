@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
 import { useWorkspace } from "../../business/workspace";
+import { ImportMenuButton } from "../../imports/components/ImportMenuButton";
 import { ContactKindBadge } from "../components/ContactKindBadge";
 import { ContactRow } from "../components/ContactRow";
 import { useContactSearch, useContactTags } from "../queries";
@@ -48,7 +49,12 @@ export function ContactListScreen({ navigation }: ScreenProps<"ContactList">): R
     <Screen
       title={t("contacts.title")}
       subtitle={tag ? t("contacts.tagged", { tag }) : undefined}
-      actions={addAction && <IconButton icon="plus" {...addAction} />}
+      actions={
+        <>
+          <ImportMenuButton kind="contacts" />
+          {addAction && <IconButton icon="plus" {...addAction} />}
+        </>
+      }
     >
       <SearchField
         placeholder={t("contacts.searchPlaceholder")}

@@ -12,6 +12,7 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
 import { useWorkspace } from "../../business/workspace";
+import { ImportMenuButton } from "../../imports/components/ImportMenuButton";
 import { ScanButton } from "../../scanner/components/ScanButton";
 import { ProductRow } from "../components/ProductRow";
 import { PRODUCT_STATUSES, useProductListQuery } from "../queries";
@@ -61,6 +62,15 @@ export function ProductListScreen({ navigation, route }: ScreenProps<"ProductLis
         title={t(`products.empty.${status}.title`)}
         message={t(`products.empty.${status}.message`)}
         action={status === "active" && addAction}
+        secondaryAction={
+          status === "active" &&
+          addAction && {
+            label: t("imports.titles.products"),
+            icon: "tray-arrow-down",
+            requiresConnection: true,
+            onPress: () => navigation.navigate("ImportProducts")
+          }
+        }
       />
     );
   }
@@ -69,7 +79,12 @@ export function ProductListScreen({ navigation, route }: ScreenProps<"ProductLis
     <Screen
       title={t("products.title")}
       subtitle={location.name}
-      actions={addAction && <IconButton icon="plus" {...addAction} />}
+      actions={
+        <>
+          <ImportMenuButton kind="products" />
+          {addAction && <IconButton icon="plus" {...addAction} />}
+        </>
+      }
     >
       <SearchField
         placeholder={t("products.searchPlaceholder")}
