@@ -1,39 +1,17 @@
 import { expect, test } from "@playwright/test";
-import {
-  createTestBusiness,
-  createTestProduct,
-  expectCleanLedger,
-  getStockQuantity,
-  listTestSales
-} from "../support/api";
+import { expectCleanLedger, getStockQuantity, listTestSales } from "../support/api";
 import {
   disconnectDevice,
   findButton,
   findText,
-  openAppAs,
   reconnectDevice,
-  signInThroughScreens,
-  waitUntilCached
+  signInThroughScreens
 } from "../support/device";
 import { API_URL } from "../support/environment";
-import { addToCart, chargeCart, openShift, payExactCash } from "../support/register";
-
-async function openRegister(page, openingQuantity) {
-  const business = await createTestBusiness();
-  const product = await createTestProduct(business, {
-    name: "Oat milk",
-    price: "10.00",
-    openingQuantity
-  });
-  await openAppAs(page, business.owner, "/pos");
-  await openShift(page);
-  await expect(findText(page, "Oat milk")).toBeVisible();
-  await waitUntilCached(page, business.name);
-  return { business, product };
-}
+import { addToCart, chargeCart, openRegister, payExactCash } from "../support/register";
 
 test("a sale of 3 with 2 in stock is blocked", { tag: "@acceptance" }, async ({ page }) => {
-  const { business } = await openRegister(page, "2");
+  const { business } = await openRegister(page, { openingQuantity: "2" });
   await addToCart(page, "Oat milk", 3);
   await chargeCart(page);
 
@@ -45,7 +23,7 @@ test(
   "an offline cash sale is local, then syncs and reduces stock",
   { tag: "@acceptance" },
   async ({ page }) => {
-    const { business, product } = await openRegister(page, "5");
+    const { business, product } = await openRegister(page, { openingQuantity: "5" });
     await disconnectDevice(page);
     await addToCart(page, "Oat milk", 2);
     await payExactCash(page);
@@ -60,7 +38,7 @@ test(
 );
 
 test("an offline sale survives a restart and a 401, then syncs once", async ({ page }) => {
-  const { business } = await openRegister(page, "5");
+  const { business } = await openRegister(page, { openingQuantity: "5" });
   await disconnectDevice(page);
   await addToCart(page, "Oat milk");
   await payExactCash(page);
@@ -78,7 +56,7 @@ test("an offline sale survives a restart and a 401, then syncs once", async ({ p
 });
 
 test("a sale whose response is lost is recorded once", async ({ page }) => {
-  const { business, product } = await openRegister(page, "5");
+  const { business, product } = await openRegister(page, { openingQuantity: "5" });
   await page.route(`${API_URL}/sales/sync`, route => route.fetch().then(() => route.abort()), {
     times: 1
   });
@@ -90,7 +68,7 @@ test("a sale whose response is lost is recorded once", async ({ page }) => {
 });
 
 test("an offline register counts its own queued sales against the stock", async ({ page }) => {
-  await openRegister(page, "1");
+  await openRegister(page, { openingQuantity: "1" });
   await disconnectDevice(page);
   await addToCart(page, "Oat milk");
   await payExactCash(page);
@@ -102,7 +80,7 @@ test("an offline register counts its own queued sales against the stock", async 
 });
 
 test("a quick cash amount shows the change to give", async ({ page }) => {
-  await openRegister(page, "5");
+  await openRegister(page, { openingQuantity: "5" });
   await addToCart(page, "Oat milk");
   await chargeCart(page);
   await findButton(page, "£20").click();
@@ -114,7 +92,7 @@ test("a quick cash amount shows the change to give", async ({ page }) => {
 test("a price changed during payment refuses the sale and restores the cart at the new price", async ({
   page
 }) => {
-  const { business, product } = await openRegister(page, "5");
+  const { business, product } = await openRegister(page, { openingQuantity: "5" });
   await addToCart(page, "Oat milk");
   await chargeCart(page);
   await business.owner.request("PUT", `${business.path}/products/${product.id}`, {

@@ -60,3 +60,37 @@ export async function listTestSales(business) {
     .expect(200);
   return body.items;
 }
+
+export async function createTestCustomer(business, name = "Grace Hopper") {
+  const { body } = await business.owner.client
+    .post(`${business.path}/contacts`)
+    .send({ id: randomUUID(), name, kind: "customer" })
+    .expect(200);
+  return body;
+}
+
+/** Returns a cash refund with restocking of `qty` of the sale's first line, in the sale's shift. */
+export function buildRefund(sale, qty = "1", overrides = {}) {
+  return {
+    id: randomUUID(),
+    shift: sale.shift,
+    lines: [{ lineNumber: 1, qty }],
+    method: "cash",
+    restocksItems: true,
+    note: "",
+    ...overrides
+  };
+}
+
+export function postRefund(business, sale, refund, user = business.owner) {
+  return user.client.post(`${business.path}/sales/${sale.id}/refunds`).send(refund);
+}
+
+export function postShiftCount(business, shift, countedCash, user = business.owner) {
+  return user.client.post(`${business.path}/shifts/${shift.id}/close`).send({ countedCash });
+}
+
+/** Reads `path` under the business as its owner. */
+export async function getBusinessResource(business, path) {
+  return (await business.owner.client.get(business.path + path).expect(200)).body;
+}
