@@ -4,12 +4,14 @@ import type { Schemas } from "../../services/api/types";
 type RegisterProduct = Schemas["RegisterProduct"];
 export type ProductsById = ReadonlyMap<string, RegisterProduct>;
 
-/** Covers the products that are not archived. It holds ids, so it outlives price and stock changes. */
+/** Covers the products that are not archived. Every number in it is an index into `products`. */
 interface ProductIndex {
   /** In name order. */
-  entries: { id: string; category: string; searchText: string }[];
-  idsByBarcode: Map<string, string>;
-  idsBySku: Map<string, string>;
+  products: RegisterProduct[];
+  searchTexts: string[];
+  positionsById: Map<string, number>;
+  positionsByBarcode: Map<string, number>;
+  positionsBySku: Map<string, number>;
   categories: string[];
 }
 
@@ -26,19 +28,41 @@ function foldText(text: string): string {
 }
 
 function buildIndex(productsById: ProductsById): ProductIndex {
-  const entries: ProductIndex["entries"] = [];
-  const idsByBarcode = new Map<string, string>();
-  const idsBySku = new Map<string, string>();
-  for (const { id, name, sku, barcode, category, isArchived } of productsById.values()) {
-    if (isArchived) continue;
-    entries.push({ id, category, searchText: foldText(`${name}\n${sku}\n${barcode ?? ""}`) });
-    idsBySku.set(sku.toLowerCase(), id);
-    if (barcode) idsByBarcode.set(normalizeBarcode(barcode), id);
+  const entries = [...productsById.values()]
+    .filter(product => !product.isArchived)
+    .map(product => ({
+      product,
+      searchText: foldText(`${product.name}\n${product.sku}\n${product.barcode ?? ""}`)
+    }))
+    // localeCompare is a native call for each comparison on Hermes, and folded text needs none.
+    .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+  const products = entries.map(entry => entry.product);
+  const index: ProductIndex = {
+    products,
+    searchTexts: entries.map(entry => entry.searchText),
+    positionsById: new Map(),
+    positionsByBarcode: new Map(),
+    positionsBySku: new Map(),
+    categories: [...new Set(products.map(product => product.category))].filter(Boolean).sort()
+  };
+  products.forEach(({ id, sku, barcode }, position) => {
+    index.positionsById.set(id, position);
+    index.positionsBySku.set(sku.toLowerCase(), position);
+    if (barcode) index.positionsByBarcode.set(normalizeBarcode(barcode), position);
+  });
+  return index;
+}
+
+function replaceIndexedProducts(
+  index: ProductIndex,
+  changedProducts: RegisterProduct[]
+): ProductIndex {
+  const products = index.products.slice();
+  for (const product of changedProducts) {
+    const position = index.positionsById.get(product.id);
+    if (position !== undefined) products[position] = product;
   }
-  // localeCompare is a native call for each comparison on Hermes, and folded text needs none.
-  entries.sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
-  const categories = [...new Set(entries.map(entry => entry.category))].filter(Boolean).sort();
-  return { entries, idsByBarcode, idsBySku, categories };
+  return { ...index, products };
 }
 
 function getIndex(productsById: ProductsById): ProductIndex {
@@ -59,7 +83,8 @@ export function mergeProducts(
   const isIndexValid = changedProducts.every(product =>
     INDEXED_FIELDS.every(field => productsById.get(product.id)?.[field] === product[field])
   );
-  if (index && isIndexValid) indexes.set(mergedProducts, index);
+  if (index && isIndexValid)
+    indexes.set(mergedProducts, replaceIndexedProducts(index, changedProducts));
   return mergedProducts;
 }
 
@@ -69,12 +94,16 @@ export function searchProducts(
   search: string,
   category = ""
 ): RegisterProduct[] {
-  let { entries } = getIndex(productsById);
-  if (category) entries = entries.filter(entry => entry.category === category);
-  for (const word of foldText(search).split(/\s+/).filter(Boolean)) {
-    entries = entries.filter(entry => entry.searchText.includes(word));
-  }
-  return entries.map(entry => productsById.get(entry.id) as RegisterProduct);
+  const { products, searchTexts } = getIndex(productsById);
+  const words = foldText(search).split(/\s+/).filter(Boolean);
+  if (words.length === 0 && !category) return products;
+  const [firstWord = "", ...otherWords] = words;
+  return products.filter((product, position) => {
+    const searchText = searchTexts[position] ?? "";
+    if (!searchText.includes(firstWord) || (category && product.category !== category))
+      return false;
+    return otherWords.length === 0 || otherWords.every(word => searchText.includes(word));
+  });
 }
 
 /** Looks up a scanned or typed code, as a barcode first and then as a SKU. */
@@ -82,9 +111,10 @@ export function findProductByCode(
   productsById: ProductsById,
   code: string
 ): RegisterProduct | undefined {
-  const { idsByBarcode, idsBySku } = getIndex(productsById);
-  const id = idsByBarcode.get(normalizeBarcode(code)) ?? idsBySku.get(code.trim().toLowerCase());
-  return id === undefined ? undefined : productsById.get(id);
+  const { products, positionsByBarcode, positionsBySku } = getIndex(productsById);
+  const position =
+    positionsByBarcode.get(normalizeBarcode(code)) ?? positionsBySku.get(code.trim().toLowerCase());
+  return position === undefined ? undefined : products[position];
 }
 
 export function listCategories(productsById: ProductsById): string[] {
