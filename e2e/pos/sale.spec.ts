@@ -104,3 +104,21 @@ test("a price changed during payment refuses the sale and restores the cart at t
 
   await expect(findButton(page, "Charge £24.00")).toBeEnabled();
 });
+
+test("an offline sale reports on the true day when the device clock is 3 days slow", async ({
+  page
+}) => {
+  const startTime = new Date();
+  await page.clock.setSystemTime(startTime.getTime() - 3 * 24 * 60 * 60_000);
+  const { business } = await openRegister(page);
+  await disconnectDevice(page);
+  await addToCart(page, "Oat milk");
+  await payExactCash(page);
+  await reconnectDevice(page);
+  await expect(findText(page, "Synced")).toBeVisible();
+
+  const [sale] = await listTestSales(business);
+  expect(
+    Math.round((Date.parse(sale.createdAt) - startTime.getTime()) / (24 * 60 * 60_000))
+  ).toBeCloseTo(0);
+});

@@ -28,6 +28,25 @@ const reviews = { login: "Owner", path: "/sale-reviews" };
 const openCashierShift = page => findButton(page, /Tomás.*Open$/).click();
 
 export const captures = [
+  // These come first, because each register capture adds a shift to the list.
+  { name: "pos-shifts", route: "ShiftList", ...shifts },
+  { name: "pos-shift-open", route: "Shift", ...shifts, prepare: openCashierShift },
+  {
+    name: "pos-shift-closed",
+    route: "Shift",
+    ...shifts,
+    prepare: page => findButton(page, /short$/).click()
+  },
+  {
+    name: "pos-close-shift",
+    route: "CloseShift",
+    ...shifts,
+    async prepare(page) {
+      await openCashierShift(page);
+      await findButton(page, "Close shift").click();
+      await findField(page, "Counted cash").fill("150");
+    }
+  },
   { name: "pos-open-shift", ...register },
   { name: "pos", ...register, prepare: fillCart },
   {
@@ -98,24 +117,6 @@ export const captures = [
       await findButton(page, /^One more/)
         .first()
         .click();
-    }
-  },
-  { name: "pos-shifts", route: "ShiftList", ...shifts },
-  { name: "pos-shift-open", route: "Shift", ...shifts, prepare: openCashierShift },
-  {
-    name: "pos-shift-closed",
-    route: "Shift",
-    ...shifts,
-    prepare: page => findButton(page, /short$/).click()
-  },
-  {
-    name: "pos-close-shift",
-    route: "CloseShift",
-    ...shifts,
-    async prepare(page) {
-      await openCashierShift(page);
-      await findButton(page, "Close shift").click();
-      await findField(page, "Counted cash").fill("150");
     }
   },
   { name: "pos-reviews", route: "SaleReviewList", ...reviews },

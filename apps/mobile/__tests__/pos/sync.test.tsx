@@ -3,7 +3,9 @@ import { MAX_JSON_BODY_BYTES } from "@tradehall/shared";
 import { createOfflineQueue } from "../../src/services/offlineQueue";
 import { buildProblem, NO_RESPONSE } from "../support/fakeServer";
 import { createMemoryStorage } from "../support/fakeServices";
-import { pressButton } from "../support/renderApp";
+import { BUSINESS_ID, LOCATION_ID, USER_ID } from "../support/fixtures";
+import { PRODUCT_ID } from "../support/productFixtures";
+import { pressButton, renderApp } from "../support/renderApp";
 import { answerSales, renderRegister } from "./posFixtures";
 
 const SYNC_ROUTE = "POST /sales/sync";
@@ -30,6 +32,21 @@ describe("the Sync screen", () => {
     server.handlers[SYNC_ROUTE] = answerSales({ status: "recorded" });
     await pressButton(/^Retry POS-/);
     expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+  });
+
+  it("lists a refused stock count with its reason", async () => {
+    const app = await renderApp();
+    await screen.findByText("Open your workspace");
+    const payload = {
+      id: "count",
+      businessId: BUSINESS_ID,
+      locationId: LOCATION_ID,
+      lines: [{ productId: PRODUCT_ID, qty: "1" }]
+    };
+    const item = { version: 1, sequence: 1, payload, problem: buildProblem("ID_CONFLICT") };
+    app.services.openStorage(`${USER_ID}.queue`).setItem("stockCount/count", JSON.stringify(item));
+    app.restartApp("sync");
+    expect(await screen.findByText("This clashes with something already saved.")).toBeOnTheScreen();
   });
 
   it("shows a held sale to a user without a business", async () => {

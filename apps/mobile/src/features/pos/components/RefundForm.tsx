@@ -32,6 +32,7 @@ import { useGoBack } from "../../../navigation/hooks";
 import { useServices } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import { readTypedAmount } from "../amountInput";
+import { useCatalogQuery } from "../catalogStore";
 import { METHOD_STYLES } from "../payment";
 import { useRefundSale } from "../queries";
 import type { Receipt } from "../receipt";
@@ -41,22 +42,21 @@ import { QuantityStepper } from "./QuantityStepper";
 type SoldLine = Receipt["lines"][number];
 type FormValues = z.infer<typeof refundFieldsSchema> & { quantities: (string | null)[] };
 
-// A larger or fractional quantity is typed instead.
+// A larger, fractional or measured quantity is typed instead.
 const MAX_STEPPED_QUANTITY = 12;
 
 function getRemainingQuantity(line: SoldLine): Big {
   return new Big(line.qty).minus(line.refundedQty);
 }
 
-function RefundLineRow({
-  line,
-  index,
-  control
-}: {
+interface RefundLineRowProps {
   line: SoldLine;
   index: number;
+  isMeasured: boolean;
   control: Control<FormValues>;
-}): ReactElement {
+}
+
+function RefundLineRow({ line, index, isMeasured, control }: RefundLineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useWorkspace();
   const name = `quantities.${index}` as const;
@@ -72,7 +72,8 @@ function RefundLineRow({
     if (quantity.gte(0) && quantity.lte(remaining)) field.onChange(quantity.toFixed());
   }
 
-  if (!remaining.mod(1).eq(0) || remaining.gt(MAX_STEPPED_QUANTITY)) {
+  const isTyped = isMeasured || !remaining.mod(1).eq(0) || remaining.gt(MAX_STEPPED_QUANTITY);
+  if (isTyped && remaining.gt(0)) {
     return (
       <Gutter>
         <FormDecimalField
@@ -120,6 +121,7 @@ export function RefundForm({ receipt, shift }: { receipt: Receipt; shift: Shift 
   const { device, haptics } = useServices();
   const { showToast } = useFeedback();
   const goBack = useGoBack();
+  const productsById = useCatalogQuery(business.id, shift.locationId).data;
   const refundSale = useRefundSale(receipt.id);
   const [id] = useState(() => device.generateId());
   const form = useSchemaForm<FormValues>(
@@ -174,7 +176,13 @@ export function RefundForm({ receipt, shift }: { receipt: Receipt; shift: Shift 
       <Section title={t("pos.refund.items")}>
         <RowGroup>
           {receipt.lines.map((line, index) => (
-            <RefundLineRow key={index} line={line} index={index} control={control} />
+            <RefundLineRow
+              key={index}
+              line={line}
+              index={index}
+              isMeasured={(productsById?.get(line.productId)?.unit ?? "each") !== "each"}
+              control={control}
+            />
           ))}
         </RowGroup>
         <Button label={t("pos.refund.all")} variant="tonal" onPress={selectEverything} />

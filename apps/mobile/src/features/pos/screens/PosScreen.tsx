@@ -82,7 +82,7 @@ function Register({ shift }: { shift: Shift }): ReactElement {
             <ProductGrid
               productsById={productsById}
               locationId={shift.locationId}
-              isCharging={checkout.chargedCart !== null}
+              isCharging={checkout.isBusy || checkout.chargedCart !== null}
             />
             <CheckoutBar productsById={productsById} checkout={checkout} />
           </>

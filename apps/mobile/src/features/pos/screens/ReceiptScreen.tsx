@@ -84,7 +84,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
     >
       <QueryContent query={query}>
         {receipt => (
-          <ScrollContent>
+          <ScrollContent onRefresh={queuedSale ? undefined : saleQuery.refetch}>
             <Card>
               <Column align="center" gap="sm">
                 <IconTile icon="check" tone="green" size={56} isRound />

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import {
   Banner,
   Button,
@@ -18,7 +19,9 @@ import { createMoneyFormatters, useFormatters } from "../../../i18n/formatters";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useAccount } from "../../../services/account";
 import type { QueuedItem } from "../../../services/offlineQueue";
-import { useWorkspaceQuery } from "../../business/workspace";
+import { useWorkspaceQuery, WorkspaceContext } from "../../business/workspace";
+import { QueuedCountList } from "../../inventory/components/QueuedCountList";
+import { getCountQueue } from "../../inventory/countQueue";
 import { toReceipt } from "../receipt";
 import { isHeldSale, getSaleQueue, useQueuedSales, type LocalSale } from "../saleQueue";
 import { useOfflineMessage } from "../useOfflineMessage";
@@ -70,7 +73,13 @@ function QueuedSaleRow({ item }: { item: QueuedSale }): ReactElement {
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const queue = getSaleQueue(useAccount());
+  const account = useAccount();
+  const queue = getSaleQueue(account);
+  const countQueue = getCountQueue(account);
+  const workspace = useWorkspaceQuery().data ?? null;
+  const hasQueuedCounts = useStore(countQueue.store, ({ items }) =>
+    items.some(item => item.payload.businessId === workspace?.businessId)
+  );
   const { showToast } = useFeedback();
   const queuedSales = useQueuedSales();
   const offlineMessage = useOfflineMessage();
@@ -87,14 +96,15 @@ export function SyncScreen(): ReactElement {
   async function syncNow(): Promise<void> {
     setIsSyncing(true);
     for (const item of refusedSales) queue.retryItem(item.payload.id);
-    await queue.flushItems();
+    await Promise.all([queue.flushItems(), countQueue.flushItems()]);
     setIsSyncing(false);
-    if (queue.store.getState().items.length > 0) showToast(t("pos.sync.stillWaiting"));
+    if ([queue, countQueue].some(({ store }) => store.getState().items.length > 0))
+      showToast(t("pos.sync.stillWaiting"));
   }
 
   return (
     <Screen title={t("pos.sync.title")} offlineMessage={offlineMessage}>
-      {rows.length === 0 ? (
+      {rows.length === 0 && !hasQueuedCounts ? (
         <EmptyState
           icon="cloud-check-outline"
           title={t("pos.sync.emptyTitle")}
@@ -105,6 +115,13 @@ export function SyncScreen(): ReactElement {
           <FlashList
             data={rows}
             keyExtractor={row => (typeof row === "string" ? row : row.payload.id)}
+            ListFooterComponent={
+              hasQueuedCounts ? (
+                <WorkspaceContext value={workspace}>
+                  <QueuedCountList />
+                </WorkspaceContext>
+              ) : null
+            }
             getItemType={row => typeof row}
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) =>
