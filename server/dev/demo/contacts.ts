@@ -21,7 +21,7 @@ const GROCERY_CONTACTS: ContactRow[] = [
     ["Trade", "Weekly order"],
     { address: "3 Welsh Back, Bristol BS1 4SB", taxNumber: "GB 987 6543 21" }
   ],
-  ["Amara Okafor", "customer", ["Regular"]],
+  ["Amara Bello", "customer", ["Regular"]],
   [
     "Ben Castellano",
     "customer",

@@ -70,7 +70,7 @@ export function ContactDetailScreen({
               <Banner tone="amber" icon="archive-outline" message={t("contacts.archivedNotice")} />
             )}
             <ContactHeaderCard contact={contact} />
-            <ContactAccountCard contactId={contact.id} />
+            {contact.kind !== "supplier" && <ContactAccountCard contactId={contact.id} />}
             <ContactDetailsSection contact={contact} />
             {canManage && <ArchiveButton contact={contact} />}
           </ScrollContent>
