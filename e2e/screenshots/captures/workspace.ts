@@ -9,7 +9,7 @@ export const captures = [
     prepare: page => findText(page, "Sales today").waitFor()
   },
   { name: "workspace-cashier", route: "Workspace", login: "Cashier", path: "/workspace" },
-  { name: "workspace-empty", route: "Workspace", login: "Job seeker", path: "/workspace" },
+  { name: "workspace-invited", route: "Workspace", login: "Job seeker", path: "/workspace" },
   {
     name: "workspace-switcher",
     route: "Workspace",

@@ -128,3 +128,22 @@ it("formats an activity's amounts in the business's currency", async () => {
   });
   expect(await screen.findByText("Changed Milk from £1.20 to £1.45")).toBeVisible();
 });
+
+it("opens the location form after an activation code is accepted", async () => {
+  let plan = "free";
+  await renderApp({
+    path: "locations/new",
+    handlers: {
+      [`GET ${BUSINESS_PATH}/plan`]: () => ({
+        plan,
+        usage: { locations: 1, members: 1 },
+        upgradeContact: null
+      }),
+      [`POST ${BUSINESS_PATH}/plan/activation`]: () => void (plan = "pro")
+    }
+  });
+  await pressButton("Enter activation code");
+  await typeText("Activation code", "ABCD-EFGH-JKLM-NPQR");
+  await pressButton("Activate Pro");
+  expect(await screen.findByLabelText("Location name")).toBeOnTheScreen();
+});

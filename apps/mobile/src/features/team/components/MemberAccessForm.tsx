@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormScreen, useSchemaForm } from "../../../components/form";
-import { Banner, OptionRow, RowGroup, Section } from "../../../components/ui";
+import { Banner, Icon, OptionRow, RowGroup, Section } from "../../../components/ui";
 import type { Schemas } from "../../../services/api/types";
 import { getOpenLocations, useWorkspace } from "../../business/workspace";
 import { QueryScreen } from "../../settings/components/QueryScreen";
@@ -90,6 +90,13 @@ function LoadedForm({
               title={getRoleLabel(option)}
               subtitle={describeRole(option)}
               isSelected={option.id === role.field.value}
+              trailing={
+                option.id === role.field.value ? (
+                  <Icon name="radiobox-marked" color="primary" />
+                ) : (
+                  <Icon name="radiobox-blank" color="textSecondary" />
+                )
+              }
               onPress={() => selectRole(option)}
             />
           ))}
