@@ -20,13 +20,19 @@ const SERVER_MODULES = [
   "products",
   "ledger",
   "inventory",
+  "accounts",
   // Workflows
   "team",
   "catalog",
   "stock_control",
   "pos",
   "imports",
+  "documents",
+  "purchasing",
+  "document_sending",
+  "expenses",
   // Compositions
+  "reports",
   "workspace",
   "audit",
   "account",
@@ -40,6 +46,7 @@ const serverModuleZones = SERVER_MODULES.slice(0, -1).map((name, index) => ({
 }));
 
 const NATIVE_ONLY_PACKAGES = [
+  "@react-native-community/datetimepicker",
   "@react-native-community/netinfo",
   "@sentry/react-native",
   "expo-crypto",
@@ -81,6 +88,7 @@ export default defineConfig(
         project: [
           "apps/mobile/tsconfig.json",
           "apps/mobile/dev/tsconfig.json",
+          "apps/mobile/benchmarks/tsconfig.json",
           "packages/shared/tsconfig.json",
           "server/tsconfig.json"
         ],

@@ -47,6 +47,9 @@ export type BusinessModule = OptionalModule | (typeof CORE_MODULES)[number];
 export const AVAILABLE_MODULES = [
   "pos",
   "inventory",
+  "sales",
+  "purchases",
+  "expenses",
   "reports"
 ] as const satisfies OptionalModule[];
 export type AvailableModule = (typeof AVAILABLE_MODULES)[number];

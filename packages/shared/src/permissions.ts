@@ -18,6 +18,12 @@ export const PERMISSIONS = [
   "pos.discount",
   "pos.refund",
   "pos.manage",
+  "sales.view",
+  "sales.manage",
+  "purchases.view",
+  "purchases.manage",
+  "expenses.manage",
+  "expenses.manageAccounts",
   "reports.view"
 ] as const satisfies readonly `${BusinessModule}.${string}`[];
 export type Permission = (typeof PERMISSIONS)[number];
@@ -47,7 +53,9 @@ export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> =
   "inventory.adjust": "products.view",
   "pos.discount": "pos.sell",
   "pos.refund": "pos.sell",
-  "pos.manage": "pos.sell"
+  "pos.manage": "pos.sell",
+  "sales.manage": "sales.view",
+  "purchases.manage": "purchases.view"
 };
 
 /** Returns `permissions` with their prerequisites, without duplicates, in declaration order. */

@@ -4,6 +4,9 @@ import { createDairy, createGrocery } from "./businesses";
 import { createDemoContacts } from "./contacts";
 import { createDemoStock } from "./stock";
 import { createDemoTeam } from "./team";
+import { createDemoFinances } from "./finances";
+import { createDemoDocuments } from "./documents";
+import { createDemoPurchases } from "./purchases";
 import type { DemoData } from "./demo_data";
 import { createDemoPeople } from "./people";
 import { createDemoProducts, DAIRY_PRODUCTS, GROCERY_PRODUCTS } from "./products";
@@ -28,4 +31,7 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoContacts(context, demo);
   await createDemoStock(context, demo);
   await createDemoSales(context, demo);
+  await createDemoDocuments(context, demo);
+  await createDemoPurchases(context, demo);
+  await createDemoFinances(context, demo);
 }

@@ -10,6 +10,12 @@ import { contactsModule } from "./contacts/contacts_module";
 import { teamModule } from "./team/team_module";
 import { stockControlModule } from "./stock_control/stock_control_module";
 import { accountModule } from "./account/account_module";
+import { accountsModule } from "./accounts/accounts_module";
+import { documentsModule } from "./documents/documents_module";
+import { purchasingModule } from "./purchasing/purchasing_module";
+import { documentSendingModule } from "./document_sending/document_sending_module";
+import { expensesModule } from "./expenses/expenses_module";
+import { reportsModule } from "./reports/reports_module";
 import type { ServerModule } from "./server_module";
 import { uploadsModule } from "./uploads/uploads_module";
 import { usersModule } from "./users/users_module";
@@ -28,6 +34,12 @@ const MODULES: ServerModule[] = [
   stockControlModule,
   posModule,
   importsModule,
+  accountsModule,
+  documentsModule,
+  purchasingModule,
+  documentSendingModule,
+  expensesModule,
+  reportsModule,
   workspaceModule,
   accountModule,
   downloadsModule

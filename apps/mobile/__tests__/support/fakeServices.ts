@@ -39,6 +39,7 @@ export function createFakeServices(apiUrl, overrides = {}) {
       currency: "GBP",
       generateId: randomUUID
     },
+    datePicker: { DatePicker: () => null },
     haptics: { playFeedback: jest.fn() },
     media: {
       pickFiles: jest.fn(),

@@ -1,5 +1,6 @@
 import type { PlatformServices } from "../../src/platform/services";
 import { createBrowserConnectivity } from "./connectivity";
+import { browserDatePicker } from "./datePicker";
 import { browserMediaServices } from "./media";
 import { browserScanner } from "./scanner";
 import { browserPrinter } from "./printer";
@@ -10,6 +11,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     apiUrl,
     connectivity: createBrowserConnectivity(apiUrl),
     crashReporter: { reportError: error => console.error(error) },
+    datePicker: browserDatePicker,
     device: {
       name: "Browser preview",
       locale: navigator.language,

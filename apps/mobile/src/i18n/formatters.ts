@@ -15,6 +15,10 @@ export interface Formatters {
   formatDate: FormatTime;
   formatDateTime: FormatTime;
   formatWeekday: FormatTime;
+  /** Formats a calendar day, "YYYY-MM-DD", which belongs to no time zone. */
+  formatDay: FormatTime;
+  /** Returns the calendar day of an instant in this time zone, as "YYYY-MM-DD". */
+  toCalendarDay: FormatTime;
 }
 
 export interface MoneyFormatters {
@@ -32,11 +36,17 @@ function createNumberFormatter(locale: string, options: Intl.NumberFormatOptions
 
 export function createFormatters(locale: string, timeZone: string): Formatters {
   function createTimeFormatter(options: Intl.DateTimeFormatOptions): FormatTime {
-    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    const format = new Intl.DateTimeFormat(locale, { timeZone, ...options });
     return time => format.format(new Date(time));
   }
   const dateOptions = { day: "numeric", month: "short", year: "numeric" } as const;
   const timeOptions = { hour: "numeric", minute: "2-digit" } as const;
+  const numericDateFormat = new Intl.DateTimeFormat("en-US", {
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    timeZone
+  });
   const formatNumber = createNumberFormatter(locale, {});
   return {
     decimalSeparator: formatNumber(1.5).includes(",") ? "," : ".",
@@ -45,6 +55,10 @@ export function createFormatters(locale: string, timeZone: string): Formatters {
     formatTime: createTimeFormatter(timeOptions),
     formatDate: createTimeFormatter(dateOptions),
     formatDateTime: createTimeFormatter({ ...dateOptions, ...timeOptions }),
+    formatDay: createTimeFormatter({ ...dateOptions, timeZone: "UTC" }),
+    // Hermes on iOS has no formatToParts, so the fixed en-US order is rearranged instead.
+    toCalendarDay: time =>
+      numericDateFormat.format(new Date(time)).replace(/(\d+)\/(\d+)\/(\d+)/, "$3-$1-$2"),
     formatWeekday: createTimeFormatter({ weekday: "long" })
   };
 }

@@ -8,6 +8,11 @@ import { inventoryRoutes } from "../features/inventory/routes";
 import { notificationRoutes } from "../features/notifications/routes";
 import { settingsRoutes } from "../features/settings/routes";
 import { teamRoutes } from "../features/team/routes";
+import { documentRoutes } from "../features/documents/routes";
+import { purchaseRoutes } from "../features/purchases/routes";
+import { expenseRoutes } from "../features/expenses/routes";
+import { accountRoutes } from "../features/accounts/routes";
+import { reportRoutes } from "../features/reports/routes";
 import { NotFoundScreen } from "./NotFoundScreen";
 import type { RouteDefinition, RouteName } from "./types";
 
@@ -22,5 +27,10 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...notificationRoutes,
   ...settingsRoutes,
   ...teamRoutes,
+  ...documentRoutes,
+  ...purchaseRoutes,
+  ...expenseRoutes,
+  ...accountRoutes,
+  ...reportRoutes,
   NotFound: { path: "*", component: NotFoundScreen }
 };

@@ -1,5 +1,6 @@
 import type { Connectivity } from "./connectivity";
 import type { CrashReporter } from "./crashReporter";
+import type { DatePickerService } from "./datePicker";
 import type { Device } from "./device";
 import type { Haptics } from "./haptics";
 import type { MediaServices } from "./media";
@@ -13,6 +14,7 @@ export interface PlatformServices {
   apiUrl: string;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  datePicker: DatePickerService;
   device: Device;
   haptics: Haptics;
   media: MediaServices;

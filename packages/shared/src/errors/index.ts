@@ -2,6 +2,9 @@ import { ACCOUNT_ERRORS } from "./account";
 import { BUSINESS_ERRORS } from "./business";
 import { COMMON_ERRORS } from "./common";
 import { CONTACT_ERRORS } from "./contact";
+import { DOCUMENT_ERRORS } from "./document";
+import { FINANCE_ERRORS } from "./finance";
+import { PURCHASE_ERRORS } from "./purchase";
 import { IMPORT_ERRORS } from "./import";
 import { INVENTORY_ERRORS } from "./inventory";
 import { MEDIA_ERRORS } from "./media";
@@ -14,6 +17,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...BUSINESS_ERRORS,
   ...COMMON_ERRORS,
   ...CONTACT_ERRORS,
+  ...DOCUMENT_ERRORS,
+  ...FINANCE_ERRORS,
+  ...PURCHASE_ERRORS,
   ...IMPORT_ERRORS,
   ...INVENTORY_ERRORS,
   ...MEDIA_ERRORS,

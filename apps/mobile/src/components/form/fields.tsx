@@ -8,6 +8,8 @@ import {
 } from "react-hook-form";
 import {
   Chips,
+  DateField,
+  type DateFieldProps,
   SelectField,
   SwitchRow,
   TextField,
@@ -79,4 +81,20 @@ export function FormChips<Values extends FieldValues, Name extends FieldPath<Val
   Uncontrolled<ChipsProps<PathValue<Values, Name>>>): ReactElement {
   const { field } = useController({ control, name });
   return <Chips layout="inline" value={field.value} onChange={field.onChange} {...props} />;
+}
+
+export function FormDateField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: ControlledProps<Values> & Uncontrolled<DateFieldProps>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateField
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
 }

@@ -4,6 +4,7 @@ export * from "./Banner";
 export * from "./Button";
 export * from "./Card";
 export * from "./Chips";
+export * from "./DateField";
 export * from "./EmptyState";
 export * from "./Feedback";
 export * from "./Icon";

@@ -1,6 +1,16 @@
 import type { Tool } from "../business/workspaceEntries";
+import { DOCUMENT_TOOLS } from "../documents/workspaceEntries";
+import { PURCHASE_TOOLS } from "../purchases/workspaceEntries";
+import { FINANCE_TOOLS } from "../expenses/workspaceEntries";
 import { POS_TOOLS } from "../pos/workspaceEntries";
 import { PRODUCT_TOOLS } from "../products/workspaceEntries";
 import { TEAM_TOOLS } from "../team/workspaceEntries";
 
-export const TOOLS: Tool[] = [...POS_TOOLS, ...PRODUCT_TOOLS, ...TEAM_TOOLS];
+export const TOOLS: Tool[] = [
+  ...POS_TOOLS,
+  ...DOCUMENT_TOOLS,
+  ...PRODUCT_TOOLS,
+  ...PURCHASE_TOOLS,
+  ...FINANCE_TOOLS,
+  ...TEAM_TOOLS
+];

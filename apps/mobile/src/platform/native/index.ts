@@ -2,6 +2,7 @@ import Config from "react-native-config";
 import type { PlatformServices } from "../services";
 import { createNetInfoConnectivity } from "./connectivity";
 import { createSentryCrashReporter } from "./crashReporter";
+import { nativeDatePicker } from "./datePicker";
 import { getNativeDevice } from "./device";
 import { nativeHaptics } from "./haptics";
 import { nativeMediaServices } from "./media";
@@ -21,6 +22,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     apiUrl,
     connectivity: createNetInfoConnectivity(apiUrl),
     crashReporter: createSentryCrashReporter(getBuildSetting("SENTRY_DSN", "")),
+    datePicker: nativeDatePicker,
     device: getNativeDevice(),
     haptics: nativeHaptics,
     media: nativeMediaServices,

@@ -14,6 +14,12 @@ import notifications from "./notifications.json";
 import scanner from "./scanner.json";
 import settings from "./settings.json";
 import team from "./team.json";
+import accounts from "./accounts.json";
+import documents from "./documents.json";
+import expenses from "./expenses.json";
+import purchases from "./purchases.json";
+import reports from "./reports.json";
+import sending from "./sending.json";
 import workspace from "./workspace.json";
 
 // Each feature translates its own error codes. A code without a translation does not compile.
@@ -22,6 +28,9 @@ const errors = {
   ...business.errors,
   ...common.errors,
   ...contacts.errors,
+  ...accounts.errors,
+  ...documents.errors,
+  ...purchases.errors,
   ...imports.errors,
   ...inventory.errors,
   ...media.errors,
@@ -46,5 +55,11 @@ export const en = {
   scanner,
   settings,
   team,
+  accounts,
+  documents,
+  expenses,
+  purchases,
+  reports,
+  sending,
   workspace
 };

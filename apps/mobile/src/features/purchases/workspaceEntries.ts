@@ -1,0 +1,3 @@
+import type { Tool } from "../business/workspaceEntries";
+
+export const PURCHASE_TOOLS: Tool[] = [];

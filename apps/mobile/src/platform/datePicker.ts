@@ -1,0 +1,16 @@
+import type { ComponentType } from "react";
+
+/** Every date is a calendar day, as "YYYY-MM-DD". */
+export interface DatePickerProps {
+  title: string;
+  value: string;
+  minDate?: string;
+  maxDate?: string;
+  onSelect(date: string): void;
+  onCancel(): void;
+}
+
+export interface DatePickerService {
+  /** Opens when it is mounted. The parent unmounts it after either callback. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,8 @@
+import { findButton } from "./device";
+
+/** Sets the date field labelled `label` to `date`, as "YYYY-MM-DD". */
+export async function pickDate(page, label, date) {
+  await findButton(page, new RegExp(`^${label}:`)).click();
+  await page.getByLabel("Calendar", { exact: true }).fill(date);
+  await findButton(page, "OK").click();
+}
