@@ -3,6 +3,20 @@ import { createTestBusiness, createTestProduct } from "../support/api";
 import { findButton, findField, findText, openAppAs } from "../support/device";
 import { scanBarcode } from "../support/scanner";
 
+/** Uses touch events, because releasing a mouse drag also clicks, which a finger does not. */
+async function swipeLeft(page, row) {
+  const box = await row.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, x?) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: x ? [{ x, y: box.y + box.height / 2 }] : []
+    });
+  await dispatchTouch("touchStart", 340);
+  for (let x = 320; x >= 100; x -= 20) await dispatchTouch("touchMove", x);
+  await dispatchTouch("touchEnd");
+}
+
 test("an unknown barcode becomes a product with a photo and a new supplier", async ({ page }) => {
   const business = await createTestBusiness();
   await openAppAs(page, business.owner, "/products");
@@ -38,11 +52,7 @@ test("a swipe archives a product, and its page restores it", async ({ page }) =>
   await createTestProduct(business);
   await openAppAs(page, business.owner, "/products");
 
-  const { y, height } = await findButton(page, /^Oat milk/).boundingBox();
-  await page.mouse.move(340, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(100, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, findButton(page, /^Oat milk/));
   await page.getByText("Archive", { exact: true }).click();
   await findButton(page, "Archive").click();
   await expect(findText(page, "No products yet")).toBeVisible();

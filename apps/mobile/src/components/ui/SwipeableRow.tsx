@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useIsOnline } from "../../services/appRuntime";
@@ -21,7 +21,6 @@ interface SwipeableRowProps {
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
   const { colors, tones } = useTheme();
   const isOnline = useIsOnline();
-  const [isSwiped, setIsSwiped] = useState(false);
   const availableActions = actions
     .filter(action => action !== false)
     .filter(action => isOnline || !action.requiresConnection);
@@ -52,19 +51,15 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNod
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillClose={() => setIsSwiped(false)}
       childrenContainerStyle={{ backgroundColor: colors.background }}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Releasing a swipe must not press the row.
-  swiped: { pointerEvents: "none" },
   actions: { flexDirection: "row" },
   action: { width: ACTION_WIDTH, alignItems: "center", justifyContent: "center", gap: spacing.xs }
 });
