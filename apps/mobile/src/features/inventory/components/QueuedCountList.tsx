@@ -9,13 +9,13 @@ import {
   Row,
   RowGroup,
   Section,
-  StatusBadge,
-  useFeedback
+  StatusBadge
 } from "../../../components/ui";
 import { describeProblem } from "../../../i18n/describeError";
 import { useAccount } from "../../../services/account";
 import type { QueuedItem } from "../../../services/offlineQueue";
 import { getCountQueue, useQueuedCounts, type QueuedCount } from "../countQueue";
+import { useDiscardCountConfirmation } from "../useDiscardCountConfirmation";
 import { MOVE_TILES } from "./StockMoveRow";
 
 function QueuedCountRow({
@@ -24,17 +24,12 @@ function QueuedCountRow({
   item: QueuedItem<QueuedCount>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscard = useDiscardCountConfirmation();
   const queue = getCountQueue(useAccount());
   const count = payload.lines.length;
 
   async function discardCount(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("inventory.count.discardTitle"),
-      message: t("inventory.count.discardMessage", { count }),
-      confirmLabel: t("common.discard.confirm"),
-      isDestructive: true
-    });
+    const isConfirmed = await confirmDiscard(count);
     if (isConfirmed) queue.removeItem(payload.id);
   }
 

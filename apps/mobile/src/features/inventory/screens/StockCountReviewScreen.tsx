@@ -23,6 +23,7 @@ import { InsetDivider } from "../components/CountProductList";
 import { CountQuantitySheet } from "../components/CountQuantitySheet";
 import { DeltaText } from "../components/DeltaText";
 import { useCountDraft } from "../countDraft";
+import { useDiscardCountConfirmation } from "../useDiscardCountConfirmation";
 
 export function StockCountReviewScreen({
   navigation
@@ -30,7 +31,8 @@ export function StockCountReviewScreen({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
-  const { requestConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
+  const confirmDiscard = useDiscardCountConfirmation();
   const { businessId, location } = useWorkspace();
   const { formatQuantity } = useQuantityFormatters();
   const productsById = useCatalogQuery(businessId, location.id).data;
@@ -51,12 +53,7 @@ export function StockCountReviewScreen({
   }
 
   async function discardCount(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("inventory.count.discardTitle"),
-      message: t("inventory.count.discardMessage", { count: rows.length }),
-      confirmLabel: t("common.discard.confirm"),
-      isDestructive: true
-    });
+    const isConfirmed = await confirmDiscard(rows.length);
     if (!isConfirmed) return;
     discardDraft();
     navigation.popTo("Stock");
