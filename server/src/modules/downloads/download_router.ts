@@ -48,12 +48,12 @@ export const downloadRoutes = [
     async handle({ context, params, query, response }) {
       assertValidMediaLink(context, { ...params, ...query });
       const media = await getMediaRecord(context.pool, params.mediaId);
-      await sendMedia(
-        context,
-        response.set("Cache-Control", "private, max-age=600"),
-        media,
-        params.variant
-      );
+      // The signature is the access check, so a page on any origin may show the file.
+      response.set({
+        "Cache-Control": "private, max-age=600",
+        "Cross-Origin-Resource-Policy": "cross-origin"
+      });
+      await sendMedia(context, response, media, params.variant);
     }
   }),
   defineRoute({

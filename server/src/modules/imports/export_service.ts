@@ -1,19 +1,11 @@
 import { hasPermission } from "@tradehall/shared";
 import Big from "big.js";
-import Papa from "papaparse";
 import type { ServerContext } from "../../context";
+import { formatCsv } from "../../http/csv";
 import type { Member } from "../businesses/business_schemas";
 import { listAllContacts } from "../contacts/contact_bulk_service";
 import { getStockLevels } from "../inventory/stock_service";
 import { listAllProducts } from "../products/product_bulk_service";
-
-// Papa's own pattern misses a formula that spans lines, and would also escape negative numbers.
-const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
-
-/** The byte order mark makes spreadsheet programs read the file as UTF-8. */
-function formatCsv(fields: string[], data: (string | null | undefined)[][]): string {
-  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN });
-}
 
 export async function exportProducts(
   context: ServerContext,

@@ -20,6 +20,9 @@ import { useWorkspace } from "../workspace";
 const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
   pos: { icon: "cash-register", tone: "green" },
   inventory: { icon: "warehouse", tone: "orange" },
+  sales: { icon: "file-document-outline", tone: "green" },
+  purchases: { icon: "cart-outline", tone: "orange" },
+  expenses: { icon: "wallet-outline", tone: "blue" },
   reports: { icon: "chart-box-outline", tone: "blue" }
 };
 
