@@ -1,5 +1,6 @@
 import Big from "big.js";
 import type { Database, Transaction } from "../../db/query";
+import { selectAccountBalances } from "./account_totals_repository";
 import { BUILT_IN_ACCOUNT_TYPES, getCashAccountKey, type AccountKey } from "./chart_of_accounts";
 import {
   insertAccounts,
@@ -48,6 +49,19 @@ export async function getAccountBalance(
   accountKey: AccountKey
 ): Promise<Big> {
   return new Big(await selectAccountBalance(database, businessId, accountKey));
+}
+
+/**
+ * Returns debits less credits for each account with postings at `locationIds`, or at any location
+ * if it is null. It reads daily totals, so its cost does not grow with the number of sales.
+ */
+export async function getAccountBalances(
+  database: Database,
+  businessId: string,
+  locationIds: string[] | null
+): Promise<Map<string, Big>> {
+  const rows = await selectAccountBalances(database, businessId, locationIds);
+  return new Map(rows.map(row => [row.accountKey, new Big(row.balance)]));
 }
 
 /** Returns what the contact owes from entries at `locationIds`. */
