@@ -38,3 +38,4 @@ CREATE INDEX ON products (business_id, change_xid);
 CREATE INDEX ON products USING gin (business_id, (name || ' ' || sku) gin_trgm_ops);
 CREATE TRIGGER set_change_xid BEFORE UPDATE ON products
   FOR EACH ROW EXECUTE FUNCTION set_change_xid();
+CREATE INDEX ON products (business_id) WHERE reorder_level IS NOT NULL;

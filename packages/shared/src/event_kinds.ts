@@ -43,6 +43,7 @@ export const CATEGORY_BY_ACTIVITY_KIND = {
   expenseRecorded: "money",
   expenseReversed: "money",
   moneyMoved: "money",
+  moneyMovementReversed: "money",
   goodsReceived: "stock",
   settingsChanged: "settings",
   moduleActivated: "settings",

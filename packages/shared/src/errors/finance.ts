@@ -1,1 +1,6 @@
-export const FINANCE_ERRORS = {} as const;
+export const FINANCE_ERRORS = {
+  ACCOUNT_LIMIT_REACHED: 409,
+  ACCOUNT_UNKNOWN: 422,
+  AMOUNT_TOO_PRECISE: 422,
+  BOOKING_DATE_IN_FUTURE: 422
+} as const;

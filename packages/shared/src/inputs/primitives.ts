@@ -9,6 +9,8 @@ export type ValidationRule =
   | "maxDecimals"
   | "maxValue"
   | "percentage"
+  | "belowAmount"
+  | "otherAccount"
   | "printable"
   | "currency"
   | "timeZone";

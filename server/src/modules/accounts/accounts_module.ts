@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { moneyAccountRoutes } from "./account_router";
 
-export const accountsModule: ServerModule = { routes: [] };
+export const accountsModule: ServerModule = { routes: moneyAccountRoutes };

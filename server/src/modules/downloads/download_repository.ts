@@ -11,3 +11,12 @@ export async function selectProductBusinessId(
   );
   return product?.businessId;
 }
+
+export function selectExpenseScope(
+  database: Database,
+  expenseId: string
+): Promise<{ businessId: string; locationId: string } | null> {
+  return queryOptionalRow(database, "SELECT business_id, location_id FROM expenses WHERE id = $1", [
+    expenseId
+  ]);
+}

@@ -1,10 +1,10 @@
 import { hasPermission } from "@tradehall/shared";
 import type { Database } from "../../db/query";
 import { requireRecord } from "../../http/api_error";
-import { findMember } from "../businesses/access_service";
+import { findMember, hasLocationAccess } from "../businesses/access_service";
 import type { AttachmentKind, MediaRecord } from "../uploads/media_schemas";
 import { getMediaRecord } from "../uploads/media_service";
-import { selectProductBusinessId } from "./download_repository";
+import { selectExpenseScope, selectProductBusinessId } from "./download_repository";
 
 type ReadCheck = (database: Database, userId: string, attachedId: string) => Promise<boolean>;
 
@@ -18,11 +18,27 @@ async function canReadProduct(
   return member?.status === "active" && hasPermission(member, "products.view");
 }
 
+async function canReadExpense(
+  database: Database,
+  userId: string,
+  expenseId: string
+): Promise<boolean> {
+  const expense = await selectExpenseScope(database, expenseId);
+  if (!expense) return false;
+  const member = await findMember(database, expense.businessId, userId);
+  return (
+    member?.status === "active" &&
+    hasPermission(member, "expenses.manage") &&
+    hasLocationAccess(member, expense.locationId)
+  );
+}
+
 // Every signed-in user may see a person's avatar and a business's logo.
 const READ_CHECKS: Record<AttachmentKind, ReadCheck> = {
   avatar: async () => true,
   businessLogo: async () => true,
-  product: canReadProduct
+  product: canReadProduct,
+  expense: canReadExpense
 };
 
 /** A file is readable by whoever may read what it is attached to, and until then by its owner. */

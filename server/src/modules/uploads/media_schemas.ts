@@ -3,7 +3,7 @@ import { z } from "zod";
 export const mediaVariantSchema = z.enum(["original", "thumbnail"]);
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
-export type AttachmentKind = "avatar" | "businessLogo" | "product";
+export type AttachmentKind = "avatar" | "businessLogo" | "product" | "expense";
 
 /** What a file is attached to decides who may read it. */
 export interface Attachment {

@@ -1,3 +1,18 @@
 import type { Tool } from "../business/workspaceEntries";
 
-export const FINANCE_TOOLS: Tool[] = [];
+export const FINANCE_TOOLS: Tool[] = [
+  {
+    labelKey: "expenses.title",
+    icon: "wallet-outline",
+    tone: "blue",
+    route: "ExpenseList",
+    permission: "expenses.manage"
+  },
+  {
+    labelKey: "accounts.title",
+    icon: "bank-outline",
+    tone: "blue",
+    route: "AccountList",
+    permission: "expenses.manageAccounts"
+  }
+];
