@@ -5,7 +5,8 @@ export const DEFAULT_NUMBER_PREFIXES = {
   invoice: "INV",
   creditNote: "CN",
   purchaseOrder: "PO",
-  bill: "BILL"
+  bill: "BILL",
+  supplierCreditNote: "SCN"
 } as const;
 
 export type NumberedKind = keyof typeof DEFAULT_NUMBER_PREFIXES;

@@ -1,9 +1,16 @@
 import { z } from "zod";
-import { createTextSchema, emailSchema, idSchema, nameSchema } from "./primitives";
+import {
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  percentageSchema
+} from "./primitives";
 
 export const CONTACT_KINDS = ["customer", "supplier", "partner"] as const;
 export type ContactKind = (typeof CONTACT_KINDS)[number];
 
+export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 export const MAX_CONTACT_TAG_COUNT = 20;
 export const MAX_CONTACT_TAG_LENGTH = 40;
 export const contactTagSchema = createTextSchema(MAX_CONTACT_TAG_LENGTH).min(1);
@@ -23,7 +30,9 @@ export const contactInputSchema = z.object({
   email: optionalEmailSchema.default(""),
   address: createTextSchema(500).default(""),
   taxNumber: createTextSchema(40).default(""),
-  tags: z.array(contactTagSchema).max(MAX_CONTACT_TAG_COUNT).default([])
+  tags: z.array(contactTagSchema).max(MAX_CONTACT_TAG_COUNT).default([]),
+  paymentTermDays: z.int().min(0).max(365).optional().describe("Omit to keep the current terms."),
+  discountPct: percentageSchema.optional().describe("Omit to keep the standing discount.")
 });
 export type ContactInput = z.infer<typeof contactInputSchema>;
 

@@ -120,6 +120,23 @@ export const USER_DATA_RULES: UserDataRule[] = [
       query: "SELECT business_id, kind, occurred_at FROM stock_operations WHERE user_id = $1"
     }
   },
+  {
+    reference: "documents.issuer_user_id",
+    purgeStatement: null,
+    export: {
+      name: "documents",
+      query: "SELECT business_id, number, issued_at FROM documents WHERE issuer_user_id = $1"
+    }
+  },
+  {
+    reference: "payments.user_id",
+    purgeStatement: null,
+    export: {
+      name: "payments",
+      query: "SELECT business_id, created_at FROM payments WHERE user_id = $1"
+    }
+  },
+  { reference: "recurring_invoices.user_id", purgeStatement: null, export: null },
   { reference: "flagged_sales.reviewer_user_id", purgeStatement: null, export: null },
   { reference: "held_sales.user_id", purgeStatement: null, export: null }
 ];

@@ -74,33 +74,15 @@ export function selectSalesTotals(
 export function selectPaymentTotals(
   database: Database,
   businessId: string
-): Promise<{ card: string; account: string; cashShortfall: string }> {
+): Promise<{ card: string; cashShortfall: string }> {
   return queryRow(
     database,
     `SELECT coalesce(sum(amount) FILTER (WHERE method = 'card'), 0) AS card,
-       coalesce(sum(amount) FILTER (WHERE method = 'account'), 0) AS account,
        (SELECT coalesce(sum(total), 0) FROM sales WHERE business_id = $1)
          - coalesce(sum(amount) FILTER (WHERE amount > 0), 0)
          + (SELECT coalesce(sum(expected_cash - counted_cash), 0)
             FROM shifts JOIN shift_cash ON shift_id = id WHERE business_id = $1) AS cash_shortfall
      FROM shift_payments WHERE business_id = $1`,
-    [businessId]
-  );
-}
-
-export function selectMismatchedReceivables(
-  database: Database,
-  businessId: string
-): Promise<{ contactId: string; balance: string; expectedBalance: string }[]> {
-  return queryRows(
-    database,
-    `SELECT contact_id, coalesce(journal.total, 0) AS balance, coalesce(payment.total, 0) AS expected_balance
-     FROM (SELECT contact_id, sum(amount) AS total FROM journal_lines
-           WHERE business_id = $1 AND account_key = 'receivables' AND contact_id IS NOT NULL
-           GROUP BY contact_id) journal
-     FULL JOIN (SELECT contact_id, sum(amount) AS total FROM shift_payments
-                WHERE business_id = $1 AND method = 'account' GROUP BY contact_id) payment USING (contact_id)
-     WHERE coalesce(journal.total, 0) <> coalesce(payment.total, 0)`,
     [businessId]
   );
 }

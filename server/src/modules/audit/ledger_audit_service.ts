@@ -7,8 +7,13 @@ import { requireRecord } from "../../http/api_error";
 import type { AccountKey } from "../ledger/chart_of_accounts";
 import { getAccountBalance } from "../ledger/ledger_service";
 import {
+  selectBookedAmount,
+  selectDocumentFigures,
+  selectMismatchedDebts,
+  selectMismatchedDocuments
+} from "./document_audit_repository";
+import {
   selectBusinessCurrency,
-  selectMismatchedReceivables,
   selectMismatchedStockLevels,
   selectPaymentTotals,
   selectSalesTotals,
@@ -28,15 +33,17 @@ async function calculateExpectedBalances(
   const stockValue = await selectStockValue(transaction, businessId, getCurrencyDigits(currency));
   const sales = await selectSalesTotals(transaction, businessId);
   const payments = await selectPaymentTotals(transaction, businessId);
+  const documents = await selectDocumentFigures(transaction, businessId);
+  const bookedTax = await selectBookedAmount(transaction, businessId, "taxCollected");
+  const bookedCard = await selectBookedAmount(transaction, businessId, "card");
   return [
     ["inventory", new Big(stockValue)],
-    ["sales", new Big(sales.subtotal).neg()],
-    ["taxCollected", new Big(sales.tax).neg()],
-    ["card", new Big(payments.card)],
+    ["sales", new Big(sales.subtotal).plus(documents.revenue).neg()],
+    ["taxCollected", new Big(bookedTax).minus(sales.tax).minus(documents.tax)],
+    ["card", new Big(payments.card).plus(documents.card).plus(bookedCard)],
     ["cashDifferences", new Big(payments.cashShortfall)],
-    ["receivables", new Big(payments.account)],
-    // No kind of record leaves the business owing a supplier.
-    ["payables", new Big(0)]
+    ["receivables", new Big(documents.receivables)],
+    ["payables", new Big(documents.payables).neg()]
   ];
 }
 
@@ -52,10 +59,13 @@ export function verifyLedger(pool: Pool, businessId: string): Promise<string[]> 
         `productId ${level.productId} at locationId ${level.locationId} has level ${level.quantity}, expected ${level.moveTotal}`
       );
     }
-    for (const receivable of await selectMismatchedReceivables(transaction, businessId)) {
+    for (const debt of await selectMismatchedDebts(transaction, businessId)) {
       discrepancies.push(
-        `contactId ${receivable.contactId} owes ${receivable.balance}, expected ${receivable.expectedBalance}`
+        `contactId ${debt.contactId} ${debt.side === "sales" ? "owes" : "is owed"} ${debt.balance}, expected ${debt.expectedBalance}`
       );
+    }
+    for (const { id } of await selectMismatchedDocuments(transaction, businessId)) {
+      discrepancies.push(`documentId ${id} disagrees with its lines or its payments`);
     }
     for (const [accountKey, expectedBalance] of await calculateExpectedBalances(
       transaction,

@@ -1,4 +1,8 @@
-import type { ContactInput, NewContactInput } from "@tradehall/shared";
+import {
+  DEFAULT_PAYMENT_TERM_DAYS,
+  type ContactInput,
+  type NewContactInput
+} from "@tradehall/shared";
 import {
   executeStatement,
   queryOptionalRow,
@@ -8,11 +12,13 @@ import {
 } from "../../db/query";
 import type { Contact, ContactListQuery } from "./contact_schemas";
 
-const CONTACT_COLUMNS = "id, name, kind, phone, email, address, tax_number, tags, is_archived";
+const CONTACT_COLUMNS =
+  "id, name, kind, phone, email, address, tax_number, tags, payment_term_days, discount_pct, is_archived";
 
 function toFieldValues(contact: ContactInput): unknown[] {
-  const { name, kind, phone, email, address, taxNumber, tags } = contact;
-  return [name, kind, phone, email, address, taxNumber, tags];
+  const { name, kind, phone, email, address, taxNumber, tags, paymentTermDays, discountPct } =
+    contact;
+  return [name, kind, phone, email, address, taxNumber, tags, paymentTermDays, discountPct];
 }
 
 /** Does nothing if a contact with `contact.id` exists. */
@@ -22,12 +28,19 @@ export async function insertContact(
   contact: NewContactInput,
   createdAt: Date
 ): Promise<void> {
+  const { paymentTermDays = DEFAULT_PAYMENT_TERM_DAYS, discountPct = "0" } = contact;
   await executeStatement(
     database,
-    `INSERT INTO contacts (business_id, id, name, kind, phone, email, address, tax_number, tags, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+    `INSERT INTO contacts (business_id, id, name, kind, phone, email, address, tax_number, tags,
+       payment_term_days, discount_pct, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      ON CONFLICT DO NOTHING`,
-    [businessId, contact.id, ...toFieldValues(contact), createdAt]
+    [
+      businessId,
+      contact.id,
+      ...toFieldValues({ ...contact, paymentTermDays, discountPct }),
+      createdAt
+    ]
   );
 }
 
@@ -40,7 +53,8 @@ export function updateContactFields(
   return queryOptionalRow(
     database,
     `UPDATE contacts
-     SET name = $3, kind = $4, phone = $5, email = $6, address = $7, tax_number = $8, tags = $9
+     SET name = $3, kind = $4, phone = $5, email = $6, address = $7, tax_number = $8, tags = $9,
+       payment_term_days = coalesce($10, payment_term_days), discount_pct = coalesce($11, discount_pct)
      WHERE business_id = $1 AND id = $2
      RETURNING ${CONTACT_COLUMNS}`,
     [businessId, contactId, ...toFieldValues(contact)]

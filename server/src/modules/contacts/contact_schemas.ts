@@ -12,6 +12,8 @@ export const contactSchema = z
     address: z.string(),
     taxNumber: z.string(),
     tags: z.array(z.string()),
+    paymentTermDays: z.int(),
+    discountPct: z.string(),
     isArchived: z.boolean()
   })
   .meta({ id: "Contact" });

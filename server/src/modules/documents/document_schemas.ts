@@ -1,0 +1,109 @@
+import {
+  DOCUMENT_KINDS,
+  DOCUMENT_SIDES,
+  DOCUMENT_STATUSES,
+  idSchema,
+  lineQuantitySchema,
+  RECURRENCE_FREQUENCIES
+} from "@tradehall/shared";
+import { z } from "zod";
+import { pageQuerySchema, searchSchema } from "../../http/pagination";
+import { paymentSchema } from "./payment_schemas";
+
+const totalsShape = { subtotal: z.string(), tax: z.string(), total: z.string() };
+
+export const documentSummarySchema = z
+  .object({
+    id: z.uuid(),
+    side: z.enum(DOCUMENT_SIDES),
+    kind: z.enum(DOCUMENT_KINDS),
+    status: z.enum(DOCUMENT_STATUSES),
+    number: z.string().nullable().describe("Null on a draft."),
+    locationId: z.uuid(),
+    contactId: z.uuid(),
+    contactName: z.string(),
+    sourceDocumentId: z.uuid().nullable(),
+    issueDate: z.iso.date(),
+    dueDate: z.iso.date().nullable().describe("On a quotation, the last day that it is valid."),
+    overdueDayCount: z.int().describe("Zero unless an invoice or bill is unpaid after `dueDate`."),
+    ...totalsShape,
+    paidAmount: z.string(),
+    openAmount: z.string().describe("What is left to pay on an invoice or bill."),
+    isOpeningBalance: z.boolean(),
+    recurrence: z
+      .object({ frequency: z.enum(RECURRENCE_FREQUENCIES), nextDate: z.iso.date() })
+      .nullable(),
+    createdAt: z.iso.datetime()
+  })
+  .meta({ id: "DocumentSummary" });
+export type DocumentSummary = z.infer<typeof documentSummarySchema>;
+
+const documentLineSchema = z
+  .object({
+    lineNumber: z.int(),
+    sourceLineNumber: z.int().nullable(),
+    productId: z.uuid().nullable(),
+    description: z.string(),
+    qty: z.string(),
+    unitsPerPack: z.string(),
+    unitPrice: z.string(),
+    taxRate: z.string(),
+    discountPct: z.string(),
+    ...totalsShape,
+    movedQty: z.string().describe("On an order, the quantity delivered or received."),
+    convertedQty: z.string().describe("The quantity on active documents made from this line.")
+  })
+  .meta({ id: "DocumentLine" });
+export type DocumentLine = z.infer<typeof documentLineSchema> & { unitCost: string };
+
+const documentSchema = documentSummarySchema.extend({
+  pricesIncludeTax: z.boolean(),
+  statedTax: z.string().nullable(),
+  supplierReference: z.string(),
+  notes: z.string(),
+  returnsStock: z.boolean(),
+  version: z.int(),
+  issuedAt: z.iso.datetime().nullable(),
+  lines: z.array(documentLineSchema)
+});
+export type StoredDocument = Omit<z.infer<typeof documentSchema>, "lines"> & {
+  lines: DocumentLine[];
+};
+export type PostedDocument = StoredDocument & { issuedAt: string };
+export type IssuedDocument = PostedDocument & { number: string };
+
+const deliverySchema = z.object({
+  id: z.uuid(),
+  lines: z.array(lineQuantitySchema),
+  createdAt: z.iso.datetime()
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const documentDetailSchema = documentSchema
+  .extend({
+    chain: z.array(documentSummarySchema).describe("Every linked document, this one included."),
+    payments: z.array(paymentSchema),
+    deliveries: z.array(deliverySchema),
+    contactCredit: z.string().describe("The contact's unapplied credit at the location.")
+  })
+  .meta({ id: "DocumentDetail" });
+export type DocumentDetail = z.infer<typeof documentDetailSchema>;
+
+export const documentListQuerySchema = pageQuerySchema.extend({
+  search: searchSchema,
+  kind: z.enum(DOCUMENT_KINDS).optional(),
+  state: z.enum([...DOCUMENT_STATUSES, "unpaid", "overdue", "recurring"]).optional(),
+  contactId: idSchema.optional(),
+  locationId: idSchema.optional()
+});
+export type DocumentListQuery = z.infer<typeof documentListQuerySchema>;
+
+export const unpaidTotalsSchema = z
+  .object({
+    unpaidCount: z.int(),
+    unpaidAmount: z.string(),
+    overdueCount: z.int(),
+    overdueAmount: z.string()
+  })
+  .meta({ id: "UnpaidTotals" });
+export type UnpaidTotals = z.infer<typeof unpaidTotalsSchema>;
