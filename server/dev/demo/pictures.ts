@@ -12,7 +12,8 @@ const PORTRAIT_STYLES = [
   { background: "#C9DEFF", skin: "#D9A273", hair: "#2E2118", shirt: "#1B5FC1", hairRadius: 21 },
   { background: "#CDEFE3", skin: "#F2C9A8", hair: "#B5651D", shirt: "#B5441A", hairRadius: 27 },
   { background: "#E2D6FB", skin: "#B47A52", hair: "#15100E", shirt: "#6B3FC4", hairRadius: 26 },
-  { background: "#FFD6D0", skin: "#EDBE9B", hair: "#8A8F94", shirt: "#54656F", hairRadius: 21 }
+  { background: "#FFD6D0", skin: "#EDBE9B", hair: "#8A8F94", shirt: "#54656F", hairRadius: 21 },
+  { background: "#FFF1D6", skin: "#E0B089", hair: "#6B3FC4", shirt: "#B3261E", hairRadius: 29 }
 ] as const;
 
 export function drawPortrait(index: number): string {

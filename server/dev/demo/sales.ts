@@ -111,6 +111,7 @@ async function finishShift(
     id: randomUUID(),
     direction: "out",
     amount: "12",
+    counterpart: "expense",
     note: "Window cleaner"
   } as const;
   await recordCashMovement(context, cashier, shiftId, movement);

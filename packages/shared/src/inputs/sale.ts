@@ -7,7 +7,13 @@ export const positiveAmountSchema = createDecimalSchema({
   isPositive: true
 });
 
+export const CASH_COUNTERPARTS = ["expense", "bank", "owner"] as const;
+
 export const cashMovementFieldsSchema = z.object({
+  counterpart: z
+    .enum(CASH_COUNTERPARTS)
+    .default("owner")
+    .describe("Where the cash goes, or comes from."),
   direction: z.enum(["in", "out"]),
   amount: positiveAmountSchema,
   note: createTextSchema(200).min(1)

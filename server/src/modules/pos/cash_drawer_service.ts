@@ -14,6 +14,12 @@ import { insertCashMovement, selectShiftForUpdate, updateShiftCount } from "./sh
 import type { CashMovementInput, Shift } from "./shift_schemas";
 import { assertShiftAccess, assertShiftOpen } from "./shift_service";
 
+const COUNTERPART_ACCOUNT_KEYS = {
+  expense: "expense:other",
+  bank: "bank",
+  owner: "ownersEquity"
+} as const;
+
 async function lockShift(
   transaction: Transaction,
   member: Member,
@@ -56,7 +62,7 @@ export function recordCashMovement(
       occurredAt: now,
       lines: [
         debitAccount(getCashAccountKey(shift.locationId), amount),
-        creditAccount("ownersEquity", amount)
+        creditAccount(COUNTERPART_ACCOUNT_KEYS[input.counterpart], amount)
       ]
     });
     await recordActivity(transaction, member, {

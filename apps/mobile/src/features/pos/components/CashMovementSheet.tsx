@@ -1,4 +1,5 @@
 import {
+  CASH_COUNTERPARTS,
   cashMovementFieldsSchema,
   positiveAmountSchema,
   type CashMovementFields
@@ -6,6 +7,7 @@ import {
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  FormChips,
   FormDecimalField,
   FormTextField,
   useFormSubmission,
@@ -30,7 +32,7 @@ function CashMovementForm({ shiftId, direction, onClose }: CashMovementSheetProp
     cashMovementFieldsSchema.extend({
       amount: createPayableSchema(currency, positiveAmountSchema)
     }),
-    { direction, note: "" }
+    { direction, note: "", counterpart: direction === "out" ? "expense" : "owner" }
   );
   const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, fields =>
     recordMovement.mutateAsync(fields).then(onClose)
@@ -49,6 +51,14 @@ function CashMovementForm({ shiftId, direction, onClose }: CashMovementSheetProp
         name="note"
         label={t("pos.shifts.note")}
         onSubmitEditing={submitForm}
+      />
+      <FormChips
+        control={form.control}
+        name="counterpart"
+        options={CASH_COUNTERPARTS.map(value => ({
+          value,
+          label: t(`pos.shifts.counterparts.${direction}.${value}`)
+        }))}
       />
       {errorMessage && <Banner message={errorMessage} />}
       <Button

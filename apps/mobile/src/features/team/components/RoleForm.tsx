@@ -20,10 +20,10 @@ import { CheckboxRow } from "./CheckboxRow";
 
 type ModuleOf<Name> = Name extends `${infer Module}.${string}` ? Module : never;
 
-// Declaration order runs from administration to daily work, which most roles need first.
+// Most roles need the register first, so it leads and administration comes last.
 const PERMISSION_MODULES = [
-  ...new Set(CUSTOM_ROLE_PERMISSIONS.map(getPermissionModule))
-].reverse() as ModuleOf<Permission>[];
+  ...new Set(["pos", ...CUSTOM_ROLE_PERMISSIONS.map(getPermissionModule).reverse()])
+] as ModuleOf<Permission>[];
 
 interface RoleFormProps {
   title: string;
