@@ -8,6 +8,7 @@ export const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   TOKEN_SECRET: z.string().min(32),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, "")),
   UPGRADE_CONTACT: z.string().max(200).default(""),
   STORAGE_DIRECTORY: z.string().min(1).default("storage"),
   HOST: z.string().default("127.0.0.1"),
@@ -16,7 +17,9 @@ export const configSchema = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),
   SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(120),
-  SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10)
+  SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10),
+  DOCUMENT_LINK_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(60),
+  DOCUMENT_EMAILS_PER_BUSINESS_PER_DAY: countSchema.default(200)
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -5,6 +5,7 @@ const ENVIRONMENT = {
   DATABASE_URL: "postgres://localhost/tradehall",
   SMTP_URL: "smtp://localhost",
   MAIL_FROM: "no-reply@example.test",
+  PUBLIC_URL: "https://api.example.test/",
   TOKEN_SECRET: "s".repeat(32)
 };
 
@@ -15,6 +16,10 @@ describe("parseConfig", () => {
 
   it("refuses a TOKEN_SECRET under 32 characters", () => {
     expect(() => parseConfig({ ...ENVIRONMENT, TOKEN_SECRET: "short" })).toThrow("TOKEN_SECRET");
+  });
+
+  it("removes the trailing slash of PUBLIC_URL", () => {
+    expect(parseConfig(ENVIRONMENT).PUBLIC_URL).toBe("https://api.example.test");
   });
 
   it("listens on loopback by default", () => {

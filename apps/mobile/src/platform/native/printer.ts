@@ -5,6 +5,10 @@ import type { Printer } from "../printer";
 // iOS rejects with this code when the user closes the print dialog. Android resolves.
 const CANCELLATION_CODE = "ERR_PRINT_INCOMPLETE";
 
+async function openShareSheet(url: string, title: string, type?: string): Promise<void> {
+  await Share.open({ url, type, title, subject: title, failOnCancel: false });
+}
+
 export const nativePrinter: Printer = {
   async printHtml(html) {
     try {
@@ -15,12 +19,8 @@ export const nativePrinter: Printer = {
   },
   async shareHtmlAsPdf(html, title) {
     const { uri } = await printToFileAsync({ html });
-    await Share.open({
-      url: uri,
-      type: "application/pdf",
-      title,
-      subject: title,
-      failOnCancel: false
-    });
-  }
+    await openShareSheet(uri, title, "application/pdf");
+  },
+  shareFile: file => openShareSheet(file.uri, file.name, file.type),
+  shareLink: openShareSheet
 };
