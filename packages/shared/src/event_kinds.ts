@@ -7,7 +7,8 @@ export const NOTIFICATION_KINDS = [
   "membershipEnded",
   "businessClosed",
   "saleFlagged",
-  "saleHeld"
+  "saleHeld",
+  "quotationAccepted"
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -1,3 +1,10 @@
+import { DOCUMENT_SIDES } from "@tradehall/shared";
 import type { ServerModule } from "../server_module";
+import { sendDocumentEmailHandler } from "./email_job";
+import { publicRoutes } from "./public_router";
+import { createSendingRoutes } from "./sending_router";
 
-export const documentSendingModule: ServerModule = { routes: [] };
+export const documentSendingModule: ServerModule = {
+  routes: [...DOCUMENT_SIDES.flatMap(createSendingRoutes), ...publicRoutes],
+  jobHandlers: [sendDocumentEmailHandler]
+};

@@ -14,7 +14,7 @@ export interface StockChange {
   productId: string;
   locationId: string;
   delta: string;
-  /** Set on incoming stock to update the moving average; otherwise the cost is unchanged. */
+  /** Updates the moving average: set it on incoming stock, and to take a receipt back. */
   unitCost?: string;
 }
 

@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { purchasingRoutes } from "./purchasing_router";
 
-export const purchasingModule: ServerModule = { routes: [] };
+export const purchasingModule: ServerModule = { routes: purchasingRoutes };

@@ -79,5 +79,11 @@ export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, Notificatio
     tone: "orange",
     requiresMembership: true,
     openSubject: openSaleReview
+  },
+  quotationAccepted: {
+    icon: "file-check-outline",
+    tone: "green",
+    requiresMembership: true,
+    openSubject: openWorkspace
   }
 };

@@ -1,0 +1,102 @@
+import { sumDecimals, type DeliveryInput } from "@tradehall/shared";
+import Big from "big.js";
+import type { ServerContext } from "../../context";
+import { ApiError } from "../../http/api_error";
+import { recordActivity } from "../activity/activity_service";
+import type { Member } from "../businesses/business_schemas";
+import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
+import { assertActive, lockMemberDocument, runOperation, type Operation } from "./document_access";
+import { selectDeliveries } from "./document_read_repository";
+import type { StoredDocument } from "./document_schemas";
+import { insertDelivery, updateLineProgress } from "./document_write_repository";
+import { markAccepted } from "./issue_service";
+import { calculateAccrualChange, getOrderUnitCost, movePurchasedStock } from "./purchase_stock";
+import { lockDocumentStock, type LineMove } from "./sales_stock";
+
+/** The error names the input's own field, so that the form shows it beside the quantity. */
+function buildReceiptMoves(order: StoredDocument, input: DeliveryInput): LineMove[] {
+  return input.lines.map(({ lineNumber, qty }, index) => {
+    const line = order.lines.find(candidate => candidate.lineNumber === lineNumber);
+    const isRepeated = input.lines.findIndex(other => other.lineNumber === lineNumber) < index;
+    if (order.kind !== "purchaseOrder" || !line || isRepeated) {
+      throw new ApiError(
+        "VALIDATION_FAILED",
+        `lineNumber ${lineNumber} is repeated, or documentId ${order.id} is not a purchase order with that line`,
+        { field: `lines.${index}.lineNumber` }
+      );
+    }
+    const remainingQty = new Big(line.qty).minus(line.movedQty).toFixed();
+    if (new Big(qty).lte(remainingQty)) return { line, qty: new Big(qty) };
+    throw new ApiError(
+      "RECEIPT_EXCEEDS_ORDER",
+      `qty ${qty} exceeds unreceived quantity ${remainingQty} of lineNumber ${lineNumber} in documentId ${order.id}`,
+      { field: `lines.${index}.qty`, parameters: { remainingQty, name: line.description } }
+    );
+  });
+}
+
+async function postReceipt(
+  operation: Operation,
+  order: StoredDocument,
+  receiptId: string,
+  lineMoves: LineMove[]
+): Promise<void> {
+  const { transaction, member, now: occurredAt } = operation;
+  const { business } = member;
+  const moves = lineMoves.map(move => ({
+    ...move,
+    unitCost: getOrderUnitCost(business, move.line)
+  }));
+  const stock = await lockDocumentStock(operation, order);
+  const stockEvent = { direction: "in", occurredAt, moves } as const;
+  const valueChange = await movePurchasedStock(operation, stock, order, stockEvent);
+  const accruedValue = sumDecimals(
+    moves.map(({ line, qty }) => calculateAccrualChange(business, line, qty))
+  );
+  await postJournalEntry(transaction, {
+    businessId: business.id,
+    locationId: order.locationId,
+    sourceKind: "goodsReceipt",
+    sourceId: receiptId,
+    occurredAt,
+    lines: [
+      debitAccount("inventory", valueChange),
+      debitAccount("costOfGoodsSold", accruedValue.minus(valueChange)),
+      creditAccount("goodsReceivedNotBilled", accruedValue)
+    ]
+  });
+  const progress = moves.map(({ line, qty, unitCost }) => ({
+    lineNumber: line.lineNumber,
+    movedQty: qty.plus(line.movedQty).toFixed(),
+    unitCost
+  }));
+  await updateLineProgress(transaction, order.id, progress);
+}
+
+/** Takes packs of a purchase order into stock, once for each `input.id`. */
+export function receiveGoods(
+  context: ServerContext,
+  member: Member,
+  orderId: string,
+  input: DeliveryInput
+): Promise<void> {
+  return runOperation(context, member, async operation => {
+    const { transaction, now } = operation;
+    const order = await lockMemberDocument(operation, { side: "purchases", id: orderId });
+    if ((await selectDeliveries(transaction, orderId)).some(({ id }) => id === input.id)) return;
+    assertActive(order);
+    const moves = buildReceiptMoves(order, input);
+    if (!(await insertDelivery(transaction, member.business.id, orderId, input, now))) {
+      throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another order's receipt`);
+    }
+    await postReceipt(operation, order, input.id, moves);
+    await markAccepted(transaction, order);
+    await recordActivity(transaction, member, {
+      kind: "goodsReceived",
+      subjectId: orderId,
+      locationId: order.locationId,
+      parameters: { number: order.number },
+      occurredAt: now
+    });
+  });
+}

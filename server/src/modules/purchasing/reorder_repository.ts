@@ -1,0 +1,54 @@
+import { queryRows, type Database } from "../../db/query";
+import type { LowStockRow } from "./reorder_schemas";
+
+export interface LowStockFilter {
+  businessId: string;
+  locationId: string;
+  /** Purchase orders issued before this date no longer count as on their way. */
+  orderedSince: string;
+}
+
+/**
+ * Returns the products whose stock and open orders together are at or below the reorder level. The
+ * supplier is the preferred one, or else the latest; pack and price are from the last purchase there.
+ */
+export function selectLowStockRows(
+  database: Database,
+  { businessId, locationId, orderedSince }: LowStockFilter,
+  rowLimit: number
+): Promise<LowStockRow[]> {
+  return queryRows(
+    database,
+    `WITH on_order AS (
+       SELECT line.product_id, sum((line.qty - line.moved_qty) * line.units_per_pack) AS qty
+       FROM documents document JOIN document_lines line ON line.document_id = document.id
+       WHERE document.business_id = $1 AND side = 'purchases' AND kind = 'purchaseOrder'
+         AND location_id = $2 AND status <> 'cancelled' AND issue_date >= $3
+       GROUP BY line.product_id
+     )
+     SELECT product.id AS product_id, product.name, product.icon, product.unit, product.reorder_level,
+       coalesce(level.quantity, 0) AS stock_qty, trim_scale(coalesce(on_order.qty, 0)) AS on_order_qty,
+       coalesce(latest.units_per_pack, 1) AS units_per_pack,
+       coalesce(latest.unit_price, product.cost) AS unit_price,
+       coalesce(latest.tax_rate, product.tax_rate) AS tax_rate,
+       supplier.id AS supplier_id, supplier.name AS supplier_name
+     FROM products product
+     LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = $2
+     LEFT JOIN on_order ON on_order.product_id = product.id
+     LEFT JOIN LATERAL (
+       SELECT contact_id, units_per_pack, unit_price, tax_rate
+       FROM document_lines line JOIN documents document ON document.id = line.document_id
+       WHERE line.product_id = product.id AND kind IN ('purchaseOrder', 'bill')
+         AND status NOT IN ('draft', 'cancelled')
+         AND contact_id = coalesce(product.preferred_supplier_id, contact_id)
+       ORDER BY issued_at DESC, kind = 'bill' DESC LIMIT 1
+     ) latest ON true
+     LEFT JOIN contacts supplier
+       ON supplier.id = coalesce(product.preferred_supplier_id, latest.contact_id) AND NOT supplier.is_archived
+     WHERE product.business_id = $1 AND product.tracks_inventory AND NOT product.is_archived
+       AND coalesce(level.quantity, 0) + coalesce(on_order.qty, 0) <= product.reorder_level
+     ORDER BY lower(supplier.name), supplier.id, lower(product.name)
+     LIMIT $4`,
+    [businessId, locationId, orderedSince, rowLimit]
+  );
+}

@@ -1,0 +1,48 @@
+import { MAX_DOCUMENT_LINE_COUNT } from "@tradehall/shared";
+import Big from "big.js";
+import type { ServerContext } from "../../context";
+import type { Member } from "../businesses/business_schemas";
+import { addDaysToDate, toBusinessDate } from "../documents/document_dates";
+import { selectLowStockRows } from "./reorder_repository";
+import type { LowStockRow, ReorderProposal, ReorderProposals } from "./reorder_schemas";
+
+const TARGET_LEVEL_MULTIPLE = 2;
+const OPEN_ORDER_DAY_COUNT = 30;
+
+/** Returns the whole packs, at least one, that bring stock to twice the reorder level. */
+function calculatePackCount(row: LowStockRow): string {
+  const packCount = new Big(row.reorderLevel)
+    .times(TARGET_LEVEL_MULTIPLE)
+    .minus(row.stockQty)
+    .minus(row.onOrderQty)
+    .div(row.unitsPerPack)
+    .round(0, Big.roundUp);
+  return packCount.gt(0) ? packCount.toFixed() : "1";
+}
+
+export async function listReorderProposals(
+  context: ServerContext,
+  { business }: Member,
+  locationId: string
+): Promise<ReorderProposals> {
+  const today = toBusinessDate(business, context.clock.getNow());
+  const orderedSince = addDaysToDate(today, -OPEN_ORDER_DAY_COUNT);
+  const filter = { businessId: business.id, locationId, orderedSince };
+  const rows = await selectLowStockRows(context.pool, filter, MAX_DOCUMENT_LINE_COUNT + 1);
+
+  const proposalsBySupplierId = new Map<string | null, ReorderProposal>();
+  for (const row of rows.slice(0, MAX_DOCUMENT_LINE_COUNT)) {
+    const { supplierId, supplierName } = row;
+    const proposal = proposalsBySupplierId.get(supplierId) ?? {
+      supplierId,
+      supplierName,
+      lines: []
+    };
+    proposal.lines.push({ ...row, qty: calculatePackCount(row) });
+    proposalsBySupplierId.set(supplierId, proposal);
+  }
+  return {
+    proposals: [...proposalsBySupplierId.values()],
+    hasMore: rows.length > MAX_DOCUMENT_LINE_COUNT
+  };
+}
