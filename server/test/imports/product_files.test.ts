@@ -110,6 +110,16 @@ describe("a refused file", () => {
     expect((await uploadImportFile(business, "products", content)).body.code).toBe(code);
   });
 
+  it("returns IMPORT_TOO_LARGE for an XLSX file with one value far from the others", async () => {
+    const rows = [["Name"], ...Array(2000).fill([]), [...Array(16_000).fill(null), "stray"]];
+    const { body } = await uploadImportFile(
+      business,
+      "products",
+      await writeExcelFile(rows).toBuffer()
+    );
+    expect(body.detail).toBe("sheet spans 2002 rows and 16001 columns");
+  });
+
   it("returns IMPORT_TOO_LARGE for a small XLSX file that inflates past the limit", async () => {
     const rows = Array.from({ length: 11 }, (_item, index) => [
       `${index}${"x".repeat(10 * 1024 * 1024)}`

@@ -10,12 +10,14 @@ import Papa from "papaparse";
 import { ApiError } from "../../http/api_error";
 import { findHeaderRow } from "./header_matching";
 import type { Cell, SourceTable } from "./source_table";
-import { createImportTooLargeError, readSpreadsheetRows } from "./spreadsheet_reader";
+import {
+  createImportTooLargeError,
+  MAX_PARSED_ROW_COUNT,
+  readSpreadsheetRows
+} from "./spreadsheet_reader";
 import { readVcardTable } from "./vcard_reader";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-// Leaves room for title and blank rows, and stops parsing a far larger file early.
-const MAX_PARSED_ROW_COUNT = 3 * MAX_IMPORT_ROW_COUNT;
 
 function cleanCell(cell: Cell): Cell {
   if (typeof cell === "number") return cell;
