@@ -25,3 +25,4 @@ export * from "./plans";
 export * from "./pricing";
 export * from "./sale_rules";
 export * from "./stock";
+export * from "./reports";

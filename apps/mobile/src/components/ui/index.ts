@@ -1,6 +1,7 @@
 export * from "./ActionSheet";
 export * from "./Avatar";
 export * from "./Banner";
+export * from "./BarChart";
 export * from "./Button";
 export * from "./Card";
 export * from "./Chips";

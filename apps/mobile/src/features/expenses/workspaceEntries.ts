@@ -14,5 +14,12 @@ export const FINANCE_TOOLS: Tool[] = [
     tone: "blue",
     route: "AccountList",
     permission: "expenses.manageAccounts"
+  },
+  {
+    labelKey: "reports.title",
+    icon: "chart-bar",
+    tone: "blue",
+    route: "Reports",
+    permission: "reports.view"
   }
 ];

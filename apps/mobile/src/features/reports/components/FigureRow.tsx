@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ListRow, Text } from "../../../components/ui";
+import { useStackNavigation } from "../../../navigation/hooks";
+import { useWorkspace } from "../../business/workspace";
+import { ProductPicture } from "../../products/components/ProductPicture";
+import { useQuantityFormatters } from "../../products/useQuantityFormatters";
+import type { Figure, ReportRow } from "../queries";
+import { useOpenRecords } from "../useOpenRecords";
+import { useReportFormatters } from "../useReportFormatters";
+
+export function FigureAmounts({ figure }: { figure: Figure }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useWorkspace();
+  return (
+    <>
+      <Text variant="rowTitle">{formatMoney(figure.amount)}</Text>
+      {figure.previousAmount !== null && Number(figure.previousAmount) !== 0 && (
+        <Text variant="secondary">
+          {t("reports.previousAmount", { amount: formatMoney(figure.previousAmount) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface FigureRowProps {
+  row: ReportRow;
+  quantityKind: "sold" | "bought" | "inStock";
+}
+
+export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { formatMoney } = useWorkspace();
+  const { formatQuantity } = useQuantityFormatters();
+  const openRecords = useOpenRecords();
+  const title = useReportFormatters().formatRowLabel(row);
+  const { product, quantity, netAmount, records } = row;
+
+  function describeRow(): string | undefined {
+    if (netAmount) return t("reports.taxBase", { amount: formatMoney(netAmount) });
+    if (!quantity) return undefined;
+    if (!product) return t("reports.saleCount", { count: Number(quantity) });
+    return t(`reports.quantities.${quantityKind}`, {
+      quantity: formatQuantity(quantity, product.unit)
+    });
+  }
+
+  function openRow(): void {
+    const day = row.labelType === "day" ? { startDate: row.label, endDate: row.label } : undefined;
+    if (records) openRecords(title, records, day);
+    else if (product) navigation.navigate("ProductDetail", { productId: product.id });
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={describeRow()}
+      leading={product && <ProductPicture product={product} size={38} />}
+      trailing={<FigureAmounts figure={row} />}
+      onPress={records || product ? openRow : undefined}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import Big from "big.js";
+import { formatCsv } from "../../http/csv";
+import type { Period, Report, ReportRow } from "./report_schemas";
+
+/** Turns "costOfGoodsSold" into "Cost of goods sold", and "expense:bankFees" into "Bank fees". */
+function formatTerm(term: string): string {
+  return term
+    .replace(/^\w+:/, "")
+    .replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
+    .replace(/^./, letter => letter.toUpperCase());
+}
+
+function formatLabel({ labelType, label }: ReportRow): string {
+  if (labelType === "term") return formatTerm(label);
+  return labelType === "rate" ? `${new Big(label).times(100).toFixed()}%` : label;
+}
+
+function formatPeriod({ startDate, endDate }: Period): string {
+  return `${startDate} to ${endDate}`;
+}
+
+export function formatReportCsv(kind: string, period: Period, report: Report): string {
+  const { headline, sections, previousPeriod } = report;
+  return formatCsv(
+    [
+      "Section",
+      "Item",
+      "Quantity",
+      "Before tax",
+      formatPeriod(period),
+      formatPeriod(previousPeriod)
+    ],
+    [
+      [formatTerm(kind), "Total", null, null, headline.amount, headline.previousAmount],
+      ...sections.flatMap(({ key, rows, total }) => [
+        ...rows.map(row => [
+          formatTerm(key),
+          formatLabel(row),
+          row.quantity,
+          row.netAmount,
+          row.amount,
+          row.previousAmount
+        ]),
+        ...(total
+          ? [[formatTerm(key), "Total", null, null, total.amount, total.previousAmount]]
+          : [])
+      ])
+    ]
+  );
+}

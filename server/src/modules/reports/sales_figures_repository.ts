@@ -1,0 +1,129 @@
+import { executeStatement, queryRows, type Transaction } from "../../db/query";
+import { getWholeMonths } from "./periods";
+import type { ReportRow } from "./report_schemas";
+import type { ReportScope } from "./report_scope";
+
+export interface SalesTotal {
+  key: string;
+  quantity: string;
+  amount: string;
+  tax: string;
+  previousAmount: string;
+  previousTax: string;
+}
+
+export interface ProductTotal extends SalesTotal {
+  name: string | null;
+  category: string | null;
+  product: ReportRow["product"] | null;
+}
+
+export async function addEntriesToSalesTotals(
+  transaction: Transaction,
+  businessId: string,
+  entryIds: string[]
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `INSERT INTO folded_sales_totals AS total
+       (business_id, dimension, span, start_date, location_id, key, quantity, amount, tax)
+     SELECT business_id, dimension, span, date_trunc(span, day::timestamp)::date, location_id, key,
+       sum(quantity), sum(amount), sum(tax)
+     FROM unfolded_sales_totals, (VALUES ('day'), ('month')) AS spans (span)
+     WHERE business_id = $1 AND entry_id = ANY($2)
+     GROUP BY 1, 2, 3, 4, 5, 6
+     ON CONFLICT (business_id, dimension, span, start_date, location_id, key)
+     DO UPDATE SET quantity = total.quantity + excluded.quantity,
+       amount = total.amount + excluded.amount, tax = total.tax + excluded.tax`,
+    [businessId, entryIds]
+  );
+}
+
+// Each of the two periods reads monthly totals for its whole months and daily ones for the rest.
+const SALES_TOTALS = `
+  SELECT key,
+    coalesce(sum(quantity) FILTER (WHERE start_date >= $4), 0) AS quantity,
+    coalesce(sum(amount) FILTER (WHERE start_date >= $4), 0) AS amount,
+    coalesce(sum(tax) FILTER (WHERE start_date >= $4), 0) AS tax,
+    coalesce(sum(amount) FILTER (WHERE start_date < $4), 0) AS previous_amount,
+    coalesce(sum(tax) FILTER (WHERE start_date < $4), 0) AS previous_tax
+  FROM (
+    SELECT total.start_date, key, quantity, amount, tax
+    FROM unnest($7::text[], $8::daterange[]) AS part (span, days),
+    LATERAL (
+      SELECT * FROM folded_sales_totals
+      WHERE business_id = $1 AND dimension = $6 AND span = part.span AND location_id = ANY($2)
+        AND start_date >= lower(part.days) AND start_date < upper(part.days)
+      OFFSET 0
+    ) total
+    UNION ALL
+    SELECT day, key, quantity, amount, tax FROM unfolded_sales_totals
+    WHERE business_id = $1 AND dimension = $6 AND location_id = ANY($2) AND day BETWEEN $3 AND $5
+  ) total
+  GROUP BY key
+  HAVING sum(quantity) <> 0 OR sum(amount) <> 0
+    OR sum(amount) FILTER (WHERE start_date >= $4) <> 0`;
+
+function toSalesParameters(scope: ReportScope, dimension: string): unknown[] {
+  const parts = [scope.previousPeriod, scope.period].flatMap(period => {
+    const months = getWholeMonths(period);
+    if (months.startDate > months.endDate)
+      return [{ span: "day", days: `[${period.startDate},${period.endDate}]` }];
+    return [
+      { span: "day", days: `[${period.startDate},${months.startDate})` },
+      { span: "month", days: `[${months.startDate},${months.endDate}]` },
+      { span: "day", days: `(${months.endDate},${period.endDate}]` }
+    ];
+  });
+  return [
+    scope.business.id,
+    scope.locationIds,
+    scope.previousPeriod.startDate,
+    scope.period.startDate,
+    scope.period.endDate,
+    dimension,
+    parts.map(part => part.span),
+    parts.map(part => part.days)
+  ];
+}
+
+export function selectSalesTotals(
+  scope: ReportScope,
+  dimension: "paymentMethod" | "taxRate"
+): Promise<SalesTotal[]> {
+  return queryRows(
+    scope.database,
+    `${SALES_TOTALS} ORDER BY amount DESC, key`,
+    toSalesParameters(scope, dimension)
+  );
+}
+
+export function selectMemberTotals(
+  scope: ReportScope
+): Promise<(SalesTotal & { name: string | null })[]> {
+  return queryRows(
+    scope.database,
+    `SELECT total.*, seller.name FROM (${SALES_TOTALS}) total
+     LEFT JOIN users seller ON seller.id = nullif(total.key, '')::uuid
+     ORDER BY amount DESC, key`,
+    toSalesParameters(scope, "member")
+  );
+}
+
+/** Returns the best sellers first. Free-text lines share one row, whose key is empty. */
+export function selectProductTotals(
+  scope: ReportScope,
+  rowLimit: number | null
+): Promise<ProductTotal[]> {
+  return queryRows(
+    scope.database,
+    `SELECT total.*, product.name, product.category,
+       CASE WHEN product.id IS NOT NULL THEN
+         json_build_object('id', product.id, 'icon', product.icon, 'unit', product.unit)
+       END AS product
+     FROM (${SALES_TOTALS} ORDER BY amount DESC, key LIMIT $9) total
+     LEFT JOIN products product ON product.id = nullif(total.key, '')::uuid
+     ORDER BY amount DESC, key`,
+    [...toSalesParameters(scope, "product"), rowLimit]
+  );
+}
