@@ -1,5 +1,6 @@
 import {
   CONTACT_KINDS,
+  DEFAULT_PAYMENT_TERM_DAYS,
   newContactInputSchema,
   type ContactKind,
   type NewContactInput
@@ -19,6 +20,8 @@ export function useContactForm(values: Partial<NewContactInput>): UseFormReturn<
     address: "",
     taxNumber: "",
     tags: [],
+    paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,
+    discountPct: "0",
     ...values
   });
 }

@@ -8,6 +8,7 @@ import { useWorkspace } from "../../business/workspace";
 import { useContactForm } from "../useContactForm";
 import { BasicContactFields } from "./BasicContactFields";
 import { appendTag, TagsField } from "./TagsField";
+import { TermsSection } from "./TermsSection";
 
 interface ContactFormProps {
   title: string;
@@ -54,6 +55,7 @@ export function ContactForm({ title, initialValues, onSubmit }: ContactFormProps
           isOptional
         />
       </Card>
+      {hasPermission("contacts.manage") && <TermsSection control={control} />}
       <Section title={t("contacts.tags")}>
         <Card>
           <TagsField

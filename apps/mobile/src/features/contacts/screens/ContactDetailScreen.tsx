@@ -1,3 +1,4 @@
+import type { ContactKind, DocumentSide } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -11,9 +12,16 @@ import {
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
 import { useWorkspace } from "../../business/workspace";
+import { ContactDocumentsSection } from "../../documents/components/ContactDocumentsSection";
 import { ContactAccountCard } from "../../pos/components/ContactAccountCard";
 import { ContactDetailsSection, ContactHeaderCard } from "../components/ContactCards";
 import { useContactQuery, useSetContactArchived, type Contact } from "../queries";
+
+const SIDES_BY_CONTACT_KIND: Record<ContactKind, DocumentSide[]> = {
+  customer: ["sales"],
+  supplier: ["purchases"],
+  partner: ["sales", "purchases"]
+};
 
 function ArchiveButton({ contact: { id, name, isArchived } }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +56,8 @@ export function ContactDetailScreen({
 }: ScreenProps<"ContactDetail">): ReactElement {
   const { t } = useTranslation();
   const query = useContactQuery(route.params.contactId);
-  const canManage = useWorkspace().hasPermission("contacts.manage");
+  const { hasPermission } = useWorkspace();
+  const canManage = hasPermission("contacts.manage");
   const editButton = (
     <IconButton
       icon="pencil-outline"
@@ -71,6 +80,11 @@ export function ContactDetailScreen({
             )}
             <ContactHeaderCard contact={contact} />
             {contact.kind !== "supplier" && <ContactAccountCard contactId={contact.id} />}
+            {SIDES_BY_CONTACT_KIND[contact.kind]
+              .filter(side => hasPermission(`${side}.view`))
+              .map(side => (
+                <ContactDocumentsSection key={side} side={side} contactId={contact.id} />
+              ))}
             <ContactDetailsSection contact={contact} />
             {canManage && <ArchiveButton contact={contact} />}
           </ScrollContent>

@@ -1,14 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, ListRow, RowGroup, Section } from "../../../components/ui";
+import { useDocumentAttentionItems } from "../../documents/workspaceEntries";
 import { usePosAttentionItems } from "../../pos/workspaceEntries";
 import { useProductAttentionItems } from "../../products/workspaceEntries";
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
-  const items = [...usePosAttentionItems(), ...useProductAttentionItems()].filter(
-    item => item.count > 0
-  );
+  const items = [
+    ...usePosAttentionItems(),
+    ...useDocumentAttentionItems(),
+    ...useProductAttentionItems()
+  ].filter(item => item.count > 0);
   if (items.length === 0) return null;
   return (
     <Section title={t("workspace.needsAttention")}>

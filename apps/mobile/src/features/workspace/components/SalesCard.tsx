@@ -14,7 +14,7 @@ import {
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
-import { useWorkspaceSummaryQuery } from "../queries";
+import { useSetupProgressQuery, useWorkspaceSummaryQuery } from "../queries";
 
 function SalesFigures(): ReactElement | null {
   const { t } = useTranslation();
@@ -68,34 +68,50 @@ export function SalesCard(): ReactElement | null {
   const navigation = useStackNavigation();
   const { business, hasPermission } = useWorkspace();
   const hasFigures = hasPermission("reports.view") && business.activeModules.includes("pos");
-  if (!hasPermission("pos.sell"))
-    return hasFigures ? (
-      <Card>
-        <SalesFigures />
-      </Card>
-    ) : null;
+  const canSell = hasPermission("pos.sell");
+  const canInvoice = hasPermission("sales.manage");
+  const { data: setup } = useSetupProgressQuery(hasPermission("business.manage"));
+  // A register without products has nothing to sell, so adding one comes before invoicing.
+  const offersProduct =
+    canSell && hasPermission("products.manage") && (!canInvoice || setup?.hasProducts === false);
+  if (!hasFigures && !canSell && !canInvoice) return null;
   return (
     <Card>
       {hasFigures && <SalesFigures />}
-      <Row gap="sm">
-        <Button
-          label={t("workspace.newSale")}
-          icon="cash-register"
-          isFlexible
-          onPress={() => navigation.navigate("Pos")}
-        />
-        {hasPermission("products.manage") && (
-          <Button
-            label={t("workspace.newProduct")}
-            accessibilityLabel={t("products.add")}
-            icon="plus"
-            variant="tonal"
-            isFlexible
-            requiresConnection
-            onPress={() => navigation.navigate("NewProduct")}
-          />
-        )}
-      </Row>
+      {(canSell || canInvoice) && (
+        <Row gap="sm">
+          {canSell && (
+            <Button
+              label={t("workspace.newSale")}
+              icon="cash-register"
+              isFlexible
+              onPress={() => navigation.navigate("Pos")}
+            />
+          )}
+          {offersProduct && (
+            <Button
+              label={t("workspace.newProduct")}
+              accessibilityLabel={t("products.add")}
+              icon="plus"
+              variant="tonal"
+              isFlexible
+              requiresConnection
+              onPress={() => navigation.navigate("NewProduct")}
+            />
+          )}
+          {canInvoice && !offersProduct && (
+            <Button
+              label={t("documents.quickInvoice")}
+              accessibilityLabel={t("documents.kinds.invoice.new")}
+              icon="plus"
+              variant={canSell ? "tonal" : "primary"}
+              isFlexible
+              requiresConnection
+              onPress={() => navigation.navigate("NewDocument", { side: "sales", kind: "invoice" })}
+            />
+          )}
+        </Row>
+      )}
     </Card>
   );
 }

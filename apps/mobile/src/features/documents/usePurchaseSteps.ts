@@ -1,0 +1,6 @@
+import type { DocumentDetail } from "./queries";
+import type { DocumentStep } from "./useDocumentSteps";
+
+export function usePurchaseSteps(_document: DocumentDetail): DocumentStep[] {
+  return [];
+}
