@@ -50,7 +50,8 @@ function drawHeader(pdf: Pdf, view: DocumentView): void {
     () => {
       drawText(pdf, view.title, TEXT_STYLES.title, TITLE_COLUMN);
       drawText(pdf, view.number, TEXT_STYLES.body, TITLE_COLUMN);
-      drawText(pdf, view.statusLabel ?? "", TEXT_STYLES.accent, TITLE_COLUMN);
+      const statusStyle = view.isStatusAdverse ? TEXT_STYLES.warning : TEXT_STYLES.accent;
+      drawText(pdf, view.statusLabel ?? "", statusStyle, TITLE_COLUMN);
     }
   ]);
 }

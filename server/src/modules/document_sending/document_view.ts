@@ -27,6 +27,8 @@ export interface DocumentView {
   number: string;
   /** Such as "Paid" or "Cancelled". */
   statusLabel: string | null;
+  /** Shows the status as a warning. */
+  isStatusAdverse: boolean;
   logoPng: Buffer | null;
   issuer: PartyView;
   /** The customer or supplier, then a purchase order's delivery address. */

@@ -11,6 +11,7 @@ export const COLORS = {
   text: "#111B21",
   secondary: "#54656F",
   accent: "#007A64",
+  warning: "#B3261E",
   tint: "#DDF4EE",
   separator: "#E1E6EA"
 };
@@ -25,6 +26,7 @@ export const TEXT_STYLES = {
   title: { font: "bold", size: 22, color: COLORS.text },
   heading: { font: "bold", size: 12, color: COLORS.text },
   accent: { font: "bold", size: 12, color: COLORS.accent },
+  warning: { font: "bold", size: 12, color: COLORS.warning },
   strong: { font: "bold", size: 10, color: COLORS.text },
   body: { font: "regular", size: 9.5, color: COLORS.text },
   secondary: { font: "regular", size: 9, color: COLORS.secondary },

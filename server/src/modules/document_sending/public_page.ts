@@ -39,7 +39,7 @@ eta.loadTemplate(
 <section>
   <div class="row">
     <h1><%= view.title %> <%= view.number %></h1>
-    <% if (view.statusLabel) { %><span class="badge"><%= view.statusLabel %></span><% } %>
+    <% if (view.statusLabel) { %><span class="badge<%= view.isStatusAdverse ? " adverse" : "" %>"><%= view.statusLabel %></span><% } %>
   </div>
   <div><p class="secondary"><%= view.finalTotal.label %></p><p class="amount"><%= view.finalTotal.value %></p></div>
   <dl class="columns">

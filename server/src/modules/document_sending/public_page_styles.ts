@@ -26,5 +26,6 @@ form { display: grid; gap: 8px; }
   background: var(--primary); color: var(--on-primary); font: inherit; font-size: 16px; font-weight: 700; text-decoration: none; }
 .button:active { opacity: 0.8; }
 .badge, .notice, a.button { background: var(--tint); color: var(--on-tint); }
+.adverse { background: #FDE7E7; color: #B3261E; }
 footer { padding: 4px; text-align: center; }
 `;

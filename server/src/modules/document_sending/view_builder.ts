@@ -157,6 +157,7 @@ export function buildDocumentView(source: ViewSource): DocumentView {
     title: wording.title,
     number: document.number ?? "",
     statusLabel: document.overdueDayCount > 0 ? "Overdue" : STATUS_LABELS[document.status],
+    isStatusAdverse: document.overdueDayCount > 0 || document.status === "cancelled",
     logoPng,
     issuer: buildParty(isSale || isOrder ? "From" : "Buyer", issuer),
     recipients: [

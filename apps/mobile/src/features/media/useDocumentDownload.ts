@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import type { LocalFile } from "../../platform/media";
 import { useAccount } from "../../services/account";
 import { sendWithAccessToken } from "../../services/api/accountClient";
 import { RequestError, type RequestProblem } from "../../services/api/requestError";
@@ -10,8 +11,10 @@ export interface DocumentRequest {
   mimeType: string;
 }
 
-/** Downloads a file with the bearer token, and opens it in the system's viewer. */
-export function useDocumentDownload(): UseMutationResult<void, Error, DocumentRequest> {
+/** Downloads a file with the bearer token, and passes it to `handleFile` or the system's viewer. */
+export function useDocumentDownload(
+  handleFile?: (file: LocalFile) => Promise<void>
+): UseMutationResult<void, Error, DocumentRequest> {
   const { userId, runtime } = useAccount();
   const { apiUrl, media } = runtime.services;
   return useMutation({
@@ -25,7 +28,7 @@ export function useDocumentDownload(): UseMutationResult<void, Error, DocumentRe
         if ("problem" in result) throw new RequestError(result.problem as RequestProblem);
         return result.file;
       });
-      await media.openFile(file);
+      await (handleFile ? handleFile(file) : media.openFile(file));
     }
   });
 }

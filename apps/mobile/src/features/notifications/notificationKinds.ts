@@ -84,6 +84,7 @@ export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, Notificatio
     icon: "file-check-outline",
     tone: "green",
     requiresMembership: true,
-    openSubject: openWorkspace
+    openSubject: (navigation, documentId) =>
+      navigation.navigate("Document", { side: "sales", documentId })
   }
 };

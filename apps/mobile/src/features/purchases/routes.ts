@@ -1,3 +1,24 @@
 import type { RouteTable } from "../../navigation/types";
+import { sendingRoutes } from "../sending/routes";
+import { PurchasesScreen } from "./screens/PurchasesScreen";
+import { ReceiveGoodsScreen } from "./screens/ReceiveGoodsScreen";
+import { ReorderScreen } from "./screens/ReorderScreen";
 
-export const purchaseRoutes = {} satisfies RouteTable;
+declare module "../../navigation/types" {
+  interface RouteParams {
+    Purchases: undefined;
+    Reorder: undefined;
+    ReceiveGoods: { documentId: string };
+  }
+}
+
+export const purchaseRoutes = {
+  ...sendingRoutes,
+  Purchases: { path: "purchases", component: PurchasesScreen, access: "purchases.view" },
+  Reorder: { path: "purchases/reorder", component: ReorderScreen, access: "purchases.manage" },
+  ReceiveGoods: {
+    path: "purchases/:documentId/receive",
+    component: ReceiveGoodsScreen,
+    access: "purchases.manage"
+  }
+} satisfies RouteTable;

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Button,
   Chips,
   EmptyState,
   IconButton,
   NoResultsState,
   PagedList,
   Screen,
+  ScreenFooter,
   SearchField
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
@@ -102,6 +104,15 @@ export function ProductListScreen({ navigation, route }: ScreenProps<"ProductLis
         renderItem={product => <ProductRow product={product} />}
         emptyState={renderEmptyState()}
       />
+      {status === "lowStock" && hasPermission("purchases.manage") && (
+        <ScreenFooter>
+          <Button
+            label={t("purchases.reorder.title")}
+            icon="cart-outline"
+            onPress={() => navigation.navigate("Reorder")}
+          />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

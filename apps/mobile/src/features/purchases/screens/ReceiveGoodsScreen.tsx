@@ -1,0 +1,125 @@
+import { isActiveStatus, quantitySchema } from "@tradehall/shared";
+import Big from "big.js";
+import i18next from "i18next";
+import { useState, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { FormDecimalField, FormScreen, useSchemaForm } from "../../../components/form";
+import { Banner, Card, EmptyState, Screen, useFeedback } from "../../../components/ui";
+import { useGoBack } from "../../../navigation/hooks";
+import type { ScreenProps } from "../../../navigation/types";
+import { useGeneratedId } from "../../../services/appRuntime";
+import { useWorkspace } from "../../business/workspace";
+import { getDocumentTitle, joinDetails } from "../../documents/documentDisplay";
+import {
+  useDocumentMutation,
+  useDocumentQuery,
+  type DocumentDetail
+} from "../../documents/queries";
+import { QueryScreen } from "../../settings/components/QueryScreen";
+
+const receiptFormSchema = z.object({
+  items: z.array(
+    z
+      .object({
+        lineNumber: z.int(),
+        name: z.string(),
+        remainingQty: z.string(),
+        qty: quantitySchema.nullable()
+      })
+      .superRefine(({ name, remainingQty, qty }, context) => {
+        if (!(Number(qty) > Number(remainingQty))) return;
+        const message = i18next.t("errors.RECEIPT_EXCEEDS_ORDER", { name, remainingQty });
+        context.addIssue({ code: "custom", path: ["qty"], input: qty, params: { message } });
+      })
+  )
+});
+
+function ReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { showToast } = useFeedback();
+  const { formatNumber } = useWorkspace();
+  const id = useGeneratedId();
+  const { mutateAsync } = useDocumentMutation();
+  const [items] = useState(() =>
+    order.lines.flatMap(({ lineNumber, description: name, unitsPerPack, ...line }) => {
+      const qty = new Big(line.qty).minus(line.movedQty).toFixed();
+      return qty === "0" ? [] : { lineNumber, name, unitsPerPack, remainingQty: qty, qty };
+    })
+  );
+  const form = useSchemaForm(receiptFormSchema, { items });
+  const isEmpty = useWatch({ control: form.control, name: "items" }).every(
+    item => Number(item.qty) === 0
+  );
+  const title = t("purchases.receipt.title");
+  const subtitle = joinDetails([getDocumentTitle(order), order.contactName]);
+
+  async function saveReceipt(values: z.infer<typeof receiptFormSchema>): Promise<void> {
+    const lines = values.items.flatMap(({ lineNumber, qty }) =>
+      qty && Number(qty) > 0 ? { lineNumber, qty } : []
+    );
+    await mutateAsync((api, businessId) =>
+      api.post("/businesses/{businessId}/documents/purchases/{documentId}/receipts", {
+        path: { businessId, documentId: order.id },
+        body: { id, lines }
+      })
+    );
+    showToast(t("purchases.receipt.done"));
+    goBack();
+  }
+
+  if (items.length === 0 || order.kind !== "purchaseOrder" || !isActiveStatus(order.status)) {
+    return (
+      <Screen title={title} subtitle={subtitle}>
+        <EmptyState
+          icon="truck-check-outline"
+          title={t("purchases.receipt.emptyTitle")}
+          message={t("purchases.receipt.emptyMessage")}
+          action={{ label: t("common.goBack"), variant: "tonal", onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      subtitle={subtitle}
+      form={form}
+      submitLabel={t("purchases.receipt.save")}
+      isSubmitDisabled={isEmpty}
+      onSubmit={saveReceipt}
+    >
+      <Banner tone="blue" icon="truck-outline" message={t("purchases.receipt.notice")} />
+      <Card>
+        {items.map((item, index) => (
+          <FormDecimalField
+            key={item.lineNumber}
+            control={form.control}
+            name={`items.${index}.qty`}
+            label={item.name}
+            suffix={
+              Number(item.unitsPerPack) === 1
+                ? undefined
+                : t("documents.line.packOf", { units: formatNumber(item.unitsPerPack) })
+            }
+            hint={t("purchases.receipt.remaining", { qty: formatNumber(item.remainingQty) })}
+          />
+        ))}
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function ReceiveGoodsScreen({ route }: ScreenProps<"ReceiveGoods">): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen
+      title={t("purchases.receipt.title")}
+      query={useDocumentQuery("purchases", route.params.documentId)}
+    >
+      {order => <ReceiptForm order={order} />}
+    </QueryScreen>
+  );
+}
