@@ -94,11 +94,14 @@ export function selectTransactionPage(
      )
      SELECT entry.id, entry.source_kind, entry.source_id, entry.occurred_at, page.amount,
        movement.kind AS movement_kind,
-       coalesce(sale.number, expense.description, movement.note, '') AS description,
+       payment.side AS payment_side,
+       coalesce(sale.number, contact.name, expense.description, movement.note, '') AS description,
        coalesce(expense.is_reversed, movement.is_reversed, false) AS is_reversed
      FROM page
      JOIN journal_entries entry ON entry.business_id = $1 AND entry.id = page.entry_id
      LEFT JOIN sales sale ON sale.business_id = $1 AND sale.id = entry.source_id
+     LEFT JOIN payments payment ON payment.business_id = $1 AND payment.id = entry.source_id
+     LEFT JOIN contacts contact ON contact.id = payment.contact_id
      LEFT JOIN expenses expense ON expense.business_id = $1 AND expense.id = entry.source_id
      LEFT JOIN money_movements movement ON movement.business_id = $1 AND movement.id = entry.source_id
      ORDER BY entry.id DESC`,

@@ -1,4 +1,4 @@
-import { MONEY_MOVEMENT_KINDS } from "@tradehall/shared";
+import { DOCUMENT_SIDES, MONEY_MOVEMENT_KINDS } from "@tradehall/shared";
 import { z } from "zod";
 import { moneyAccountSchema } from "../accounts/account_schemas";
 
@@ -13,6 +13,7 @@ export const accountTransactionSchema = z
     sourceKind: z.string(),
     sourceId: z.uuid(),
     movementKind: z.enum(MONEY_MOVEMENT_KINDS).nullable(),
+    paymentSide: z.enum(DOCUMENT_SIDES).nullable(),
     description: z.string(),
     amount: z.string().describe("Positive for money in."),
     occurredAt: z.iso.datetime(),

@@ -17,8 +17,16 @@ const NAMED_SOURCE_KINDS = [
 ] as const;
 
 export function TransactionRow({ transaction }: { transaction: AccountTransaction }): ReactElement {
-  const { sourceKind, sourceId, movementKind, description, amount, occurredAt, isReversed } =
-    transaction;
+  const {
+    sourceKind,
+    sourceId,
+    movementKind,
+    paymentSide,
+    description,
+    amount,
+    occurredAt,
+    isReversed
+  } = transaction;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatMoney, formatDate } = useWorkspace();
@@ -42,6 +50,8 @@ export function TransactionRow({ transaction }: { transaction: AccountTransactio
 
   function getPressHandler(): (() => void) | undefined {
     if (movementKind) return isReversed ? undefined : confirmReversal;
+    if (paymentSide)
+      return () => navigation.navigate("Payment", { side: paymentSide, paymentId: sourceId });
     if (source === "sale") return () => navigation.navigate("Receipt", { saleId: sourceId });
     if (source === "expense")
       return () => navigation.navigate("ExpenseDetail", { expenseId: sourceId });
