@@ -1,4 +1,4 @@
-import { queryRows } from "../../db/query";
+import { executeStatement, queryRows, type Transaction } from "../../db/query";
 import type { AccountType } from "../ledger/chart_of_accounts";
 import type { DailyAmount, ReportScope } from "./report_scope";
 
@@ -6,18 +6,25 @@ import type { DailyAmount, ReportScope } from "./report_scope";
 export interface AccountTotal {
   key: string;
   type: AccountType;
-  /** Set for a money account that has a name of its own or belongs to a location. */
+  /** Set for a money account that the business has named. */
   name: string | null;
+  /** Set for a location's cash account. */
+  locationName: string | null;
   change: string;
   previousChange: string;
   balance: string;
   previousBalance: string;
 }
 
+/** Stale statistics of unfolded_entries trigger JIT, which takes longer than a report's queries. */
+export async function disableJit(transaction: Transaction): Promise<void> {
+  await executeStatement(transaction, "SET LOCAL jit = off");
+}
+
 export function selectAccountTotals(scope: ReportScope): Promise<AccountTotal[]> {
   return queryRows(
     scope.database,
-    `SELECT account.key, account.type, coalesce(account.name, location.name) AS name, total.*
+    `SELECT account.key, account.type, account.name, location.name AS location_name, total.*
      FROM (
        SELECT account_key,
          coalesce(sum(amount) FILTER (WHERE day >= $4), 0) AS change,

@@ -46,7 +46,9 @@ export function createAccountRows(
     ).times(sign);
     if (amount.eq(0) && previousAmount.eq(0)) return [];
     return {
-      ...createLabel(account.name, account.key),
+      ...(account.locationName && !account.name
+        ? { labelType: "cashLocation", label: account.locationName }
+        : createLabel(account.name, account.key)),
       ...createFigure(scope, amount, previousAmount),
       records: { type: measure === "change" ? "account" : "balance", key: account.key }
     };

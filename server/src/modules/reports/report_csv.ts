@@ -12,6 +12,7 @@ function formatTerm(term: string): string {
 
 function formatLabel({ labelType, label }: ReportRow): string {
   if (labelType === "term") return formatTerm(label);
+  if (labelType === "cashLocation") return `Cash at ${label}`;
   return labelType === "rate" ? `${new Big(label).times(100).toFixed()}%` : label;
 }
 

@@ -81,8 +81,8 @@ export type Figure = z.infer<typeof figureSchema>;
 const rowSchema = figureSchema
   .extend({
     labelType: z
-      .enum(["name", "term", "day", "rate"])
-      .describe("The app translates a term, and formats a day or a rate."),
+      .enum(["name", "term", "day", "rate", "cashLocation"])
+      .describe("The app translates a term, formats a day or rate, and names a location's cash."),
     label: z.string(),
     quantity: z.string().optional(),
     netAmount: z.string().optional().describe("The amount on which a tax was charged."),

@@ -6,11 +6,10 @@ import {
 } from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
-import { executeStatement } from "../../db/query";
 import { runInSnapshot } from "../../db/transaction";
 import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import { selectAccountTotals, selectDailyAmounts } from "./account_figures_repository";
+import { disableJit, selectAccountTotals, selectDailyAmounts } from "./account_figures_repository";
 import { buildAgedReport, buildPurchaseReport } from "./document_reports";
 import {
   buildBalanceSheet,
@@ -66,8 +65,7 @@ export function runInReportScope<Result>(
   read: (scope: ReportScope) => Promise<Result>
 ): Promise<Result> {
   return runInSnapshot(context.pool, async transaction => {
-    // Stale statistics of unfolded_entries trigger JIT, which takes longer than these queries.
-    await executeStatement(transaction, "SET LOCAL jit = off");
+    await disableJit(transaction);
     return read(createReportScope(transaction, member, query));
   });
 }

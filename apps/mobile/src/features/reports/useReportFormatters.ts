@@ -5,7 +5,7 @@ import { useWorkspace } from "../business/workspace";
 import type { Period } from "./periods";
 import type { ReportRow } from "./queries";
 
-const EXPENSE_PREFIX = "expense:";
+export const EXPENSE_PREFIX = "expense:";
 
 interface ReportFormatters {
   formatPeriod(period: Period): string;
@@ -33,10 +33,10 @@ export function useReportFormatters(): ReportFormatters {
   return {
     formatPeriod({ startDate, endDate }) {
       const currentYear = toCalendarDay(new Date()).slice(0, 4);
-      const isThisYear = startDate.startsWith(currentYear) && endDate.startsWith(currentYear);
-      const formatBound = (day: string): string =>
-        isThisYear ? formats.day.format(new Date(day)) : formatDay(day);
-      return [...new Set([startDate, endDate])].map(formatBound).join(" – ");
+      const formatBound = (day: string, impliedYear: string): string =>
+        day.startsWith(impliedYear) ? formats.day.format(new Date(day)) : formatDay(day);
+      const end = formatBound(endDate, currentYear);
+      return startDate === endDate ? end : `${formatBound(startDate, endDate.slice(0, 4))} – ${end}`;
     },
     formatAxisLabel(bar, bars) {
       const date = new Date(bar.startDate);
@@ -53,6 +53,7 @@ export function useReportFormatters(): ReportFormatters {
     },
     formatRowLabel({ labelType, label }) {
       if (labelType === "name") return label;
+      if (labelType === "cashLocation") return t("reports.cashAt", { location: label });
       if (labelType === "day") return formatDay(label);
       if (labelType === "rate") return formatPercent(label);
       const key = label.startsWith(EXPENSE_PREFIX)

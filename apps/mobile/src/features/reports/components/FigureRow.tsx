@@ -1,13 +1,15 @@
+import { EXPENSE_CATEGORIES } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ListRow, Text } from "../../../components/ui";
+import { IconTile, ListRow, Text } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
+import { CATEGORY_ICON_STYLES } from "../../expenses/categoryIcons";
 import { ProductPicture } from "../../products/components/ProductPicture";
 import { useQuantityFormatters } from "../../products/useQuantityFormatters";
 import type { Figure, ReportRow } from "../queries";
 import { useOpenRecords } from "../useOpenRecords";
-import { useReportFormatters } from "../useReportFormatters";
+import { EXPENSE_PREFIX, useReportFormatters } from "../useReportFormatters";
 
 export function FigureAmounts({ figure }: { figure: Figure }): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +39,7 @@ export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
   const openRecords = useOpenRecords();
   const title = useReportFormatters().formatRowLabel(row);
   const { product, quantity, netAmount, records } = row;
+  const category = EXPENSE_CATEGORIES.find(name => records?.key === EXPENSE_PREFIX + name);
 
   function describeRow(): string | undefined {
     if (netAmount) return t("reports.taxBase", { amount: formatMoney(netAmount) });
@@ -57,7 +60,7 @@ export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
     <ListRow
       title={title}
       subtitle={describeRow()}
-      leading={product && <ProductPicture product={product} size={38} />}
+      leading={product ? <ProductPicture product={product} size={38} /> : category && <IconTile {...CATEGORY_ICON_STYLES[category]} />}
       trailing={<FigureAmounts figure={row} />}
       onPress={records || product ? openRow : undefined}
     />

@@ -38,14 +38,7 @@ export function HeadlineCard({
     today: t("reports.today")
   };
 
-  return (
-    <Card>
-      <Touchable
-        role={records ? "button" : undefined}
-        disabled={!records}
-        aria-disabled={false}
-        onPress={() => records && openRecords(title, records, selectedPoint)}
-      >
+  const figure = (
         <Row gap="sm">
           <Column isFlexible gap="xs">
             <Text variant="secondary">{`${title} · ${timeLabels[time]}`}</Text>
@@ -69,7 +62,13 @@ export function HeadlineCard({
           </Column>
           {records && <Icon name="chevron-right" color="textSecondary" />}
         </Row>
-      </Touchable>
+);
+
+  return (
+    <Card>
+      {records ? (
+<Touchable role="button" onPress={() => openRecords(title, records, selectedPoint)}>{figure}</Touchable>
+) : figure}
       {series.some(point => Number(point.amount) !== 0) && (
         <BarChart
           bars={series.map(point => ({

@@ -15,7 +15,11 @@ interface RecordStyle {
   destination?: Destination;
 }
 
-function getRecordStyle({ sourceKind, targetId }: ReportRecord): RecordStyle {
+function getRecordStyle({ sourceKind, targetId, documentKind, side }: ReportRecord): RecordStyle {
+  if (side && documentKind)
+    return { icon: "file-document-outline", tone: "blue", destination: ["Document", { side, documentId: targetId }] };
+  if (side)
+    return { icon: "cash-check", tone: "green", destination: ["Payment", { side, paymentId: targetId }] };
   switch (sourceKind) {
     case "sale":
       return {
