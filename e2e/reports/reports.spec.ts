@@ -86,6 +86,29 @@ test("the gross profit card opens profit and loss for the same dates", async ({ 
   await expect(findButton(page, /^Cost of goods sold.*-£20\.00/)).toBeVisible();
 });
 
+test("an overdue amount leads to its invoice", async ({ page }) => {
+  const business = await createTestBusiness();
+  const contact = await business.owner.request("POST", `${business.path}/contacts`, {
+    id: randomUUID(),
+    name: "Harbour Café",
+    kind: "customer"
+  });
+  await business.owner.request("POST", `${business.path}/documents/sales`, {
+    id: randomUUID(),
+    kind: "invoice",
+    locationId: business.locationId,
+    contactId: contact.id,
+    issueDate: "2025-03-03",
+    lines: [{ description: "Catering", qty: "1", unitPrice: "100.00", taxRate: "0.2" }],
+    shouldIssue: true
+  });
+  await openAppAs(page, business.owner, "/reports/receivables");
+  await findButton(page, /^Over 90 days overdue.*£120\.00/).click();
+  await findButton(page, /^INV-.*Harbour Café/).click();
+
+  await expect(findText(page, "Catering")).toBeVisible();
+});
+
 test("a report exports to CSV", async ({ page }) => {
   await openReportsForSaleWeek(page);
   await findButton(page, /^Tax summary/).click();

@@ -54,8 +54,8 @@ CREATE VIEW source_sales AS
 CREATE TABLE folded_sales_totals (
   business_id uuid NOT NULL,
   dimension text NOT NULL CHECK (dimension IN ('product', 'taxRate', 'member', 'paymentMethod')),
-  -- Each figure is stored by day and again by month, so that a year reads 12 rows a product.
-  span text NOT NULL CHECK (span IN ('day', 'month')),
+  -- Each figure is stored by day, ISO week and month, so that any period reads few rows a key.
+  span text NOT NULL CHECK (span IN ('day', 'week', 'month')),
   start_date date NOT NULL,
   location_id uuid NOT NULL,
   key text COLLATE "C" NOT NULL,

@@ -87,8 +87,8 @@ describe("days", () => {
       await sellProduct(business, product, price, `2026-${day}T12:00:00Z`);
     await foldTotals(context);
 
-    const { bestSellers } = await getDashboard(business, toPeriod("2026-04-30", "2026-06-01"));
-    expect(bestSellers).toMatchObject([{ amount: "14.00", previousAmount: "1.00" }]);
+    const { sections } = await getReport(business, "sales", toPeriod("2026-04-30", "2026-06-01"));
+    expect(sections[0].rows).toMatchObject([{ amount: "14.00", previousAmount: "1.00" }]);
   });
 
   it.each([
@@ -99,6 +99,24 @@ describe("days", () => {
     expect((await getDashboard(await createTestBusiness(), period)).previousPeriod).toEqual(
       expectedPeriod
     );
+  });
+
+  it("joins whole weeks with the days on either side of them", async () => {
+    const { business, product } = await createShop();
+    // 4 May 2026 is a Monday.
+    for (const [day, price] of [
+      ["02", "1.00"],
+      ["03", "2.00"],
+      ["04", "4.00"],
+      ["17", "8.00"],
+      ["18", "16.00"],
+      ["19", "32.00"]
+    ])
+      await sellProduct(business, product, price, `2026-05-${day}T12:00:00Z`);
+    await foldTotals(context);
+
+    const { bestSellers } = await getDashboard(business, toPeriod("2026-05-03", "2026-05-18"));
+    expect(bestSellers).toMatchObject([{ amount: "30.00", quantity: "4" }]);
   });
 
   it("charts a year by month", async () => {

@@ -33,7 +33,7 @@ async function tradeForOneMonth() {
     postMovement(business, buildMovement(business, { date, ...overrides })).expect(204);
   const payExpense = overrides =>
     postExpense(business, buildExpense(business, { date, ...overrides })).expect(200);
-  async function sell(lines, overrides = {}, user = business.owner) {
+  async function recordSale(lines, overrides = {}, user = business.owner) {
     const sale = buildSale(business, lines, overrides);
     expect((await syncSale(user, sale)).status).toBe("recorded");
     return sale;
@@ -56,14 +56,14 @@ async function tradeForOneMonth() {
     reorderLevel: "15"
   });
   await moveMoney({ kind: "contribution", amount: "1000.00" });
-  await sell([buildSaleLine(coffee, "2")]);
+  await recordSale([buildSaleLine(coffee, "2")]);
 
   // 40.00 + 6.00 tax in cash, cost 16.00.
   setDate("05-03");
-  const cashSale = await sell([buildSaleLine(coffee, "3"), buildSaleLine(bread, "4")]);
+  const cashSale = await recordSale([buildSaleLine(coffee, "3"), buildSaleLine(bread, "4")]);
   // 50.00 + 10.00 tax by card, cost 20.00.
   setDate("05-05");
-  await sell(
+  await recordSale(
     [buildSaleLine(coffee, "5")],
     { tenders: [{ method: "card", amount: "60.00" }], cashReceived: null },
     cashier
@@ -73,7 +73,7 @@ async function tradeForOneMonth() {
   await postRefund(business, cashSale, buildRefund(cashSale)).expect(204);
   // 15.00 + 2.00 tax on account, cost 6.00, due on 7 June.
   setDate("05-08");
-  await sell([buildSaleLine(coffee, "1"), buildSaleLine(bread, "2")], {
+  await recordSale([buildSaleLine(coffee, "1"), buildSaleLine(bread, "2")], {
     contactId: cafe.id,
     tenders: [{ method: "account", amount: "17.00" }],
     cashReceived: null

@@ -1,6 +1,7 @@
 import {
   addDays,
   addMonths,
+  addWeeks,
   differenceInCalendarDays,
   differenceInCalendarMonths,
   eachDayOfInterval,
@@ -12,6 +13,7 @@ import {
   max,
   min,
   parseISO,
+  startOfISOWeek,
   startOfMonth,
   subDays,
   subMonths
@@ -45,10 +47,31 @@ export function splitPeriod(period: Period): Period[] {
   );
 }
 
-/** Returns the whole months within `period`. Its start is after its end if there are none. */
-export function getWholeMonths(period: Period): Period {
-  return toPeriod(
-    startOfMonth(addMonths(subDays(parseISO(period.startDate), 1), 1)),
-    subDays(startOfMonth(addDays(parseISO(period.endDate), 1)), 1)
-  );
+export interface SpanRange extends Period {
+  span: "month" | "week" | "day";
+}
+
+const LONG_SPANS = [
+  { span: "month", getStart: startOfMonth, add: addMonths },
+  { span: "week", getStart: startOfISOWeek, add: addWeeks }
+] as const;
+
+function coverDays(start: Date, end: Date): SpanRange[] {
+  if (differenceInCalendarDays(end, start) < 0) return [];
+  for (const { span, getStart, add } of LONG_SPANS) {
+    const first = getStart(add(subDays(start, 1), 1));
+    const afterLast = getStart(addDays(end, 1));
+    if (first < afterLast)
+      return [
+        ...coverDays(start, subDays(first, 1)),
+        { span, ...toPeriod(first, subDays(afterLast, 1)) },
+        ...coverDays(afterLast, end)
+      ];
+  }
+  return [{ span: "day", ...toPeriod(start, end) }];
+}
+
+/** Covers `period` exactly with its whole months, then whole weeks, then single days. */
+export function splitIntoSpans(period: Period): SpanRange[] {
+  return coverDays(parseISO(period.startDate), parseISO(period.endDate));
 }

@@ -125,7 +125,7 @@ export function selectRecords(
     `SELECT record.id, record.source_kind, record.day, record.occurred_at, record.due_date,
        record.amount, document.kind AS document_kind, coalesce(document.side, payment.side) AS side,
        coalesce(sale.id, document.id, cash_movement.shift_id, record.source_id) AS target_id,
-       coalesce(sale.number, document.number) AS number,
+       coalesce(sale.number, document.number) AS number, movement.account_key,
        coalesce(contact.name, nullif(expense.description, ''), nullif(movement.note, ''),
          nullif(cash_movement.note, '')) AS name
      FROM (

@@ -66,6 +66,7 @@ export const reportRecordSchema = z
     targetId: z.uuid().describe("The record to open: the source, or a refund's sale."),
     documentKind: z.enum(DOCUMENT_KINDS).nullable(),
     side: z.enum(["sales", "purchases"]).nullable().describe("Of a document or payment."),
+    accountKey: z.string().nullable().describe("The account of a money movement."),
     number: z.string().nullable(),
     name: z.string().nullable().describe("The contact, or else the description."),
     occurredAt: z.iso.datetime(),

@@ -116,7 +116,10 @@ export function getDashboard(
   const canViewCost = hasPermission(member, "products.viewCost");
   return runInReportScope(context, member, query, async scope => {
     const accounts = await selectAccountTotals(scope);
-    const products = await selectProductTotals(scope, BEST_SELLER_COUNT);
+    const products = await selectProductTotals(scope, {
+      rowLimit: BEST_SELLER_COUNT,
+      isCompared: false
+    });
     return {
       previousPeriod: scope.previousPeriod,
       netSales: sumAccounts(scope, accounts.filter(matchKeys("sales")), "change", CREDIT),
@@ -131,7 +134,7 @@ export function getDashboard(
         : null,
       bestSellers: products
         .filter(total => new Big(total.amount).gt(0))
-        .map(total => createProductRow(scope, total))
+        .map(total => ({ ...createProductRow(scope, total), previousAmount: null }))
     };
   });
 }

@@ -1,5 +1,5 @@
 import { executeStatement, queryRows, type Transaction } from "../../db/query";
-import { getWholeMonths } from "./periods";
+import { splitIntoSpans } from "./periods";
 import type { ReportRow } from "./report_schemas";
 import type { ReportScope } from "./report_scope";
 
@@ -29,9 +29,11 @@ export async function addEntriesToSalesTotals(
        (business_id, dimension, span, start_date, location_id, key, quantity, amount, tax)
      SELECT business_id, dimension, span, date_trunc(span, day::timestamp)::date, location_id, key,
        sum(quantity), sum(amount), sum(tax)
-     FROM unfolded_sales_totals, (VALUES ('day'), ('month')) AS spans (span)
+     FROM unfolded_sales_totals, (VALUES ('day'), ('week'), ('month')) AS spans (span)
      WHERE business_id = $1 AND entry_id = ANY($2)
      GROUP BY 1, 2, 3, 4, 5, 6
+     -- Rows that are read together are stored together.
+     ORDER BY 2, 3, 4, 5, 6
      ON CONFLICT (business_id, dimension, span, start_date, location_id, key)
      DO UPDATE SET quantity = total.quantity + excluded.quantity,
        amount = total.amount + excluded.amount, tax = total.tax + excluded.tax`,
@@ -39,7 +41,7 @@ export async function addEntriesToSalesTotals(
   );
 }
 
-// Each of the two periods reads monthly totals for its whole months and daily ones for the rest.
+// Sums the days from $3 to $5. Those before $4 are the previous period.
 const SALES_TOTALS = `
   SELECT key,
     coalesce(sum(quantity) FILTER (WHERE start_date >= $4), 0) AS quantity,
@@ -64,26 +66,18 @@ const SALES_TOTALS = `
   HAVING sum(quantity) <> 0 OR sum(amount) <> 0
     OR sum(amount) FILTER (WHERE start_date >= $4) <> 0`;
 
-function toSalesParameters(scope: ReportScope, dimension: string): unknown[] {
-  const parts = [scope.previousPeriod, scope.period].flatMap(period => {
-    const months = getWholeMonths(period);
-    if (months.startDate > months.endDate)
-      return [{ span: "day", days: `[${period.startDate},${period.endDate}]` }];
-    return [
-      { span: "day", days: `[${period.startDate},${months.startDate})` },
-      { span: "month", days: `[${months.startDate},${months.endDate}]` },
-      { span: "day", days: `(${months.endDate},${period.endDate}]` }
-    ];
-  });
+function toSalesParameters(scope: ReportScope, dimension: string, isCompared = true): unknown[] {
+  const { period, previousPeriod } = scope;
+  const ranges = (isCompared ? [previousPeriod, period] : [period]).flatMap(splitIntoSpans);
   return [
     scope.business.id,
     scope.locationIds,
-    scope.previousPeriod.startDate,
-    scope.period.startDate,
-    scope.period.endDate,
+    (isCompared ? previousPeriod : period).startDate,
+    period.startDate,
+    period.endDate,
     dimension,
-    parts.map(part => part.span),
-    parts.map(part => part.days)
+    ranges.map(range => range.span),
+    ranges.map(range => `[${range.startDate},${range.endDate}]`)
   ];
 }
 
@@ -113,7 +107,7 @@ export function selectMemberTotals(
 /** Returns the best sellers first. Free-text lines share one row, whose key is empty. */
 export function selectProductTotals(
   scope: ReportScope,
-  rowLimit: number | null
+  { rowLimit, isCompared }: { rowLimit: number | null; isCompared: boolean }
 ): Promise<ProductTotal[]> {
   return queryRows(
     scope.database,
@@ -124,6 +118,6 @@ export function selectProductTotals(
      FROM (${SALES_TOTALS} ORDER BY amount DESC, key LIMIT $9) total
      LEFT JOIN products product ON product.id = nullif(total.key, '')::uuid
      ORDER BY amount DESC, key`,
-    [...toSalesParameters(scope, "product"), rowLimit]
+    [...toSalesParameters(scope, "product", isCompared), rowLimit]
   );
 }

@@ -36,7 +36,9 @@ export function useReportFormatters(): ReportFormatters {
       const formatBound = (day: string, impliedYear: string): string =>
         day.startsWith(impliedYear) ? formats.day.format(new Date(day)) : formatDay(day);
       const end = formatBound(endDate, currentYear);
-      return startDate === endDate ? end : `${formatBound(startDate, endDate.slice(0, 4))} – ${end}`;
+      return startDate === endDate
+        ? end
+        : `${formatBound(startDate, endDate.slice(0, 4))} – ${end}`;
     },
     formatAxisLabel(bar, bars) {
       const date = new Date(bar.startDate);

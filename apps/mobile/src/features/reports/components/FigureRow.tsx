@@ -60,7 +60,13 @@ export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
     <ListRow
       title={title}
       subtitle={describeRow()}
-      leading={product ? <ProductPicture product={product} size={38} /> : category && <IconTile {...CATEGORY_ICON_STYLES[category]} />}
+      leading={
+        product ? (
+          <ProductPicture product={product} size={38} />
+        ) : (
+          category && <IconTile {...CATEGORY_ICON_STYLES[category]} />
+        )
+      }
       trailing={<FigureAmounts figure={row} />}
       onPress={records || product ? openRow : undefined}
     />

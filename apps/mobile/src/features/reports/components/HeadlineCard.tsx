@@ -39,36 +39,40 @@ export function HeadlineCard({
   };
 
   const figure = (
-        <Row gap="sm">
-          <Column isFlexible gap="xs">
-            <Text variant="secondary">{`${title} · ${timeLabels[time]}`}</Text>
-            <Row gap="md" style={styles.figure}>
-              <Text variant="amount">{formatMoney((selectedPoint ?? headline).amount)}</Text>
-              {!selectedPoint && <ChangeBadge figure={headline} isRiseGood={isRiseGood} />}
-            </Row>
-            {headline.previousAmount !== null && (
-              <Text variant="secondary">
-                {selectedPoint
-                  ? t("reports.periodTotal", { amount: formatMoney(headline.amount) })
-                  : t("reports.comparison", {
-                      amount: formatMoney(headline.previousAmount),
-                      period:
-                        time === "period"
-                          ? formatPeriod(previousPeriod)
-                          : formatDay(previousPeriod.endDate)
-                    })}
-              </Text>
-            )}
-          </Column>
-          {records && <Icon name="chevron-right" color="textSecondary" />}
+    <Row gap="sm">
+      <Column isFlexible gap="xs">
+        <Text variant="secondary">{`${title} · ${timeLabels[time]}`}</Text>
+        <Row gap="md" style={styles.figure}>
+          <Text variant="amount">{formatMoney((selectedPoint ?? headline).amount)}</Text>
+          {!selectedPoint && <ChangeBadge figure={headline} isRiseGood={isRiseGood} />}
         </Row>
-);
+        {headline.previousAmount !== null && (
+          <Text variant="secondary">
+            {selectedPoint
+              ? t("reports.periodTotal", { amount: formatMoney(headline.amount) })
+              : t("reports.comparison", {
+                  amount: formatMoney(headline.previousAmount),
+                  period:
+                    time === "period"
+                      ? formatPeriod(previousPeriod)
+                      : formatDay(previousPeriod.endDate)
+                })}
+          </Text>
+        )}
+      </Column>
+      {records && <Icon name="chevron-right" color="textSecondary" />}
+    </Row>
+  );
 
   return (
     <Card>
       {records ? (
-<Touchable role="button" onPress={() => openRecords(title, records, selectedPoint)}>{figure}</Touchable>
-) : figure}
+        <Touchable role="button" onPress={() => openRecords(title, records, selectedPoint)}>
+          {figure}
+        </Touchable>
+      ) : (
+        figure
+      )}
       {series.some(point => Number(point.amount) !== 0) && (
         <BarChart
           bars={series.map(point => ({

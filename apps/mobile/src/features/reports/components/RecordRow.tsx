@@ -15,11 +15,27 @@ interface RecordStyle {
   destination?: Destination;
 }
 
-function getRecordStyle({ sourceKind, targetId, documentKind, side }: ReportRecord): RecordStyle {
+function getRecordStyle({
+  sourceKind,
+  targetId,
+  documentKind,
+  side,
+  accountKey
+}: ReportRecord): RecordStyle {
+  if (accountKey)
+    return { icon: "bank-outline", tone: "blue", destination: ["AccountDetail", { accountKey }] };
   if (side && documentKind)
-    return { icon: "file-document-outline", tone: "blue", destination: ["Document", { side, documentId: targetId }] };
+    return {
+      icon: "file-document-outline",
+      tone: "blue",
+      destination: ["Document", { side, documentId: targetId }]
+    };
   if (side)
-    return { icon: "cash-check", tone: "green", destination: ["Payment", { side, paymentId: targetId }] };
+    return {
+      icon: "cash-check",
+      tone: "green",
+      destination: ["Payment", { side, paymentId: targetId }]
+    };
   switch (sourceKind) {
     case "sale":
       return {
@@ -46,7 +62,7 @@ function getRecordStyle({ sourceKind, targetId, documentKind, side }: ReportReco
         destination: ["StockOperation", { operationId: targetId }]
       };
     default:
-      return { icon: "swap-horizontal", tone: "blue" };
+      return { icon: "package-variant-closed", tone: "orange" };
   }
 }
 
