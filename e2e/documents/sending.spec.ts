@@ -51,3 +51,11 @@ test("the shared PDF is named after the invoice", async ({ page }) => {
   await findButton(page, "Share PDF").click();
   expect((await download).suggestedFilename()).toBe(`${document.number}.pdf`);
 });
+
+test("a customer's statement is shared as a PDF", async ({ page }) => {
+  const { document } = await openSalesDocument(page, "invoice");
+  await page.goto(`/statements/sales/${document.contactId}`);
+  const download = page.waitForEvent("download");
+  await findButton(page, "Share statement").click();
+  expect((await download).suggestedFilename()).toMatch(/^Statement .*\.pdf$/);
+});

@@ -29,7 +29,7 @@ async function placeOrder(
     })
   );
   const id = randomUUID();
-  const contactId = lines[0]?.preferredSupplierId;
+  const contactId = lines[0]?.preferredSupplier?.id;
   const input = { id, kind: "purchaseOrder", locationId, contactId, lines, shouldIssue: true };
   await addDocument(context, owner, SIDE, newDocumentInputSchema.parse(input));
   return id;

@@ -1,5 +1,5 @@
 import { buffer } from "node:stream/consumers";
-import type { DocumentView, LineView, PartyView } from "./document_view";
+import type { DocumentView, PageView, PartyView, StatementView } from "./document_view";
 import {
   COLORS,
   CONTENT_WIDTH,
@@ -37,7 +37,7 @@ function getGridColumn(index: number, count: number): Column {
   return { x: PAGE_MARGIN + index * step, width: step - 14 };
 }
 
-function drawHeader(pdf: Pdf, view: DocumentView): void {
+function drawHeader(pdf: Pdf, view: PageView): void {
   drawSideBySide(pdf, [
     () => {
       if (!view.logoPng) {
@@ -69,7 +69,7 @@ function drawParties(pdf: Pdf, parties: PartyView[]): void {
   );
 }
 
-function drawFacts(pdf: Pdf, { facts }: DocumentView): void {
+function drawFacts(pdf: Pdf, { facts }: PageView): void {
   drawSideBySide(
     pdf,
     facts.map((fact, index) => () => {
@@ -80,19 +80,19 @@ function drawFacts(pdf: Pdf, { facts }: DocumentView): void {
   );
 }
 
-function listFigureColumns(hasTax: boolean): (Column & { label: string; key: keyof LineView })[] {
-  const priceEdge = hasTax ? 362 : 411;
-  return [
-    { label: "Qty", key: "quantity", ...createRightColumn(priceEdge - 78, 50) },
-    { label: "Price", key: "unitPrice", ...createRightColumn(priceEdge, 70) },
-    ...(hasTax ? [{ label: "Tax", key: "taxRate" as const, ...createRightColumn(411, 42) }] : []),
-    { label: "Amount", key: "amount", ...AMOUNT_COLUMN }
-  ];
+interface Table<Row> {
+  descriptionWidth: number;
+  figureColumns: (Column & { label: string; key: keyof Row })[];
+  rows: Row[];
 }
 
-function drawLines(pdf: Pdf, { lines, hasTax }: DocumentView): void {
-  const figureColumns = listFigureColumns(hasTax);
-  const descriptionColumn = { x: PAGE_MARGIN, width: hasTax ? 226 : 275 };
+type TableRow<Row> = Record<keyof Row, string> & { description: string; detail?: string };
+
+function drawTable<Row extends TableRow<Row>>(
+  pdf: Pdf,
+  { descriptionWidth, figureColumns, rows }: Table<Row>
+): void {
+  const descriptionColumn = { x: PAGE_MARGIN, width: descriptionWidth };
 
   function drawTableHeader(): void {
     drawCell(pdf, "Description", TEXT_STYLES.label, descriptionColumn);
@@ -102,21 +102,22 @@ function drawLines(pdf: Pdf, { lines, hasTax }: DocumentView): void {
   }
 
   drawTableHeader();
-  for (const line of lines) {
+  for (const row of rows) {
+    const { description, detail = "" } = row;
     const textHeight =
-      measureText(pdf, line.description, TEXT_STYLES.body, descriptionColumn) +
-      measureText(pdf, line.detail, TEXT_STYLES.secondary, descriptionColumn);
+      measureText(pdf, description, TEXT_STYLES.body, descriptionColumn) +
+      measureText(pdf, detail, TEXT_STYLES.secondary, descriptionColumn);
     if (reserveHeight(pdf, textHeight + 2 * ROW_PADDING)) drawTableHeader();
     pdf.y += ROW_PADDING;
-    for (const column of figureColumns) drawCell(pdf, line[column.key], TEXT_STYLES.body, column);
-    drawText(pdf, line.description, TEXT_STYLES.body, descriptionColumn);
-    drawText(pdf, line.detail, TEXT_STYLES.secondary, descriptionColumn);
+    for (const column of figureColumns) drawCell(pdf, row[column.key], TEXT_STYLES.body, column);
+    drawText(pdf, description, TEXT_STYLES.body, descriptionColumn);
+    drawText(pdf, detail, TEXT_STYLES.secondary, descriptionColumn);
     pdf.y += ROW_PADDING - 2;
     drawRule(pdf, FULL_WIDTH);
   }
 }
 
-function drawTaxRates(pdf: Pdf, { taxRates }: DocumentView): void {
+function drawTaxRates(pdf: Pdf, { taxRates }: PageView): void {
   if (taxRates.length === 0) return;
   const rows = [{ rate: "Tax rate", net: "Net", tax: "Tax" }, ...taxRates];
   rows.forEach((row, index) => {
@@ -129,7 +130,7 @@ function drawTaxRates(pdf: Pdf, { taxRates }: DocumentView): void {
   });
 }
 
-function drawTotals(pdf: Pdf, { subtotals, finalTotal }: DocumentView): void {
+function drawTotals(pdf: Pdf, { subtotals, finalTotal }: PageView): void {
   const labelColumn = { x: TOTALS_COLUMN.x + 10, width: 90 };
   const valueColumn = createRightColumn(CONTENT_WIDTH - 10, 105);
   for (const { label, value } of subtotals) {
@@ -146,7 +147,7 @@ function drawTotals(pdf: Pdf, { subtotals, finalTotal }: DocumentView): void {
   pdf.y = top + FINAL_TOTAL_HEIGHT;
 }
 
-function drawSummary(pdf: Pdf, view: DocumentView): void {
+function drawSummary(pdf: Pdf, view: PageView): void {
   const rowCount = Math.max(view.subtotals.length, view.taxRates.length);
   reserveHeight(pdf, rowCount * SUMMARY_ROW_HEIGHT + FINAL_TOTAL_HEIGHT);
   drawSideBySide(pdf, [() => drawTotals(pdf, view), () => drawTaxRates(pdf, view)]);
@@ -160,7 +161,7 @@ function drawParagraph(pdf: Pdf, label: string, text: string): void {
   drawText(pdf, text, label ? TEXT_STYLES.body : TEXT_STYLES.secondary, FULL_WIDTH);
 }
 
-function drawPageNumbers(pdf: Pdf, view: DocumentView): void {
+function drawPageNumbers(pdf: Pdf, view: PageView): void {
   const { count } = pdf.bufferedPageRange();
   for (let index = 0; index < count; index++) {
     pdf.switchToPage(index);
@@ -172,7 +173,7 @@ function drawPageNumbers(pdf: Pdf, view: DocumentView): void {
 }
 
 /** Renders A4 pages. A line is never split from its figures, and each page repeats the header. */
-export function renderDocumentPdf(view: DocumentView): Promise<Buffer> {
+function renderPdf<Row extends TableRow<Row>>(view: PageView, table: Table<Row>): Promise<Buffer> {
   const pdf = createPdf(`${view.title} ${view.number}`, view.issuer.name);
   drawHeader(pdf, view);
   pdf.y += SECTION_GAP;
@@ -180,7 +181,7 @@ export function renderDocumentPdf(view: DocumentView): Promise<Buffer> {
   pdf.y += SECTION_GAP;
   drawFacts(pdf, view);
   pdf.y += SECTION_GAP;
-  drawLines(pdf, view);
+  drawTable(pdf, table);
   pdf.y += SECTION_GAP - ROW_PADDING;
   drawSummary(pdf, view);
   drawParagraph(pdf, "Notes", view.notes);
@@ -188,4 +189,31 @@ export function renderDocumentPdf(view: DocumentView): Promise<Buffer> {
   drawPageNumbers(pdf, view);
   pdf.end();
   return buffer(pdf);
+}
+
+export function renderDocumentPdf(view: DocumentView): Promise<Buffer> {
+  const priceEdge = view.hasTax ? 362 : 411;
+  const taxColumn = { label: "Tax", key: "taxRate", ...createRightColumn(411, 42) } as const;
+  return renderPdf(view, {
+    descriptionWidth: priceEdge - 136,
+    figureColumns: [
+      { label: "Qty", key: "quantity", ...createRightColumn(priceEdge - 78, 50) },
+      { label: "Price", key: "unitPrice", ...createRightColumn(priceEdge, 70) },
+      ...(view.hasTax ? [taxColumn] : []),
+      { label: "Amount", key: "amount", ...AMOUNT_COLUMN }
+    ],
+    rows: view.lines
+  });
+}
+
+export function renderStatementPdf(view: StatementView): Promise<Buffer> {
+  return renderPdf(view, {
+    descriptionWidth: 240,
+    figureColumns: [
+      { label: "Date", key: "date", ...createRightColumn(320, 72) },
+      { label: "Amount", key: "amount", ...createRightColumn(411, 80) },
+      { label: "Balance", key: "balance", ...AMOUNT_COLUMN }
+    ],
+    rows: view.entries
+  });
 }

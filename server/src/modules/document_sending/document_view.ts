@@ -21,8 +21,8 @@ export interface LineView {
   amount: string;
 }
 
-/** A document as display text. The PDF and the public page both render it, so they agree. */
-export interface DocumentView {
+/** Everything around the table of a document or statement, as display text. */
+export interface PageView {
   title: string;
   number: string;
   /** Such as "Paid" or "Cancelled". */
@@ -34,12 +34,20 @@ export interface DocumentView {
   /** The customer or supplier, then a purchase order's delivery address. */
   recipients: PartyView[];
   facts: LabelledValue[];
-  lines: LineView[];
-  hasTax: boolean;
   taxRates: { rate: string; net: string; tax: string }[];
   subtotals: LabelledValue[];
   /** The last figure: the total, or what is left to pay. */
   finalTotal: LabelledValue;
   notes: string;
   footer: string;
+}
+
+/** The PDF and the public page both render it, so they agree. */
+export interface DocumentView extends PageView {
+  lines: LineView[];
+  hasTax: boolean;
+}
+
+export interface StatementView extends PageView {
+  entries: { description: string; date: string; amount: string; balance: string }[];
 }

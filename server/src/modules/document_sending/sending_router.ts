@@ -1,4 +1,4 @@
-import { documentEmailInputSchema, type DocumentSide } from "@tradehall/shared";
+import { documentDateSchema, documentEmailInputSchema, type DocumentSide } from "@tradehall/shared";
 import { z } from "zod";
 import { defineRoute, type Route } from "../../http/route";
 import { OPERATION_NAMES } from "../documents/document_router";
@@ -10,11 +10,29 @@ import {
   queueEmail,
   revokeLink
 } from "./sending_service";
+import { getStatementPdf } from "./statement_pdf_service";
 
 export function createSendingRoutes(side: DocumentSide): Route[] {
   const name = OPERATION_NAMES[side];
   const path = `/businesses/{businessId}/documents/${side}/{documentId}` as const;
   return [
+    defineRoute({
+      method: "get",
+      path: `/businesses/{businessId}/contacts/{contactId}/statement/${side}/pdf`,
+      operationId: `download${name}StatementPdf`,
+      summary: "Render a contact's statement as a PDF",
+      access: `${side}.view`,
+      query: z.object({ from: documentDateSchema, to: documentDateSchema }),
+      downloadType: "application/pdf",
+      async handle({ context, member, params, query, response }) {
+        const content = await getStatementPdf(context, member, {
+          ...query,
+          side,
+          contactId: params.contactId
+        });
+        response.attachment(`Statement-${query.to}.pdf`).send(content);
+      }
+    }),
     defineRoute({
       method: "get",
       path: `${path}/pdf`,

@@ -1,20 +1,17 @@
-import {
-  getCurrencyDigits,
-  isPayableKind,
-  sumDecimals,
-  type DocumentKind
-} from "@tradehall/shared";
+import { isPayableKind, sumDecimals, type DocumentKind } from "@tradehall/shared";
 import Big from "big.js";
-import { format, parseISO } from "date-fns";
 import type { Business } from "../businesses/business_schemas";
 import type { DocumentLine, StoredDocument } from "../documents/document_schemas";
-import type { DocumentView, LabelledValue, LineView, PartyView } from "./document_view";
-
-interface Party {
-  name: string;
-  address: string;
-  taxNumber?: string;
-}
+import type { DocumentView, LabelledValue, LineView } from "./document_view";
+import {
+  buildParty,
+  createMoneyFormatter,
+  formatDay,
+  formatNumber,
+  formatPercent,
+  type FormatDecimal,
+  type Party
+} from "./view_formatting";
 
 export interface ViewSource {
   business: Business;
@@ -26,7 +23,10 @@ export interface ViewSource {
   logoPng: Buffer | null;
 }
 
-const WORDING_BY_KIND: Record<DocumentKind, { title: string; contact: string; dueDate: string }> = {
+export const WORDING_BY_KIND: Record<
+  DocumentKind,
+  { title: string; contact: string; dueDate: string }
+> = {
   quote: { title: "Quotation", contact: "For", dueDate: "Valid until" },
   order: { title: "Order", contact: "For", dueDate: "Delivery date" },
   invoice: { title: "Invoice", contact: "Bill to", dueDate: "Due date" },
@@ -44,26 +44,6 @@ const STATUS_LABELS = {
   paid: "Paid",
   cancelled: "Cancelled"
 };
-
-type FormatDecimal = (value: Big.BigSource) => string;
-
-// Intl formats a decimal string exactly, without converting it to a number.
-function createFormatter(options: Intl.NumberFormatOptions): FormatDecimal {
-  const formatter = new Intl.NumberFormat("en-GB", { maximumFractionDigits: 6, ...options });
-  return value => formatter.format(new Big(value).toFixed() as Intl.StringNumericLiteral);
-}
-
-const formatNumber = createFormatter({});
-const formatPercent = createFormatter({ style: "percent" });
-
-function formatDay(date: string): string {
-  return format(parseISO(date), "d MMM yyyy");
-}
-
-function buildParty(label: string, { name, address, taxNumber }: Party): PartyView {
-  const details = [...address.split(/[\r\n]+/), taxNumber ? `Tax number ${taxNumber}` : ""];
-  return { label, name, details: details.filter(Boolean) };
-}
 
 function buildFacts({ document, sourceNumber }: ViewSource): LabelledValue[] {
   const { issueDate, dueDate, kind, supplierReference } = document;
@@ -142,12 +122,7 @@ function buildTotals(
 
 export function buildDocumentView(source: ViewSource): DocumentView {
   const { business, document, contact, location, logoPng } = source;
-  const { currency } = business;
-  const formatMoney = createFormatter({
-    style: "currency",
-    currency,
-    minimumFractionDigits: getCurrencyDigits(currency)
-  });
+  const formatMoney = createMoneyFormatter(business.currency);
   const wording = WORDING_BY_KIND[document.kind];
   const hasTax = business.isTaxRegistered || new Big(document.tax).gt(0);
   const issuer = { ...business, address: business.address || location.address };

@@ -33,8 +33,12 @@ export async function loadOwnedDocument(
 }
 
 /** Images are stored as WebP, which a PDF cannot hold. */
-async function loadLogoPng(context: ServerContext, mediaId: string): Promise<Buffer> {
-  const content = await buffer(await readMediaContent(context, mediaId, "original"));
+export async function loadLogoPng(
+  context: ServerContext,
+  { logoMediaId }: Business
+): Promise<Buffer | null> {
+  if (!logoMediaId) return null;
+  const content = await buffer(await readMediaContent(context, logoMediaId, "original"));
   return sharp(content)
     .resize({ ...LOGO_PIXELS, fit: "inside", withoutEnlargement: true })
     .png()
@@ -57,7 +61,7 @@ export async function loadDocumentView(
     contact: requireRecord(contact, `contactId ${contactId}`),
     location: await selectLocation(pool, locationId),
     sourceNumber: source?.number ?? null,
-    logoPng: business.logoMediaId ? await loadLogoPng(context, business.logoMediaId) : null
+    logoPng: await loadLogoPng(context, business)
   });
 }
 

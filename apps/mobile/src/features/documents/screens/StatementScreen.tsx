@@ -21,6 +21,7 @@ import { useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { getProblem } from "../../../services/api/requestError";
 import { useWorkspace } from "../../business/workspace";
+import { ShareStatementButton } from "../../sending/components/ShareStatementButton";
 import { joinDetails } from "../documentDisplay";
 import { useStatementQuery, type Statement } from "../paymentQueries";
 import { useToday } from "../useToday";
@@ -112,7 +113,12 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
   }
 
   return (
-    <Screen title={t("documents.statement.title")} subtitle={query.data?.contactName} isGrouped>
+    <Screen
+      title={t("documents.statement.title")}
+      subtitle={query.data?.contactName}
+      isGrouped
+      actions={<ShareStatementButton {...route.params} from={from} to={to} />}
+    >
       <ScrollContent onRefresh={query.refetch}>
         <Card>
           <Row gap="md" align="flex-start">
