@@ -32,12 +32,15 @@ export function deriveValues(
       lines: lines.map(line => ({ ...line, sourceLineNumber: null }))
     };
   }
+  // A bill receives whatever it covers beyond the receipts, so it starts from what has arrived.
+  const billsReceipts =
+    kind === "bill" && lines.some(line => new Big(line.movedQty).gt(line.convertedQty));
   return {
     contactId,
     locationId,
     sourceDocumentId: id,
     lines: lines.flatMap(line => {
-      const qty = new Big(line.qty).minus(line.convertedQty);
+      const qty = new Big(billsReceipts ? line.movedQty : line.qty).minus(line.convertedQty);
       return qty.gt(0) ? { ...line, qty: qty.toFixed(), sourceLineNumber: line.lineNumber } : [];
     })
   };
