@@ -36,7 +36,8 @@ export const contactRoutes = [
     method: "post",
     path: "/businesses/{businessId}/contacts",
     operationId: "addContact",
-    summary: "Add a contact; a supplier or partner also needs contacts.manage",
+    summary:
+      "Add a contact; a supplier, a partner or a standing discount also needs contacts.manage",
     access: "contacts.create",
     body: newContactInputSchema,
     response: contactSchema,

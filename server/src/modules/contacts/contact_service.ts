@@ -5,6 +5,7 @@ import {
   type ContactInput,
   type NewContactInput
 } from "@tradehall/shared";
+import Big from "big.js";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
@@ -74,7 +75,8 @@ export async function addContact(
   member: Member,
   input: NewContactInput
 ): Promise<Contact> {
-  if (input.kind !== "customer") assertPermission(member, "contacts.manage");
+  const hasDiscount = new Big(input.discountPct ?? 0).gt(0);
+  if (input.kind !== "customer" || hasDiscount) assertPermission(member, "contacts.manage");
   const fields = { ...input, tags: removeDuplicateTags(input.tags) };
   await insertContact(context.pool, member.business.id, fields, context.clock.getNow());
   const contact = await selectContact(context.pool, member.business.id, input.id);

@@ -27,7 +27,7 @@ export function ItemsSection({ document }: SectionProps): ReactElement {
   const { formatNumber } = useWorkspace();
   const isOrder = document.kind === "order" || document.kind === "purchaseOrder";
   return (
-    <Section title={t("documents.items")}>
+    <Section title={t(document.pricesIncludeTax ? "documents.itemsWithTax" : "documents.items")}>
       <RowGroup>
         {document.lines.map(line => (
           <LineRow

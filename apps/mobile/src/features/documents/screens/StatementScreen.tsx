@@ -10,7 +10,6 @@ import {
   ListRow,
   ListSkeleton,
   QueryContent,
-  Row,
   RowGroup,
   Screen,
   ScrollContent,
@@ -121,25 +120,20 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
     >
       <ScrollContent onRefresh={query.refetch}>
         <Card>
-          <Row gap="md" align="flex-start">
-            <Column isFlexible>
-              <DateField
-                label={t("documents.statement.from")}
-                value={from}
-                maxDate={to}
-                onChange={setFrom}
-              />
-            </Column>
-            <Column isFlexible>
-              <DateField
-                label={t("documents.statement.to")}
-                value={to}
-                minDate={from}
-                maxDate={today}
-                onChange={setTo}
-              />
-            </Column>
-          </Row>
+          <DateField
+            label={t("documents.statement.from")}
+            value={from}
+            maxDate={to}
+            onChange={setFrom}
+          />
+
+          <DateField
+            label={t("documents.statement.to")}
+            value={to}
+            minDate={from}
+            maxDate={today}
+            onChange={setTo}
+          />
         </Card>
         {isTooLong ? (
           <Banner message={describeError(query.error)} />

@@ -22,12 +22,15 @@ export function ContactAccountCard({ contactId }: { contactId: string }): ReactE
       )
     );
   }
+  const isInCredit = account.balance.startsWith("-");
   return (
     <Section title={t("pos.account.title")}>
       <RowGroup>
         <Gutter gap="xs">
-          <Text variant="secondary">{t("pos.account.balance")}</Text>
-          <Text variant="amount">{formatMoney(account.balance)}</Text>
+          <Text variant="secondary">
+            {t(isInCredit ? "documents.statement.inCredit" : "pos.account.balance")}
+          </Text>
+          <Text variant="amount">{formatMoney(account.balance.replace("-", ""))}</Text>
           <Text variant="secondary">
             {t(account.sales.length > 0 ? "pos.account.recent" : "pos.account.empty")}
           </Text>
