@@ -1,11 +1,12 @@
 import Big from "big.js";
 import { sumDecimals, toAmountString } from "./money";
 import {
-  calculateDocumentTotals,
+  calculateLineTotals,
   spreadDiscount,
   sumTotals,
-  type DocumentTotals,
-  type PricingInput
+  type PricingInput,
+  type PricingLine,
+  type Totals
 } from "./pricing";
 
 /** Each side is also the module whose permissions guard it. */
@@ -66,21 +67,23 @@ export function isActiveStatus(status: DocumentStatus): boolean {
 // spreadDiscount caps each share at its weight, so the weights are scaled above any stated tax.
 const WEIGHT_SCALE = "1e18";
 
-/** Like `calculateDocumentTotals`, but spreads a non-null `statedTax` over the lines instead. */
-export function calculateStatedTotals(
-  input: PricingInput,
+/** Prices each line and adds them up. A non-null `statedTax` is spread over the lines as their tax. */
+export function calculateStatedTotals<Line extends PricingLine>(
+  input: Omit<PricingInput, "lines"> & { lines: readonly Line[] },
   statedTax: string | null
-): DocumentTotals {
-  const totals = calculateDocumentTotals(input);
-  if (statedTax === null) return totals;
+): Totals & { lines: (Line & Totals)[] } {
   const { currency } = input;
+  const pricedLines = input.lines.map(line => ({ ...line, ...calculateLineTotals(line, input) }));
+  const totals = sumTotals(pricedLines, currency);
+  if (statedTax === null) return { ...totals, lines: pricedLines };
   const weightField = new Big(totals.tax).gt(0) ? "tax" : "total";
-  const weights = totals.lines.map(line => new Big(line[weightField]).times(WEIGHT_SCALE));
+  const weights = pricedLines.map(line => new Big(line[weightField]).times(WEIGHT_SCALE));
   const taxes = spreadDiscount(statedTax, weights, currency);
-  const lines = totals.lines.map((line, index) => {
+  const lines = pricedLines.map((line, index) => {
     const tax = taxes[index] ?? "0";
     const subtotal = input.pricesIncludeTax ? new Big(line.total).minus(tax) : line.subtotal;
     return {
+      ...line,
       subtotal: toAmountString(subtotal, currency),
       tax,
       total: toAmountString(sumDecimals([subtotal, tax]), currency)

@@ -66,8 +66,7 @@ function buildDraft({ member, now }: Operation, input: DraftInput, contact: Cont
     issueDate,
     dueDate: resolveDueDate(input, issueDate, contact),
     returnsStock: isCreditNoteKind(input.kind) && input.returnsStock,
-    isOpeningBalance: input.isOpeningBalance ?? false,
-    lines: lines.map((line, index) => ({ ...line, ...totals.lines[index]! }))
+    isOpeningBalance: input.isOpeningBalance ?? false
   };
 }
 

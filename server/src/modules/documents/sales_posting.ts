@@ -6,7 +6,7 @@ import type { DocumentLine, PostedDocument } from "./document_schemas";
 import { updateLineProgress } from "./document_write_repository";
 import {
   advanceOrderLine,
-  averageCost,
+  calculateAverageCost,
   getCurrentCost,
   lockDocumentStock,
   moveSoldStock
@@ -56,7 +56,7 @@ async function moveInvoicedStock(operation: Operation, invoice: PostedDocument):
   const progress = moves.map(({ line, orderLine, qty, unitCost }) => ({
     lineNumber: line.lineNumber,
     movedQty: qty.toFixed(),
-    unitCost: averageCost([
+    unitCost: calculateAverageCost([
       { qty, unitCost },
       { qty: new Big(line.qty).minus(qty), unitCost: orderLine?.unitCost ?? unitCost }
     ])

@@ -44,7 +44,7 @@ export function getCurrentCost(stock: LockedStock, line: DocumentLine): string {
 }
 
 /** Returns the average unit cost of `parts`, weighted by quantity. */
-export function averageCost(parts: { qty: Big; unitCost: string }[]): string {
+export function calculateAverageCost(parts: { qty: Big; unitCost: string }[]): string {
   const totalQty = parts.reduce((sum, part) => sum.plus(part.qty), new Big(0));
   const totalCost = parts.reduce(
     (sum, part) => sum.plus(part.qty.times(part.unitCost)),
@@ -89,7 +89,7 @@ export function advanceOrderLine({ line, qty }: LineMove, unitCost: string): Lin
   return {
     lineNumber: line.lineNumber,
     movedQty: qty.plus(line.movedQty).toFixed(),
-    unitCost: averageCost([
+    unitCost: calculateAverageCost([
       { qty: new Big(line.movedQty), unitCost: line.unitCost },
       { qty, unitCost }
     ])
