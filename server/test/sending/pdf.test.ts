@@ -12,9 +12,6 @@ import { uploadPhoto } from "../support/media";
 import { createSendableDocument } from "../support/sending";
 import { context } from "../support/test_server";
 
-// PDF.js extends the global Iterator, which Node 20 lacks.
-globalThis.Iterator ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) };
-
 /** Returns the text of each page, with whitespace collapsed. */
 async function readPdfPages(content) {
   const { text } = await extractText(new Uint8Array(content));
