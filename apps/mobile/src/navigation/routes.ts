@@ -10,6 +10,7 @@ import { settingsRoutes } from "../features/settings/routes";
 import { teamRoutes } from "../features/team/routes";
 import { documentRoutes } from "../features/documents/routes";
 import { purchaseRoutes } from "../features/purchases/routes";
+import { sendingRoutes } from "../features/sending/routes";
 import { expenseRoutes } from "../features/expenses/routes";
 import { accountRoutes } from "../features/accounts/routes";
 import { reportRoutes } from "../features/reports/routes";
@@ -29,6 +30,7 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...teamRoutes,
   ...documentRoutes,
   ...purchaseRoutes,
+  ...sendingRoutes,
   ...expenseRoutes,
   ...accountRoutes,
   ...reportRoutes,

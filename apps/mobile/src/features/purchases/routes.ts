@@ -1,5 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { sendingRoutes } from "../sending/routes";
 import { PurchasesScreen } from "./screens/PurchasesScreen";
 import { ReceiveGoodsScreen } from "./screens/ReceiveGoodsScreen";
 import { ReorderScreen } from "./screens/ReorderScreen";
@@ -13,7 +12,6 @@ declare module "../../navigation/types" {
 }
 
 export const purchaseRoutes = {
-  ...sendingRoutes,
   Purchases: { path: "purchases", component: PurchasesScreen, access: "purchases.view" },
   Reorder: { path: "purchases/reorder", component: ReorderScreen, access: "purchases.manage" },
   ReceiveGoods: {
