@@ -93,7 +93,7 @@ test("a split payment gives change from its cash part", async ({ page }) => {
   ]);
 });
 
-test("an on-account sale shows in the customer's balance", async ({ page }) => {
+async function sellOnAccount(page) {
   const { business } = await openRegister(page);
   const customer = await business.owner.request("POST", `${business.path}/contacts`, {
     id: crypto.randomUUID(),
@@ -106,8 +106,20 @@ test("an on-account sale shows in the customer's balance", async ({ page }) => {
   await findButton(page, /Grace Hopper/).click();
   await findButton(page, /Add to Grace Hopper's balance/).click();
   await expect(findText(page, "Customer: Grace Hopper")).toBeVisible();
+  return { business, customer };
+}
+
+test("an on-account sale shows in the customer's balance", async ({ page }) => {
+  const { business, customer } = await sellOnAccount(page);
   await page.goto(`/contacts/${customer.id}`);
 
   await expect(findText(page, "Left to pay").locator("..")).toContainText("£12.00");
   await expectCleanLedger(business);
+});
+
+test("an on-account sale is shared as an invoice", async ({ page }) => {
+  await sellOnAccount(page);
+  const download = page.waitForEvent("download");
+  await findButton(page, "Share as an invoice").click();
+  expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
 });

@@ -1,4 +1,4 @@
-import { extractImages, extractText } from "unpdf";
+import { extractImages } from "unpdf";
 import { describe, expect, it } from "vitest";
 import { addTestLocation, addTestMember } from "../support/businesses";
 import {
@@ -9,14 +9,9 @@ import {
   postPayment
 } from "../support/documents";
 import { uploadPhoto } from "../support/media";
+import { readPdfPages } from "../support/pdf";
 import { createSendableDocument } from "../support/sending";
 import { context } from "../support/test_server";
-
-/** Returns the text of each page, with whitespace collapsed. */
-async function readPdfPages(content) {
-  const { text } = await extractText(new Uint8Array(content));
-  return text.map(page => page.replace(/\s+/g, " "));
-}
 
 async function downloadPdf(business, document) {
   const request = business.owner.client.get(`${getDocumentPath(business, document)}/pdf`);

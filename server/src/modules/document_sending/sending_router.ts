@@ -2,6 +2,7 @@ import { documentDateSchema, documentEmailInputSchema, type DocumentSide } from 
 import { z } from "zod";
 import { defineRoute, type Route } from "../../http/route";
 import { OPERATION_NAMES } from "../documents/document_router";
+import { getSaleInvoicePdf } from "./sale_invoice_service";
 import { sendingStateSchema } from "./sending_schemas";
 import {
   createLink,
@@ -11,6 +12,19 @@ import {
   revokeLink
 } from "./sending_service";
 import { getStatementPdf } from "./statement_pdf_service";
+
+export const saleInvoiceRoute = defineRoute({
+  method: "get",
+  path: "/businesses/{businessId}/sales/{saleId}/invoice",
+  operationId: "downloadSaleInvoicePdf",
+  summary: "Render a POS sale to a customer as an invoice, which posts nothing",
+  access: "pos.sell",
+  downloadType: "application/pdf",
+  async handle({ context, member, params, response }) {
+    const file = await getSaleInvoicePdf(context, member, params.saleId);
+    response.attachment(file.filename).send(file.content);
+  }
+});
 
 export function createSendingRoutes(side: DocumentSide): Route[] {
   const name = OPERATION_NAMES[side];

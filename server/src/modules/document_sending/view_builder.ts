@@ -1,8 +1,8 @@
 import { isPayableKind, sumDecimals, type DocumentKind } from "@tradehall/shared";
 import Big from "big.js";
 import type { Business } from "../businesses/business_schemas";
-import type { DocumentLine, StoredDocument } from "../documents/document_schemas";
 import type { DocumentView, LabelledValue, LineView } from "./document_view";
+import type { PrintableDocument, PrintableLine } from "./printable_document";
 import {
   buildParty,
   createMoneyFormatter,
@@ -15,7 +15,7 @@ import {
 
 export interface ViewSource {
   business: Business;
-  document: StoredDocument;
+  document: PrintableDocument;
   contact: Party;
   location: Party;
   /** The number of the document that this one was made from. */
@@ -56,13 +56,15 @@ function buildFacts({ document, sourceNumber }: ViewSource): LabelledValue[] {
 }
 
 function buildLine(
-  document: StoredDocument,
-  line: DocumentLine,
+  document: PrintableDocument,
+  line: PrintableLine,
   formatMoney: FormatDecimal
 ): LineView {
+  const discountAmount = new Big(line.discountAmount ?? 0);
   const details = [
     !new Big(line.unitsPerPack).eq(1) && `Pack of ${formatNumber(line.unitsPerPack)}`,
-    new Big(line.discountPct).gt(0) && `${formatNumber(line.discountPct)}% discount`
+    new Big(line.discountPct).gt(0) && `${formatNumber(line.discountPct)}% discount`,
+    discountAmount.gt(0) && `${formatMoney(discountAmount)} discount`
   ];
   return {
     description: line.description,
@@ -75,7 +77,7 @@ function buildLine(
 }
 
 function buildTaxRates(
-  lines: DocumentLine[],
+  lines: PrintableLine[],
   formatMoney: FormatDecimal
 ): DocumentView["taxRates"] {
   const rates = [...new Set(lines.map(line => new Big(line.taxRate).toFixed()))];
@@ -92,7 +94,7 @@ function buildTaxRates(
 }
 
 function buildTotals(
-  document: StoredDocument,
+  document: PrintableDocument,
   hasTax: boolean,
   formatMoney: FormatDecimal
 ): Pick<DocumentView, "subtotals" | "finalTotal"> {

@@ -18,6 +18,7 @@ import { describeProblem } from "../../../i18n/describeError";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../../services/account";
 import { useWorkspace } from "../../business/workspace";
+import { ShareSaleInvoiceButton } from "../../sending/components/ShareSaleInvoiceButton";
 import { ReceiptActions } from "../components/ReceiptActions";
 import { ReceiptCard } from "../components/ReceiptCard";
 import { SyncBadge, RefundBadge } from "../components/SaleBadges";
@@ -105,6 +106,9 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
                 </>
               )}
               <ReceiptActions receipt={receipt} />
+              {!queuedSale && !receipt.isHeld && receipt.contactId && (
+                <ShareSaleInvoiceButton saleId={saleId} saleNumber={receipt.number} />
+              )}
             </Card>
             <ReceiptCard receipt={receipt} />
           </ScrollContent>
