@@ -21,11 +21,9 @@ export const roleInputSchema = z.object({
   name: createTextSchema(40).min(1),
   permissions: z
     .array(
-      z
-        .enum(PERMISSIONS)
-        .refine(permission => CUSTOM_ROLE_PERMISSIONS.includes(permission), {
-          message: "expected a permission that is not reserved for owners"
-        })
+      z.enum(PERMISSIONS).refine(permission => CUSTOM_ROLE_PERMISSIONS.includes(permission), {
+        message: "expected a permission that is not reserved for owners"
+      })
     )
     .min(1)
     .max(CUSTOM_ROLE_PERMISSIONS.length)
