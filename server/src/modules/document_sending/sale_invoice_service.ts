@@ -6,8 +6,8 @@ import type { MailAttachment } from "../../mail/mailer";
 import type { Business, Member } from "../businesses/business_schemas";
 import { findContact } from "../contacts/contact_service";
 import { toBusinessDate } from "../documents/document_dates";
-import { selectOpenItems } from "../documents/payment_repository";
 import type { OpenItem } from "../documents/payment_schemas";
+import { findOpenItem } from "../documents/payment_service";
 import { getSale } from "../pos/sale_history_service";
 import type { Sale } from "../pos/sale_schemas";
 import type { PrintableDocument } from "./printable_document";
@@ -69,8 +69,7 @@ export async function getSaleInvoicePdf(
     `invoice of saleId ${saleId}`
   );
   const contact = await findContact(pool, business.id, contactId);
-  const scope = { side: "sales", contactId, locationId } as const;
-  const [openItem] = await selectOpenItems(pool, scope, [saleId], 1);
+  const openItem = await findOpenItem(pool, { side: "sales", contactId, locationId }, saleId);
   return createPdfFile(
     buildDocumentView({
       business,

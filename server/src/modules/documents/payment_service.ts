@@ -33,7 +33,7 @@ import {
   selectPayment,
   updatePaymentReversed
 } from "./payment_repository";
-import type { AccountScope, OpenAccount, Payment } from "./payment_schemas";
+import type { AccountScope, OpenAccount, OpenItem, Payment } from "./payment_schemas";
 
 export async function getOpenAccount(
   context: ServerContext,
@@ -46,6 +46,16 @@ export async function getOpenAccount(
     items: await selectOpenItems(context.pool, scope, null, MAX_ALLOCATION_COUNT),
     credit: toAmountString(await selectCredit(context.pool, scope), member.business.currency)
   };
+}
+
+/** Returns undefined when nothing is owed for `itemId`. */
+export async function findOpenItem(
+  database: Database,
+  scope: AccountScope,
+  itemId: string
+): Promise<OpenItem | undefined> {
+  const [item] = await selectOpenItems(database, scope, [itemId], 1);
+  return item;
 }
 
 export async function getPayment(
