@@ -1,14 +1,13 @@
 import { sumDecimals, type DeliveryInput } from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
-import type { Transaction } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import type { Member } from "../businesses/business_schemas";
-import { assertActive, lockMemberDocument, runOperation } from "./document_access";
-import { selectDeliveries } from "./document_read_repository";
+import { lockMemberDocument, runOperation } from "./document_access";
 import type { StoredDocument } from "./document_schemas";
-import { insertDelivery, updateLineProgress, type LineProgress } from "./document_write_repository";
+import { updateLineProgress } from "./document_write_repository";
 import { markAccepted } from "./issue_service";
+import { recordFulfilment } from "./order_fulfilment";
 import {
   advanceOrderLine,
   getCurrentCost,
@@ -16,15 +15,6 @@ import {
   moveSoldStock,
   type LineMove
 } from "./sales_stock";
-
-/** Stores the quantities delivered or received so far. The caller holds the document's lock. */
-export function setMovedQuantities(
-  transaction: Transaction,
-  documentId: string,
-  lines: LineProgress[]
-): Promise<void> {
-  return updateLineProgress(transaction, documentId, lines);
-}
 
 function buildMoves(order: StoredDocument, input: DeliveryInput): LineMove[] {
   if (
@@ -61,12 +51,8 @@ export function deliverOrder(
   return runOperation(context, member, async operation => {
     const { transaction, now } = operation;
     const order = await lockMemberDocument(operation, { side: "sales", id: orderId });
-    if ((await selectDeliveries(transaction, orderId)).some(({ id }) => id === input.id)) return;
-    assertActive(order);
-    const moves = buildMoves(order, input);
-    if (!(await insertDelivery(transaction, member.business.id, orderId, input, now))) {
-      throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another order's delivery`);
-    }
+    const moves = await recordFulfilment(operation, order, input, buildMoves);
+    if (!moves) return;
     const stock = await lockDocumentStock(operation, order);
     await moveSoldStock(operation, stock, order, {
       direction: "out",
@@ -76,7 +62,7 @@ export function deliverOrder(
       moves
     });
     const progress = moves.map(move => advanceOrderLine(move, getCurrentCost(stock, move.line)));
-    await setMovedQuantities(transaction, orderId, progress);
+    await updateLineProgress(transaction, orderId, progress);
     await markAccepted(transaction, order);
   });
 }

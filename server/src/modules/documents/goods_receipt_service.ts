@@ -5,11 +5,11 @@ import { ApiError } from "../../http/api_error";
 import { recordActivity } from "../activity/activity_service";
 import type { Member } from "../businesses/business_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
-import { assertActive, lockMemberDocument, runOperation, type Operation } from "./document_access";
-import { selectDeliveries } from "./document_read_repository";
+import { lockMemberDocument, runOperation, type Operation } from "./document_access";
 import type { StoredDocument } from "./document_schemas";
-import { insertDelivery, updateLineProgress } from "./document_write_repository";
+import { updateLineProgress } from "./document_write_repository";
 import { markAccepted } from "./issue_service";
+import { recordFulfilment } from "./order_fulfilment";
 import { calculateAccrualChange, getOrderUnitCost, movePurchasedStock } from "./purchase_stock";
 import { lockDocumentStock, type LineMove } from "./sales_stock";
 
@@ -83,19 +83,15 @@ export function receiveGoods(
   return runOperation(context, member, async operation => {
     const { transaction, now } = operation;
     const order = await lockMemberDocument(operation, { side: "purchases", id: orderId });
-    if ((await selectDeliveries(transaction, orderId)).some(({ id }) => id === input.id)) return;
-    assertActive(order);
-    const moves = buildReceiptMoves(order, input);
-    if (!(await insertDelivery(transaction, member.business.id, orderId, input, now))) {
-      throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another order's receipt`);
-    }
+    const moves = await recordFulfilment(operation, order, input, buildReceiptMoves);
+    if (!moves) return;
     await postReceipt(operation, order, input.id, moves);
     await markAccepted(transaction, order);
     await recordActivity(transaction, member, {
       kind: "goodsReceived",
       subjectId: orderId,
       locationId: order.locationId,
-      parameters: { number: order.number },
+      parameters: { number: order.number ?? "" },
       occurredAt: now
     });
   });
