@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { purgeDueAccounts } from "../../src/modules/account/account_service";
-import { USER_DATA_RULES } from "../../src/modules/account/user_data_rules";
+import { USER_DATA_RULES } from "../../src/modules/account/user_data_repository";
 import { deleteUnusedMedia } from "../../src/modules/uploads/media_service";
 import { addTestMember, buildBusinessInput, createTestBusiness } from "../support/businesses";
 import { uploadPhoto } from "../support/media";

@@ -5,7 +5,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import { USER_DATA_RULES } from "./user_data_rules";
+import { USER_DATA_RULES } from "./user_data_repository";
 
 export async function selectDueUserIds(database: Database, cutoff: Date): Promise<string[]> {
   const rows = await queryRows<{ id: string }>(
