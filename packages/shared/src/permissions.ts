@@ -4,6 +4,8 @@ export const PERMISSIONS = [
   "business.own",
   "business.manage",
   "business.viewActivity",
+  "business.post",
+  "business.chat",
   "team.view",
   "team.manage",
   "products.view",

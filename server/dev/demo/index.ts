@@ -11,6 +11,10 @@ import type { DemoData } from "./demo_data";
 import { createDemoPeople } from "./people";
 import { createDemoProducts, DAIRY_PRODUCTS, GROCERY_PRODUCTS } from "./products";
 import { createDemoSales } from "./sales";
+import { createDemoSocial } from "./social";
+import { createDemoChat } from "./chat";
+import { createDemoCalls } from "./calls";
+import { createDemoHr } from "./hr";
 
 /** Fills a database that has no users, through the services that the routes call. */
 export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
@@ -34,4 +38,8 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoDocuments(context, demo);
   await createDemoPurchases(context, demo);
   await createDemoFinances(context, demo);
+  await createDemoSocial(context, demo);
+  await createDemoChat(context, demo);
+  await createDemoCalls(context, demo);
+  await createDemoHr(context, demo);
 }

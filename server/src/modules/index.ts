@@ -20,6 +20,13 @@ import type { ServerModule } from "./server_module";
 import { uploadsModule } from "./uploads/uploads_module";
 import { usersModule } from "./users/users_module";
 import { workspaceModule } from "./workspace/workspace_module";
+import { socialModule } from "./social/social_module";
+import { feedModule } from "./feed/feed_module";
+import { chatModule } from "./chat/chat_module";
+import { callsModule } from "./calls/calls_module";
+import { hrModule } from "./hr/hr_module";
+import { payrollModule } from "./payroll/payroll_module";
+import { moderationModule } from "./moderation/moderation_module";
 
 const MODULES: ServerModule[] = [
   uploadsModule,
@@ -39,6 +46,13 @@ const MODULES: ServerModule[] = [
   purchasingModule,
   documentSendingModule,
   expensesModule,
+  socialModule,
+  feedModule,
+  chatModule,
+  callsModule,
+  hrModule,
+  payrollModule,
+  moderationModule,
   reportsModule,
   workspaceModule,
   accountModule,

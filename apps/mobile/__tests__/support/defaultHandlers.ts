@@ -1,9 +1,15 @@
 import { buildMember, buildPage, buildUser, BUSINESS_PATH } from "./fixtures";
 import { buildProduct } from "./productFixtures";
+import { buildSocialDefaultHandlers } from "../social/defaultHandlers";
+import { buildChatDefaultHandlers } from "../chat/defaultHandlers";
+import { buildHrDefaultHandlers } from "../hr/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
 export function buildDefaultHandlers() {
   return {
+    ...buildSocialDefaultHandlers(),
+    ...buildChatDefaultHandlers(),
+    ...buildHrDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],
     "GET /me/notifications/unread-count": { unreadCount: 0 },

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { openIdleSocket } from "./fakeSocket";
 
 export function createMemoryStorage() {
   const values = new Map();
@@ -48,6 +49,7 @@ export function createFakeServices(apiUrl, overrides = {}) {
       compressFile: async file => file,
       createUploadBody: async () => new FormData()
     },
+    openSocket: openIdleSocket,
     openStorage: id => storages.get(id) ?? storages.set(id, createMemoryStorage()).get(id),
     tokenStorage: {
       readSecret: async () => secret,

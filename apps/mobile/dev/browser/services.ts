@@ -4,6 +4,7 @@ import { browserDatePicker } from "./datePicker";
 import { browserMediaServices } from "./media";
 import { browserScanner } from "./scanner";
 import { browserPrinter } from "./printer";
+import { openBrowserSocket } from "./socket";
 import { browserTokenStorage, openBrowserStorage } from "./storage";
 
 export function createBrowserServices(apiUrl: string): PlatformServices {
@@ -21,6 +22,7 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     },
     haptics: { playFeedback: () => undefined },
     media: browserMediaServices,
+    openSocket: openBrowserSocket,
     openStorage: openBrowserStorage,
     scanner: browserScanner,
     printer: browserPrinter,

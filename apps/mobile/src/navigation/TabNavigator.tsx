@@ -3,6 +3,8 @@ import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/ui";
+import { ChatListScreen } from "../features/chat/screens/ChatListScreen";
+import { DiscoverScreen } from "../features/discover/screens/DiscoverScreen";
 import { FeedScreen } from "../features/feed/screens/FeedScreen";
 import { ProfileScreen } from "../features/profile/screens/ProfileScreen";
 import { WorkspaceScreen } from "../features/workspace/screens/WorkspaceScreen";
@@ -27,6 +29,20 @@ export const TABS: TabDefinition[] = [
     component: FeedScreen,
     icon: "home-variant-outline",
     activeIcon: "home-variant"
+  },
+  {
+    name: "Chats",
+    path: "chats",
+    component: ChatListScreen,
+    icon: "message-text-outline",
+    activeIcon: "message-text"
+  },
+  {
+    name: "Discover",
+    path: "discover",
+    component: DiscoverScreen,
+    icon: "compass-outline",
+    activeIcon: "compass"
   },
   {
     name: "Workspace",

@@ -16,6 +16,12 @@ import { accountRoutes } from "../features/accounts/routes";
 import { reportRoutes } from "../features/reports/routes";
 import { NotFoundScreen } from "./NotFoundScreen";
 import type { RouteDefinition, RouteName } from "./types";
+import { socialRoutes } from "../features/social/routes";
+import { feedRoutes } from "../features/feed/routes";
+import { chatRoutes } from "../features/chat/routes";
+import { callsRoutes } from "../features/calls/routes";
+import { hrRoutes } from "../features/hr/routes";
+import { payrollRoutes } from "../features/payroll/routes";
 
 export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Name> } = {
   ...businessRoutes,
@@ -34,5 +40,11 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...expenseRoutes,
   ...accountRoutes,
   ...reportRoutes,
+  ...socialRoutes,
+  ...feedRoutes,
+  ...chatRoutes,
+  ...callsRoutes,
+  ...hrRoutes,
+  ...payrollRoutes,
   NotFound: { path: "*", component: NotFoundScreen }
 };

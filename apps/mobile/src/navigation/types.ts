@@ -3,7 +3,13 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Permission } from "@tradehall/shared";
 import type { ComponentType } from "react";
 
-export type TabParams = { Feed: undefined; Workspace: undefined; Profile: undefined };
+export type TabParams = {
+  Feed: undefined;
+  Chats: undefined;
+  Discover: undefined;
+  Workspace: undefined;
+  Profile: undefined;
+};
 
 /** The parameters of every stack route. Each feature's routes.ts adds its own by merging. */
 export interface RouteParams {

@@ -7,6 +7,7 @@ import type { MediaServices } from "./media";
 import type { PushService } from "./push";
 import type { Scanner } from "./scanner";
 import type { Printer } from "./printer";
+import type { OpenSocket } from "./socket";
 import type { OpenStorage, TokenStorage } from "./storage";
 
 /** Every native capability that the app uses. An entry point passes the implementations in. */
@@ -18,6 +19,7 @@ export interface PlatformServices {
   device: Device;
   haptics: Haptics;
   media: MediaServices;
+  openSocket: OpenSocket;
   openStorage: OpenStorage;
   pushService?: PushService;
   scanner: Scanner;

@@ -10,6 +10,10 @@ import { INVENTORY_ERRORS } from "./inventory";
 import { MEDIA_ERRORS } from "./media";
 import { POS_ERRORS } from "./pos";
 import { PRODUCT_ERRORS } from "./product";
+import { SOCIAL_ERRORS } from "./social";
+import { CHAT_ERRORS } from "./chat";
+import { CALLS_ERRORS } from "./calls";
+import { HR_ERRORS } from "./hr";
 
 /** Every error code of the API, with its HTTP status. The app translates each code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
@@ -22,6 +26,10 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...PURCHASE_ERRORS,
   ...IMPORT_ERRORS,
   ...INVENTORY_ERRORS,
+  ...SOCIAL_ERRORS,
+  ...CHAT_ERRORS,
+  ...CALLS_ERRORS,
+  ...HR_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,
   ...PRODUCT_ERRORS

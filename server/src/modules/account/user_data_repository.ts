@@ -1,14 +1,15 @@
-/** What a purge and a data export do with one foreign key to `users`. In each statement, $1 is the user's id. */
-interface UserDataRule {
-  reference: `${string}.${string}`;
-  /** Null keeps the rows, which then refer to the anonymised user. */
-  purgeStatement: string | null;
-  /** Null leaves the rows out of the export. */
-  export: { name: string; query: string } | null;
-}
+import type { UserDataRule } from "./user_data_rule";
+import { SOCIAL_DATA_RULES } from "./social_data_repository";
+import { CHAT_DATA_RULES } from "./chat_data_repository";
+import { CALLS_DATA_RULES } from "./calls_data_repository";
+import { HR_DATA_RULES } from "./hr_data_repository";
 
 /** A test compares this list with the database's foreign keys. The statements run in this order. */
 export const USER_DATA_RULES: UserDataRule[] = [
+  ...SOCIAL_DATA_RULES,
+  ...CHAT_DATA_RULES,
+  ...CALLS_DATA_RULES,
+  ...HR_DATA_RULES,
   {
     reference: "media.owner_id",
     // The hourly media job deletes unattached files. Those attached to business records stay.

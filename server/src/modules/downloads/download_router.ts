@@ -34,7 +34,7 @@ export const downloadRoutes = [
     access: "signedIn",
     response: mediaSchema,
     handle: async ({ context, caller, params }) =>
-      toMedia(context, await getReadableMedia(context.pool, caller.userId, params.mediaId))
+      toMedia(context, await getReadableMedia(context, caller.userId, params.mediaId))
   }),
   defineRoute({
     method: "get",
@@ -64,7 +64,7 @@ export const downloadRoutes = [
     access: "signedIn",
     downloadType: "*/*",
     async handle({ context, caller, params, response }) {
-      const media = await getReadableMedia(context.pool, caller.userId, params.mediaId);
+      const media = await getReadableMedia(context, caller.userId, params.mediaId);
       await sendMedia(context, response.attachment(media.fileName), media, "original");
     }
   })

@@ -1,31 +1,33 @@
 import { hasPermission } from "@tradehall/shared";
-import type { Database } from "../../db/query";
+import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
 import { findMember, hasLocationAccess } from "../businesses/access_service";
-import type { AttachmentKind, MediaRecord } from "../uploads/media_schemas";
+import { canReadChatFile } from "../chat/chat_file_access";
+import { canReadPostFile } from "../feed/post_file_access";
+import type { AttachedMedia, AttachmentKind, MediaRecord } from "../uploads/media_schemas";
 import { getMediaRecord } from "../uploads/media_service";
 import { selectExpenseScope, selectProductBusinessId } from "./download_repository";
 
-type ReadCheck = (database: Database, userId: string, attachedId: string) => Promise<boolean>;
+type ReadCheck = (context: ServerContext, userId: string, media: AttachedMedia) => Promise<boolean>;
 
 async function canReadProduct(
-  database: Database,
+  { pool }: ServerContext,
   userId: string,
-  productId: string
+  { attachedId: productId }: AttachedMedia
 ): Promise<boolean> {
-  const businessId = await selectProductBusinessId(database, productId);
-  const member = businessId ? await findMember(database, businessId, userId) : null;
+  const businessId = await selectProductBusinessId(pool, productId);
+  const member = businessId ? await findMember(pool, businessId, userId) : null;
   return member?.status === "active" && hasPermission(member, "products.view");
 }
 
 async function canReadExpense(
-  database: Database,
+  { pool }: ServerContext,
   userId: string,
-  expenseId: string
+  { attachedId: expenseId }: AttachedMedia
 ): Promise<boolean> {
-  const expense = await selectExpenseScope(database, expenseId);
+  const expense = await selectExpenseScope(pool, expenseId);
   if (!expense) return false;
-  const member = await findMember(database, expense.businessId, userId);
+  const member = await findMember(pool, expense.businessId, userId);
   return (
     member?.status === "active" &&
     hasPermission(member, "expenses.manage") &&
@@ -38,20 +40,26 @@ const READ_CHECKS: Record<AttachmentKind, ReadCheck> = {
   avatar: async () => true,
   businessLogo: async () => true,
   product: canReadProduct,
-  expense: canReadExpense
+  expense: canReadExpense,
+  post: canReadPostFile,
+  message: canReadChatFile,
+  conversation: canReadChatFile
 };
+
+function isAttached(media: MediaRecord): media is AttachedMedia {
+  return media.attachedId !== null;
+}
 
 /** A file is readable by whoever may read what it is attached to, and until then by its owner. */
 export async function getReadableMedia(
-  database: Database,
+  context: ServerContext,
   userId: string,
   mediaId: string
 ): Promise<MediaRecord> {
-  const media = await getMediaRecord(database, mediaId);
-  const isReadable =
-    media.attachedKind && media.attachedId
-      ? await READ_CHECKS[media.attachedKind](database, userId, media.attachedId)
-      : media.ownerId === userId;
+  const media = await getMediaRecord(context.pool, mediaId);
+  const isReadable = isAttached(media)
+    ? await READ_CHECKS[media.attachedKind](context, userId, media)
+    : media.ownerId === userId;
   // An unreadable file is reported as missing, so that its existence stays private.
   return requireRecord(isReadable ? media : null, `mediaId ${mediaId}`);
 }

@@ -1,12 +1,11 @@
 import {
   executeStatement,
-  queryOptionalRow,
   queryRow,
   queryRows,
   type Database,
   type Transaction
 } from "../../db/query";
-import type { Attachment, MediaRecord } from "./media_schemas";
+import type { Attachment, MediaKind, MediaRecord } from "./media_schemas";
 
 export async function insertMedia(
   transaction: Transaction,
@@ -32,12 +31,12 @@ export async function insertMedia(
   );
 }
 
-export function selectMedia(database: Database, mediaId: string): Promise<MediaRecord | null> {
-  return queryOptionalRow(
+export function selectMedia(database: Database, mediaIds: string[]): Promise<MediaRecord[]> {
+  return queryRows(
     database,
     `SELECT id, owner_id, kind, mime, file_name, size_bytes, width, height, duration_ms, attached_kind, attached_id
-     FROM media WHERE id = $1`,
-    [mediaId]
+     FROM media WHERE id = ANY($1)`,
+    [mediaIds]
   );
 }
 
@@ -83,18 +82,19 @@ export async function clearOtherAttachments(
   );
 }
 
-/** Returns the number of images that have this attachment afterwards. */
-export function updateImageAttachments(
+/** Returns the number of files that have this attachment afterwards. */
+export function updateAttachments(
   transaction: Transaction,
   attachment: Attachment,
   mediaIds: string[],
-  ownerId: string
+  ownerId: string,
+  kinds: readonly MediaKind[]
 ): Promise<number> {
   return executeStatement(
     transaction,
     `UPDATE media SET attached_kind = $1, attached_id = $2
-     WHERE id = ANY($3) AND kind = 'image'
+     WHERE id = ANY($3) AND kind = ANY($5)
        AND ((owner_id = $4 AND attached_id IS NULL) OR (attached_kind = $1 AND attached_id = $2))`,
-    [attachment.kind, attachment.id, mediaIds, ownerId]
+    [attachment.kind, attachment.id, mediaIds, ownerId, kinds]
   );
 }

@@ -3,7 +3,8 @@ import { z } from "zod";
 export const mediaVariantSchema = z.enum(["original", "thumbnail"]);
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
-export type AttachmentKind = "avatar" | "businessLogo" | "product" | "expense";
+export type AttachmentKind =
+  "avatar" | "businessLogo" | "product" | "expense" | "post" | "message" | "conversation";
 
 /** What a file is attached to decides who may read it. */
 export interface Attachment {
@@ -27,8 +28,12 @@ export const mediaSchema = z
   .meta({ id: "Media" });
 export type Media = z.infer<typeof mediaSchema>;
 
+export type MediaKind = Media["kind"];
+
 export interface MediaRecord extends Omit<Media, "url" | "thumbnailUrl"> {
   ownerId: string;
   attachedKind: AttachmentKind | null;
   attachedId: string | null;
 }
+
+export type AttachedMedia = MediaRecord & { attachedKind: AttachmentKind; attachedId: string };

@@ -19,12 +19,13 @@ import {
   insertMedia,
   selectMedia,
   selectStoredByteCount,
-  updateImageAttachments
+  updateAttachments
 } from "./media_repository";
 import {
   mediaVariantSchema,
   type Attachment,
   type Media,
+  type MediaKind,
   type MediaRecord,
   type MediaVariant
 } from "./media_schemas";
@@ -105,24 +106,45 @@ export async function createMedia(
 }
 
 /** Makes `mediaIds` the attachment's only files. Each new one must be an unused upload of `userId`. */
-export async function setAttachedImages(
+export async function setAttachedFiles(
+  transaction: Transaction,
+  attachment: Attachment,
+  mediaIds: string[],
+  userId: string,
+  kinds: readonly MediaKind[]
+): Promise<void> {
+  await clearOtherAttachments(transaction, attachment, mediaIds);
+  const attachedCount = await updateAttachments(transaction, attachment, mediaIds, userId, kinds);
+  if (attachedCount !== mediaIds.length) {
+    throw new ApiError(
+      "MEDIA_UNAVAILABLE",
+      `mediaIds ${mediaIds.join(", ")} are not all unattached ${kinds.join(" or ")} files of userId ${userId}`
+    );
+  }
+}
+
+export function setAttachedImages(
   transaction: Transaction,
   attachment: Attachment,
   mediaIds: string[],
   userId: string
 ): Promise<void> {
-  await clearOtherAttachments(transaction, attachment, mediaIds);
-  const attachedCount = await updateImageAttachments(transaction, attachment, mediaIds, userId);
-  if (attachedCount !== mediaIds.length) {
-    throw new ApiError(
-      "MEDIA_UNAVAILABLE",
-      `mediaIds ${mediaIds.join(", ")} are not all unattached images of userId ${userId}`
-    );
-  }
+  return setAttachedFiles(transaction, attachment, mediaIds, userId, ["image"]);
 }
 
 export async function getMediaRecord(database: Database, mediaId: string): Promise<MediaRecord> {
-  return requireRecord(await selectMedia(database, mediaId), `mediaId ${mediaId}`);
+  const [record] = await selectMedia(database, [mediaId]);
+  return requireRecord(record ?? null, `mediaId ${mediaId}`);
+}
+
+/** Loads the files in one query. Call it only for a user who may read them. */
+export async function loadMediaById(
+  context: ServerContext,
+  mediaIds: string[],
+  database: Database = context.pool
+): Promise<Map<string, Media>> {
+  const records = mediaIds.length > 0 ? await selectMedia(database, mediaIds) : [];
+  return new Map(records.map(record => [record.id, toMedia(context, record)]));
 }
 
 export function readMediaContent(

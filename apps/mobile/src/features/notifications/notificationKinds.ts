@@ -1,17 +1,9 @@
 import type { NotificationKind } from "@tradehall/shared";
-import type { IconName } from "../../components/ui";
-import type { useStackNavigation } from "../../navigation/hooks";
-import type { Tone } from "../../styles/theme";
-
-type Navigation = ReturnType<typeof useStackNavigation>;
-
-interface NotificationKindDefinition {
-  icon: IconName;
-  tone: Tone;
-  /** The subject is a business screen, so that business is selected first. */
-  requiresMembership: boolean;
-  openSubject(navigation: Navigation, subjectId: string): void;
-}
+import type { Navigation, NotificationKindDefinition } from "./notificationKindDefinition";
+import { SOCIAL_NOTIFICATIONS } from "../social/notificationKinds";
+import { CHAT_NOTIFICATIONS } from "../chat/notificationKinds";
+import { CALLS_NOTIFICATIONS } from "../calls/notificationKinds";
+import { HR_NOTIFICATIONS } from "../hr/notificationKinds";
 
 function openWorkspace(navigation: Navigation): void {
   navigation.popTo("Tabs", { screen: "Workspace" });
@@ -26,6 +18,10 @@ function openSaleReview(navigation: Navigation, saleId: string): void {
 }
 
 export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, NotificationKindDefinition> = {
+  ...SOCIAL_NOTIFICATIONS,
+  ...CHAT_NOTIFICATIONS,
+  ...CALLS_NOTIFICATIONS,
+  ...HR_NOTIFICATIONS,
   invitationReceived: {
     icon: "email-open-outline",
     tone: "violet",

@@ -5,6 +5,7 @@ import { FINANCE_TOOLS } from "../expenses/workspaceEntries";
 import { POS_TOOLS } from "../pos/workspaceEntries";
 import { PRODUCT_TOOLS } from "../products/workspaceEntries";
 import { TEAM_TOOLS } from "../team/workspaceEntries";
+import { HR_TOOLS } from "../hr/workspaceEntries";
 
 export const TOOLS: Tool[] = [
   ...POS_TOOLS,
@@ -12,5 +13,6 @@ export const TOOLS: Tool[] = [
   ...PRODUCT_TOOLS,
   ...PURCHASE_TOOLS,
   ...FINANCE_TOOLS,
+  ...HR_TOOLS,
   ...TEAM_TOOLS
 ];

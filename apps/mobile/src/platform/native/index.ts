@@ -8,6 +8,7 @@ import { nativeHaptics } from "./haptics";
 import { nativeMediaServices } from "./media";
 import { nativeScanner } from "./scanner";
 import { nativePrinter } from "./printer";
+import { openNativeSocket } from "./socket";
 import { keychainTokenStorage, openMmkvStorage } from "./storage";
 
 export function getBuildSetting(name: string, defaultValue?: string): string {
@@ -26,6 +27,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     device: getNativeDevice(),
     haptics: nativeHaptics,
     media: nativeMediaServices,
+    openSocket: openNativeSocket,
     openStorage: openMmkvStorage,
     scanner: nativeScanner,
     printer: nativePrinter,

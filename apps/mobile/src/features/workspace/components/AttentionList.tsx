@@ -4,12 +4,14 @@ import { IconTile, ListRow, RowGroup, Section } from "../../../components/ui";
 import { useDocumentAttentionItems } from "../../documents/workspaceEntries";
 import { usePosAttentionItems } from "../../pos/workspaceEntries";
 import { useProductAttentionItems } from "../../products/workspaceEntries";
+import { useHrAttentionItems } from "../../hr/workspaceEntries";
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
   const items = [
     ...usePosAttentionItems(),
     ...useDocumentAttentionItems(),
+    ...useHrAttentionItems(),
     ...useProductAttentionItems()
   ].filter(item => item.count > 0);
   if (items.length === 0) return null;

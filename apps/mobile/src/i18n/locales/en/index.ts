@@ -1,3 +1,4 @@
+import type { NotificationKind } from "@tradehall/shared";
 import type { RequestErrorCode } from "../../../services/api/requestError";
 import auth from "./auth.json";
 import business from "./business.json";
@@ -21,6 +22,12 @@ import purchases from "./purchases.json";
 import reports from "./reports.json";
 import sending from "./sending.json";
 import workspace from "./workspace.json";
+import social from "./social.json";
+import chat from "./chat.json";
+import calls from "./calls.json";
+import hr from "./hr.json";
+import payroll from "./payroll.json";
+import discover from "./discover.json";
 
 // Each feature translates its own error codes. A code without a translation does not compile.
 const errors = {
@@ -33,12 +40,30 @@ const errors = {
   ...purchases.errors,
   ...imports.errors,
   ...inventory.errors,
+  ...social.errors,
+  ...chat.errors,
+  ...calls.errors,
+  ...hr.errors,
   ...media.errors,
   ...pos.errors,
   ...products.errors
 } satisfies Record<RequestErrorCode, string>;
 
+const notificationKinds = {
+  ...notifications.kinds,
+  ...social.notificationKinds,
+  ...chat.notificationKinds,
+  ...calls.notificationKinds,
+  ...hr.notificationKinds
+} satisfies Record<NotificationKind, { text: string; label: string }>;
+
 export const en = {
+  discover,
+  payroll,
+  hr,
+  calls,
+  chat,
+  social,
   auth,
   business,
   common,
@@ -51,7 +76,7 @@ export const en = {
   products,
   profile,
   contacts,
-  notifications,
+  notifications: { ...notifications, kinds: notificationKinds },
   scanner,
   settings,
   team,

@@ -1,17 +1,3 @@
-export const NOTIFICATION_KINDS = [
-  "invitationReceived",
-  "invitationAccepted",
-  "invitationDeclined",
-  "accessChanged",
-  "ownershipReceived",
-  "membershipEnded",
-  "businessClosed",
-  "saleFlagged",
-  "saleHeld",
-  "quotationAccepted"
-] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
-
 export const ACTIVITY_CATEGORIES = ["team", "prices", "stock", "money", "settings"] as const;
 export type ActivityCategory = (typeof ACTIVITY_CATEGORIES)[number];
 

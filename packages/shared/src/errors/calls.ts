@@ -1,0 +1,1 @@
+export const CALLS_ERRORS = {} as const;

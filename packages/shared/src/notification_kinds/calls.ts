@@ -1,0 +1,1 @@
+export const CALLS_NOTIFICATION_KINDS = [] as const;

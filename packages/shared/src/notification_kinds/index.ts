@@ -1,0 +1,22 @@
+import { SOCIAL_NOTIFICATION_KINDS } from "./social";
+import { CHAT_NOTIFICATION_KINDS } from "./chat";
+import { CALLS_NOTIFICATION_KINDS } from "./calls";
+import { HR_NOTIFICATION_KINDS } from "./hr";
+
+export const NOTIFICATION_KINDS = [
+  "invitationReceived",
+  "invitationAccepted",
+  "invitationDeclined",
+  "accessChanged",
+  "ownershipReceived",
+  "membershipEnded",
+  "businessClosed",
+  "saleFlagged",
+  "saleHeld",
+  "quotationAccepted",
+  ...SOCIAL_NOTIFICATION_KINDS,
+  ...CHAT_NOTIFICATION_KINDS,
+  ...CALLS_NOTIFICATION_KINDS,
+  ...HR_NOTIFICATION_KINDS
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

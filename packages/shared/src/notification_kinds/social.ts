@@ -1,0 +1,1 @@
+export const SOCIAL_NOTIFICATION_KINDS = [] as const;
