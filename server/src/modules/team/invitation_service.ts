@@ -26,7 +26,7 @@ export function inviteMember(
 ): Promise<{ id: string }> {
   return runAdministration(context, member, "team.manage", async administration => {
     const { transaction, actor, businessId } = administration;
-    await getListedUser(transaction, input.userId);
+    await getListedUser(transaction, actor.userId, input.userId);
     const grant = await resolveGrant(administration, input);
     const existingMember = await findMember(transaction, businessId, input.userId);
     if (existingMember && existingMember.status !== "removed") {

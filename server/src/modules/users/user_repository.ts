@@ -45,31 +45,30 @@ export async function updateUserProfile(
   );
 }
 
-/** Selects the users whom others can find: those with a profile and no pending deletion. */
-const LISTED_USER_SELECT = `
-  SELECT id, name, headline, avatar_media_id FROM users
-  WHERE name <> '' AND deletion_requested_at IS NULL`;
+const LISTED_USER_SELECT = "SELECT id, name, headline, avatar_media_id FROM visible_users($1)";
 
 export function selectListedUser(
   database: Database,
+  viewerId: string,
   userId: string
 ): Promise<UserSummaryRecord | null> {
-  return queryOptionalRow(database, `${LISTED_USER_SELECT} AND id = $1`, [userId]);
+  return queryOptionalRow(database, `${LISTED_USER_SELECT} WHERE id = $2`, [viewerId, userId]);
 }
 
 export function selectMatchingUsers(
   database: Database,
+  viewerId: string,
   search: string,
   afterKey: [name: string, id: string] | null,
   rowLimit: number
 ): Promise<UserSummaryRecord[]> {
   return queryRows(
     database,
-    `${LISTED_USER_SELECT} AND (name ILIKE $1 OR email = lower($2))
-       AND ($3::text IS NULL OR (name, id) > ($3, $4::uuid))
+    `${LISTED_USER_SELECT} WHERE (name ILIKE $2 OR email = lower($3))
+       AND ($4::text IS NULL OR (name, id) > ($4, $5::uuid))
      ORDER BY name, id
-     LIMIT $5`,
-    [toContainsPattern(search), search, afterKey?.[0], afterKey?.[1], rowLimit]
+     LIMIT $6`,
+    [viewerId, toContainsPattern(search), search, afterKey?.[0], afterKey?.[1], rowLimit]
   );
 }
 

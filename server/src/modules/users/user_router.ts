@@ -32,7 +32,7 @@ export const userRoutes = [
     access: "signedIn",
     query: userSearchQuerySchema,
     response: createPageSchema(userSummarySchema),
-    handle: ({ context, query }) => searchUsers(context, query)
+    handle: ({ context, caller, query }) => searchUsers(context, caller.userId, query)
   }),
   defineRoute({
     method: "get",
@@ -41,6 +41,6 @@ export const userRoutes = [
     summary: "Get a user's name, headline and avatar",
     access: "signedIn",
     response: userSummarySchema,
-    handle: ({ context, params }) => getUserSummary(context, params.userId)
+    handle: ({ context, caller, params }) => getUserSummary(context, caller.userId, params.userId)
   })
 ];

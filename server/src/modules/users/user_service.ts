@@ -46,6 +46,7 @@ export async function updateProfile(
 
 export async function searchUsers(
   context: ServerContext,
+  viewerId: string,
   query: UserSearchQuery
 ): Promise<Page<UserSummary>> {
   if (query.search.length < MIN_USER_SEARCH_LENGTH) return { items: [], nextCursor: null };
@@ -53,25 +54,33 @@ export async function searchUsers(
     keySchema: z.tuple([nameSchema, z.uuid()]),
     getKey: user => [user.name, user.id],
     selectRows: (afterKey, rowLimit) =>
-      selectMatchingUsers(context.pool, query.search, afterKey, rowLimit)
+      selectMatchingUsers(context.pool, viewerId, query.search, afterKey, rowLimit)
   });
   return { ...page, items: page.items.map(user => toUserSummary(context, user)) };
 }
 
-function toUserSummary(context: ServerContext, user: UserSummaryRecord): UserSummary {
+export function toUserSummary<Row extends UserSummaryRecord>(
+  context: ServerContext,
+  user: Row
+): Row & UserSummary {
   return { ...user, avatarUrl: createThumbnailUrl(context, user.avatarMediaId) };
 }
 
-/** Throws NOT_FOUND for a user whom the search would not list. */
+/** Throws NOT_FOUND for a user who is suspended, being deleted, or blocked with `viewerId`. */
 export async function getListedUser(
   database: Database,
+  viewerId: string,
   userId: string
 ): Promise<UserSummaryRecord> {
-  return requireRecord(await selectListedUser(database, userId), `userId ${userId}`);
+  return requireRecord(await selectListedUser(database, viewerId, userId), `userId ${userId}`);
 }
 
-export async function getUserSummary(context: ServerContext, userId: string): Promise<UserSummary> {
-  return toUserSummary(context, await getListedUser(context.pool, userId));
+export async function getUserSummary(
+  context: ServerContext,
+  viewerId: string,
+  userId: string
+): Promise<UserSummary> {
+  return toUserSummary(context, await getListedUser(context.pool, viewerId, userId));
 }
 
 export function setDeletionRequestedAt(
