@@ -61,7 +61,6 @@ const NATIVE_ONLY_PACKAGES = [
   "expo-clipboard",
   "expo-crypto",
   "react-native-incall-manager",
-  "react-native-permissions",
   "react-native-video",
   "react-native-webrtc",
   "expo-localization",

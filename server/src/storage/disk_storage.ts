@@ -21,9 +21,9 @@ export function createDiskStorage(rootDirectory: string): FileStorage {
         await rm(temporaryPath, { force: true });
       }
     },
-    async readFile(key) {
+    async readFile(key, range) {
       const file = await open(getFilePath(key));
-      return file.createReadStream();
+      return file.createReadStream(range);
     },
     deleteFile: key => rm(getFilePath(key), { force: true })
   };

@@ -17,6 +17,7 @@ export function createFakeServices(apiUrl, overrides = {}) {
   const listeners = new Set();
   let isOnline = true;
   let secret = null;
+  const recorder = { startRecording: jest.fn(async () => true), stopRecording: jest.fn() };
 
   return {
     apiUrl,
@@ -47,8 +48,13 @@ export function createFakeServices(apiUrl, overrides = {}) {
       downloadFile: jest.fn(),
       openFile: jest.fn(),
       compressFile: async file => file,
+      extractPoster: async () => null,
       createUploadBody: async () => new FormData()
     },
+    clipboard: { copyText: jest.fn(async () => undefined) },
+    geolocation: { getPosition: jest.fn(async () => null) },
+    microphone: { recorder, useRecorder: () => recorder },
+    player: { PlayerView: jest.fn(() => null) },
     openSocket: openIdleSocket,
     openStorage: id => storages.get(id) ?? storages.set(id, createMemoryStorage()).get(id),
     tokenStorage: {

@@ -2,7 +2,7 @@ import type { LocalFile, MediaServices } from "../../src/platform/media";
 
 const ACCEPTED_TYPES = { photo: "image/*", video: "video/*", mixed: "image/*,video/*" };
 
-function toLocalFile(blob: Blob, name: string): LocalFile {
+export function toLocalFile(blob: Blob, name: string): LocalFile {
   return { uri: URL.createObjectURL(blob), name, type: blob.type, sizeBytes: blob.size };
 }
 
@@ -25,6 +25,17 @@ export const browserMediaServices: MediaServices = {
     });
   },
   compressFile: async file => file,
+  extractPoster: ({ uri }) =>
+    new Promise(resolve => {
+      const video = Object.assign(document.createElement("video"), { src: uri, currentTime: 0.01 });
+      video.onerror = () => resolve(null);
+      video.onseeked = () => {
+        const size = { width: video.videoWidth, height: video.videoHeight };
+        const canvas = Object.assign(document.createElement("canvas"), size);
+        canvas.getContext("2d")?.drawImage(video, 0, 0);
+        canvas.toBlob(blob => resolve(blob && toLocalFile(blob, "poster.jpg")), "image/jpeg");
+      };
+    }),
   async createUploadBody({ uri, name }) {
     const body = new FormData();
     body.append("file", await (await fetch(uri)).blob(), name);

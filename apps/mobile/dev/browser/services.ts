@@ -6,6 +6,9 @@ import { browserScanner } from "./scanner";
 import { browserPrinter } from "./printer";
 import { openBrowserSocket } from "./socket";
 import { browserTokenStorage, openBrowserStorage } from "./storage";
+import { browserGeolocation } from "./geolocation";
+import { browserMicrophone } from "./microphone";
+import { browserPlayer } from "./player";
 
 export function createBrowserServices(apiUrl: string): PlatformServices {
   return {
@@ -22,6 +25,10 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     },
     haptics: { playFeedback: () => undefined },
     media: browserMediaServices,
+    clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+    geolocation: browserGeolocation,
+    microphone: browserMicrophone,
+    player: browserPlayer,
     openSocket: openBrowserSocket,
     openStorage: openBrowserStorage,
     scanner: browserScanner,

@@ -30,6 +30,8 @@ export interface MediaServices {
   pickFiles(request: PickRequest): Promise<PickResult>;
   /** Returns a photo as JPEG, a video as MP4, and any other file unchanged. */
   compressFile(file: LocalFile): Promise<LocalFile>;
+  /** Returns a video's first frame as JPEG, or null if the device cannot decode it. */
+  extractPoster(video: LocalFile): Promise<LocalFile | null>;
   /** Returns a multipart body whose `file` part is `file`. */
   createUploadBody(file: LocalFile): Promise<FormData>;
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;

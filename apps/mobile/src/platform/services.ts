@@ -9,6 +9,10 @@ import type { Scanner } from "./scanner";
 import type { Printer } from "./printer";
 import type { OpenSocket } from "./socket";
 import type { OpenStorage, TokenStorage } from "./storage";
+import type { Clipboard } from "./clipboard";
+import type { Geolocation } from "./geolocation";
+import type { Microphone } from "./microphone";
+import type { Player } from "./player";
 
 /** Every native capability that the app uses. An entry point passes the implementations in. */
 export interface PlatformServices {
@@ -19,6 +23,10 @@ export interface PlatformServices {
   device: Device;
   haptics: Haptics;
   media: MediaServices;
+  clipboard: Clipboard;
+  geolocation: Geolocation;
+  microphone: Microphone;
+  player: Player;
   openSocket: OpenSocket;
   openStorage: OpenStorage;
   pushService?: PushService;

@@ -46,6 +46,16 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+/** Content over pictures, video and calls is dark whatever the user's appearance setting. */
+export function DarkTheme({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ThemeContext value={darkTheme}>
+      <StatusBar barStyle="light-content" />
+      {children}
+    </ThemeContext>
+  );
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

@@ -14,7 +14,12 @@ const lightColors = {
   primary: "#007A64",
   onPrimary: "#FFFFFF",
   danger: "#B3261E",
-  scrim: "rgba(0, 0, 0, 0.45)"
+  scrim: "rgba(0, 0, 0, 0.45)",
+  conversationBackground: "#EFEAE2",
+  sentMessageBackground: "#D9FDD3",
+  sentMessageTime: "#54656F",
+  mediaBackground: "#000000",
+  onMedia: "#FFFFFF"
 };
 
 export type ColorRole = keyof typeof lightColors;
@@ -52,7 +57,12 @@ export const darkTheme: Theme = {
     primary: "#21C7A0",
     onPrimary: "#06231D",
     danger: "#FF8A80",
-    scrim: "rgba(0, 0, 0, 0.6)"
+    scrim: "rgba(0, 0, 0, 0.6)",
+    conversationBackground: "#0B141A",
+    sentMessageBackground: "#005C4B",
+    sentMessageTime: "#B5D3CC",
+    mediaBackground: "#000000",
+    onMedia: "#FFFFFF"
   },
   tones: {
     green: { text: "#6FE3C6", tint: "#12403A" },

@@ -1,29 +1,10 @@
-import { pipeline } from "node:stream/promises";
-import type { Response } from "express";
 import { z } from "zod";
-import type { ServerContext } from "../../context";
 import { defineRoute } from "../../http/route";
 import { assertValidMediaLink } from "../uploads/media_link_service";
-import {
-  mediaSchema,
-  mediaVariantSchema,
-  type MediaRecord,
-  type MediaVariant
-} from "../uploads/media_schemas";
-import { getMediaRecord, readMediaContent, toMedia } from "../uploads/media_service";
+import { sendMedia } from "../uploads/media_response";
+import { mediaSchema, mediaVariantSchema } from "../uploads/media_schemas";
+import { getMediaRecord, toMedia } from "../uploads/media_service";
 import { getReadableMedia } from "./download_service";
-
-async function sendMedia(
-  context: ServerContext,
-  response: Response,
-  media: MediaRecord,
-  variant: MediaVariant
-): Promise<void> {
-  const content = await readMediaContent(context, media.id, variant);
-  // With helmet's nosniff header, the sandbox keeps a browser from running anything in the file.
-  response.type(media.mime).set("Content-Security-Policy", "sandbox; default-src 'none'");
-  await pipeline(content, response);
-}
 
 export const downloadRoutes = [
   defineRoute({
@@ -40,7 +21,7 @@ export const downloadRoutes = [
     method: "get",
     path: "/media/{mediaId}/{variant}",
     operationId: "downloadMedia",
-    summary: "Read an image or a recording through an expiring address",
+    summary: "Read an image or a recording through an expiring address, whole or by byte range",
     access: "linkToken",
     params: z.object({ variant: mediaVariantSchema }),
     query: z.object({ expires: z.coerce.number().int(), signature: z.string().max(100) }),

@@ -10,7 +10,7 @@ import {
   Mp4OutputFormat,
   Output
 } from "mediabunny";
-import sharp, { type OutputInfo } from "sharp";
+import sharp, { type OutputInfo, type Sharp } from "sharp";
 import { ApiError } from "../../http/api_error";
 import type { ReceivedFile } from "../../http/multipart";
 import type { Media, MediaVariant } from "./media_schemas";
@@ -37,7 +37,10 @@ const KINDS_BY_EXTENSION: Record<string, Media["kind"]> = {
 // Plain text has no signature. It is served as a text/plain attachment, whatever it contains.
 const PLAIN_TEXT_NAME_PATTERN = /\.(txt|csv)$/i;
 const MAX_EDGE_PIXELS: Record<MediaVariant, number> = { original: 2560, thumbnail: 480 };
+const MAX_POSTER_EDGE_PIXELS = 960;
 const SOURCE_CACHE_BYTES = 1024 * 1024;
+
+export const IMAGE_MIME = "image/webp";
 
 export type MediaType = Pick<Media, "kind" | "mime">;
 export type MediaProperties = MediaType & Pick<Media, "width" | "height" | "durationMs">;
@@ -56,18 +59,39 @@ export async function detectMediaType(file: ReceivedFile): Promise<MediaType> {
 }
 
 /** Re-encoding applies the EXIF orientation and drops all metadata, including GPS tags. */
+function createImageEncoder(inputPath: string, maxEdgePixels: number): Sharp {
+  return sharp(inputPath)
+    .autoOrient()
+    .resize(maxEdgePixels, maxEdgePixels, { fit: "inside", withoutEnlargement: true })
+    .webp();
+}
+
 async function encodeImage(inputPath: string, outputDirectory: string): Promise<MediaProperties> {
   function encodeVariant(variant: MediaVariant): Promise<OutputInfo> {
-    const maxEdge = MAX_EDGE_PIXELS[variant];
-    return sharp(inputPath)
-      .autoOrient()
-      .resize(maxEdge, maxEdge, { fit: "inside", withoutEnlargement: true })
-      .webp()
-      .toFile(path.join(outputDirectory, variant));
+    return createImageEncoder(inputPath, MAX_EDGE_PIXELS[variant]).toFile(
+      path.join(outputDirectory, variant)
+    );
   }
   const { width, height } = await encodeVariant("original");
   await encodeVariant("thumbnail");
-  return { kind: "image", mime: "image/webp", width, height, durationMs: null };
+  return { kind: "image", mime: IMAGE_MIME, width, height, durationMs: null };
+}
+
+function toDecodingError(error: Error, mime: string): Error {
+  return "syscall" in error
+    ? error
+    : new ApiError("FILE_TYPE_UNSUPPORTED", `${mime} content could not be read: ${error.message}`);
+}
+
+export async function encodePoster(file: ReceivedFile): Promise<Buffer> {
+  const { kind, mime } = await detectMediaType(file);
+  if (kind !== "image")
+    throw new ApiError("FILE_TYPE_UNSUPPORTED", `poster type ${mime} is not an image`);
+  return createImageEncoder(file.path, MAX_POSTER_EDGE_PIXELS)
+    .toBuffer()
+    .catch((error: Error) => {
+      throw toDecodingError(error, mime);
+    });
 }
 
 /** Copies the audio and video tracks into a new MP4 file, without tags such as the location. */
@@ -112,11 +136,6 @@ export async function writeMediaVariants(
   }
   const convertFile = type.kind === "image" ? encodeImage : remuxRecording;
   return convertFile(inputPath, outputDirectory).catch((error: Error) => {
-    throw "syscall" in error
-      ? error
-      : new ApiError(
-          "FILE_TYPE_UNSUPPORTED",
-          `${type.mime} content could not be read: ${error.message}`
-        );
+    throw toDecodingError(error, type.mime);
   });
 }

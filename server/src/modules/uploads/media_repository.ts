@@ -34,7 +34,7 @@ export async function insertMedia(
 export function selectMedia(database: Database, mediaIds: string[]): Promise<MediaRecord[]> {
   return queryRows(
     database,
-    `SELECT id, owner_id, kind, mime, file_name, size_bytes, width, height, duration_ms, attached_kind, attached_id
+    `SELECT id, owner_id, kind, mime, file_name, size_bytes, width, height, duration_ms, has_poster, attached_kind, attached_id
      FROM media WHERE id = ANY($1)`,
     [mediaIds]
   );
@@ -97,4 +97,8 @@ export function updateAttachments(
        AND ((owner_id = $4 AND attached_id IS NULL) OR (attached_kind = $1 AND attached_id = $2))`,
     [attachment.kind, attachment.id, mediaIds, ownerId, kinds]
   );
+}
+
+export async function updateHasPoster(database: Database, mediaId: string): Promise<void> {
+  await executeStatement(database, "UPDATE media SET has_poster = true WHERE id = $1", [mediaId]);
 }

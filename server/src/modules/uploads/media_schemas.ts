@@ -23,7 +23,10 @@ export const mediaSchema = z
     height: z.int().nullable(),
     durationMs: z.int().nullable(),
     url: z.string().describe("A document's address needs the bearer token. Any other expires."),
-    thumbnailUrl: z.string().nullable()
+    thumbnailUrl: z
+      .string()
+      .nullable()
+      .describe("A small copy of an image, or a video's poster frame.")
   })
   .meta({ id: "Media" });
 export type Media = z.infer<typeof mediaSchema>;
@@ -32,6 +35,7 @@ export type MediaKind = Media["kind"];
 
 export interface MediaRecord extends Omit<Media, "url" | "thumbnailUrl"> {
   ownerId: string;
+  hasPoster: boolean;
   attachedKind: AttachmentKind | null;
   attachedId: string | null;
 }

@@ -3,7 +3,7 @@ import { createReadStream } from "node:fs";
 import { mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
 import { getMaxFileBytes, MAX_STORED_BYTES_PER_USER, toMegabytes } from "@tradehall/shared";
 import { subHours } from "date-fns";
 import type { ServerContext } from "../../context";
@@ -12,14 +12,15 @@ import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { createFileTooLargeError, type ReceivedFile } from "../../http/multipart";
 import { createMediaUrl } from "./media_link_service";
-import { detectMediaType, writeMediaVariants } from "./media_processing";
+import { detectMediaType, encodePoster, IMAGE_MIME, writeMediaVariants } from "./media_processing";
 import {
   clearOtherAttachments,
   deleteUnattachedMedia,
   insertMedia,
   selectMedia,
   selectStoredByteCount,
-  updateAttachments
+  updateAttachments,
+  updateHasPoster
 } from "./media_repository";
 import {
   mediaVariantSchema,
@@ -29,6 +30,7 @@ import {
   type MediaRecord,
   type MediaVariant
 } from "./media_schemas";
+import type { ByteRange } from "../../storage/file_storage";
 
 const UNATTACHED_LIFETIME_HOURS = 24;
 const DELETION_BATCH_SIZE = 200;
@@ -45,7 +47,10 @@ export function toMedia(context: ServerContext, record: MediaRecord): Media {
       record.kind === "document"
         ? `/files/${record.id}`
         : createMediaUrl(context, record.id, "original"),
-    thumbnailUrl: record.kind === "image" ? createMediaUrl(context, record.id, "thumbnail") : null
+    thumbnailUrl:
+      record.kind === "image" || record.hasPoster
+        ? createMediaUrl(context, record.id, "thumbnail")
+        : null
   };
 }
 
@@ -88,6 +93,7 @@ export async function createMedia(
       ownerId,
       fileName: file.name,
       sizeBytes,
+      hasPoster: false,
       attachedKind: null,
       attachedId: null
     };
@@ -103,6 +109,27 @@ export async function createMedia(
   } finally {
     await rm(outputDirectory, { recursive: true });
   }
+}
+
+/** The device extracts the frame, since the server decodes no video. */
+export async function setVideoPoster(
+  context: ServerContext,
+  ownerId: string,
+  mediaId: string,
+  file: ReceivedFile
+): Promise<Media> {
+  const record = await getMediaRecord(context.pool, mediaId);
+  if (record.ownerId !== ownerId || record.kind !== "video" || record.attachedId)
+    throw new ApiError(
+      "NOT_FOUND",
+      `mediaId ${mediaId} is not an unattached video of userId ${ownerId}`
+    );
+  await context.storage.writeFile(
+    getStorageKey(mediaId, "thumbnail"),
+    Readable.from(await encodePoster(file))
+  );
+  await updateHasPoster(context.pool, mediaId);
+  return toMedia(context, { ...record, hasPoster: true });
 }
 
 /** Makes `mediaIds` the attachment's only files. Each new one must be an unused upload of `userId`. */
@@ -147,12 +174,17 @@ export async function loadMediaById(
   return new Map(records.map(record => [record.id, toMedia(context, record)]));
 }
 
+export function getVariantMime(record: MediaRecord, variant: MediaVariant): string {
+  return variant === "thumbnail" ? IMAGE_MIME : record.mime;
+}
+
 export function readMediaContent(
   context: ServerContext,
   mediaId: string,
-  variant: MediaVariant
+  variant: MediaVariant,
+  range?: ByteRange
 ): Promise<Readable> {
-  return context.storage.readFile(getStorageKey(mediaId, variant));
+  return context.storage.readFile(getStorageKey(mediaId, variant), range);
 }
 
 async function deleteMediaFiles(context: ServerContext, mediaIds: string[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from "expo-image";
-import { useState, type ReactElement } from "react";
-import { useAccount } from "../../services/account";
+import type { ReactElement } from "react";
+import { useMediaUrl } from "../../services/useMediaUrl";
 
 interface RemoteImageProps extends Omit<ImageProps, "source"> {
   /** A media address from the API. If it has expired and is not cached, a fresh one is fetched. */
@@ -8,28 +8,10 @@ interface RemoteImageProps extends Omit<ImageProps, "source"> {
 }
 
 export function RemoteImage({ url, ...props }: RemoteImageProps): ReactElement {
-  const { api, runtime } = useAccount();
-  const [renewal, setRenewal] = useState<{ staleUrl: string; freshUrl: string | null } | null>(
-    null
-  );
-  const freshUrl = renewal?.staleUrl === url ? renewal.freshUrl : null;
-  // The query string expires and changes, while the path identifies the content permanently.
-  const [path = ""] = url.split("?");
-
-  async function renewUrl(): Promise<void> {
-    if (freshUrl) return;
-    const [, , mediaId = "", variant] = path.split("/");
-    const media = await api.get("/media/{mediaId}", { path: { mediaId } }).catch(() => null);
-    if (media)
-      setRenewal({
-        staleUrl: url,
-        freshUrl: variant === "thumbnail" ? media.thumbnailUrl : media.url
-      });
-  }
-
+  const { absoluteUrl, path, renewUrl } = useMediaUrl(url);
   return (
     <Image
-      source={{ uri: runtime.services.apiUrl + (freshUrl ?? url), cacheKey: path }}
+      source={{ uri: absoluteUrl, cacheKey: path }}
       recyclingKey={path}
       accessibilityLabel=""
       onError={renewUrl}

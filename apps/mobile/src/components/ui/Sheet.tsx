@@ -4,15 +4,16 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps
 } from "@gorhom/bottom-sheet";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Text } from "./Text";
+import { useBackButton } from "./useBackButton";
 
 interface SheetProps {
   title: string;
@@ -62,15 +63,7 @@ export function Sheet({
   children
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

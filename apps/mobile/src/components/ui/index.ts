@@ -29,3 +29,4 @@ export * from "./Text";
 export * from "./TextField";
 export * from "./Touchable";
 export * from "./useRefreshControl";
+export * from "./useBackButton";

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import type { LocalFile } from "../../platform/media";
-import { useApi } from "../../services/account";
+import { useAccount } from "../../services/account";
 import type { Schemas } from "../../services/api/types";
-import { useServices } from "../../services/appRuntime";
-import { createUploadRequest } from "./uploadRequest";
+import { uploadFile } from "./uploadFile";
 
 /** An upload that is in progress or has failed. */
 export interface Upload {
@@ -27,8 +26,7 @@ interface UploadCallbacks {
 
 /** Compresses and uploads files one at a time, so that they finish in the order they were chosen. */
 export function useUploads(callbacks: UploadCallbacks): Uploads {
-  const api = useApi();
-  const { media } = useServices();
+  const account = useAccount();
   const [uploads, setUploads] = useState<Upload[]>([]);
   const activeFile = uploads.find(upload => !upload.error)?.file;
   const isUploading = uploads.length > 0;
@@ -53,9 +51,7 @@ export function useUploads(callbacks: UploadCallbacks): Uploads {
     }
 
     async function sendFile(file: LocalFile): Promise<void> {
-      const request = await createUploadRequest(media, await media.compressFile(file));
-      const uploadedMedia = await api.post("/media", {
-        ...request,
+      const uploadedMedia = await uploadFile(account, file, {
         signal,
         onUploadProgress: fraction => updateUpload({ fraction })
       });
@@ -65,7 +61,7 @@ export function useUploads(callbacks: UploadCallbacks): Uploads {
 
     sendFile(activeFile).catch(error => signal.aborted || updateUpload({ error }));
     return () => controller.abort();
-  }, [activeFile, api, media]);
+  }, [activeFile, account]);
 
   return {
     uploads,

@@ -10,6 +10,10 @@ import { nativeScanner } from "./scanner";
 import { nativePrinter } from "./printer";
 import { openNativeSocket } from "./socket";
 import { keychainTokenStorage, openMmkvStorage } from "./storage";
+import { nativeClipboard } from "./clipboard";
+import { nativeGeolocation } from "./geolocation";
+import { nativeMicrophone } from "./microphone";
+import { nativePlayer } from "./player";
 
 export function getBuildSetting(name: string, defaultValue?: string): string {
   const value = Config[name] || defaultValue;
@@ -27,6 +31,10 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     device: getNativeDevice(),
     haptics: nativeHaptics,
     media: nativeMediaServices,
+    clipboard: nativeClipboard,
+    geolocation: nativeGeolocation,
+    microphone: nativeMicrophone,
+    player: nativePlayer,
     openSocket: openNativeSocket,
     openStorage: openMmkvStorage,
     scanner: nativeScanner,

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import ReactNativeBlobUtil from "react-native-blob-util";
-import { getFileSize, Image, Video } from "react-native-compressor";
+import { createVideoThumbnail, getFileSize, Image, Video } from "react-native-compressor";
 import Share from "react-native-share";
 import type { LocalFile, MediaServices } from "../media";
 import { pickFiles } from "./filePickers";
@@ -14,7 +14,11 @@ const IMAGE_OPTIONS = {
 } as const;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-async function describeCompressedFile(uri: string, name: string, type: string): Promise<LocalFile> {
+export async function describeLocalFile(
+  uri: string,
+  name: string,
+  type: string
+): Promise<LocalFile> {
   return { uri, name, type, sizeBytes: Number(await getFileSize(uri)) };
 }
 
@@ -23,14 +27,22 @@ export const nativeMediaServices: MediaServices = {
 
   async compressFile(file) {
     if (file.type.startsWith("image/"))
-      return describeCompressedFile(
+      return describeLocalFile(
         await Image.compress(file.uri, IMAGE_OPTIONS),
         "photo.jpg",
         "image/jpeg"
       );
     if (file.type.startsWith("video/"))
-      return describeCompressedFile(await Video.compress(file.uri), "video.mp4", "video/mp4");
+      return describeLocalFile(await Video.compress(file.uri), "video.mp4", "video/mp4");
     return file;
+  },
+
+  async extractPoster(video) {
+    const thumbnail = await createVideoThumbnail(video.uri).catch(() => null);
+    if (!thumbnail) return null;
+    // The path has the scheme on Android and lacks it on iOS.
+    const uri = `file://${thumbnail.path.replace("file://", "")}`;
+    return describeLocalFile(uri, "poster.jpg", "image/jpeg");
   },
 
   async createUploadBody({ uri, name, type }) {

@@ -1,0 +1,1 @@
+ALTER TABLE media ADD COLUMN has_poster boolean NOT NULL DEFAULT false;
