@@ -4,6 +4,12 @@ import { defineConfig } from "@playwright/test";
 import { API_PORT, DEVICE_OPTIONS, PREVIEW_URL } from "./e2e/support/environment";
 
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// Calls and voice messages get a generated camera and microphone, and peers connect over loopback.
+const FAKE_MEDIA_ARGUMENTS = [
+  "--use-fake-device-for-media-stream",
+  "--use-fake-ui-for-media-stream",
+  "--allow-loopback-in-peer-connection"
+];
 
 function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
@@ -26,7 +32,7 @@ export default defineConfig({
     ...DEVICE_OPTIONS,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() }
+    launchOptions: { executablePath: findChromium(), args: FAKE_MEDIA_ARGUMENTS }
   },
   projects: [
     { name: "e2e", testMatch: "**/*.spec.ts", testIgnore: "screenshots/**" },

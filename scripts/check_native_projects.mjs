@@ -78,10 +78,17 @@ test("the Android manifest disables backup", () => {
 test("the Android manifest requests only the permissions that the app uses", () => {
   const names = manifest["uses-permission"].map(permission => permission.name.split(".").at(-1));
   assert.deepEqual(names.sort(), [
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
+    "ACCESS_NETWORK_STATE",
     "CAMERA",
+    "CHANGE_NETWORK_STATE",
     "INTERNET",
+    "MODIFY_AUDIO_SETTINGS",
     "READ_EXTERNAL_STORAGE",
+    "RECORD_AUDIO",
     "VIBRATE",
+    "WAKE_LOCK",
     "WRITE_EXTERNAL_STORAGE"
   ]);
 });
@@ -101,7 +108,7 @@ test("both platforms are named Tradehall", () => {
 });
 
 test("Info.plist explains each permission", () => {
-  for (const capability of ["Camera", "Microphone", "PhotoLibrary"]) {
+  for (const capability of ["Camera", "LocationWhenInUse", "Microphone", "PhotoLibrary"]) {
     assert.match(infoPlist[`NS${capability}UsageDescription`], /^Tradehall /);
   }
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { openIdleSocket } from "./fakeSocket";
+import { createFakeCallAudio, createFakeWebRtc } from "./fakeWebRtc";
 
 export function createMemoryStorage() {
   const values = new Map();
@@ -57,6 +58,8 @@ export function createFakeServices(apiUrl, overrides = {}) {
     player: { PlayerView: jest.fn(() => null) },
     openSocket: openIdleSocket,
     openStorage: id => storages.get(id) ?? storages.set(id, createMemoryStorage()).get(id),
+    callAudio: createFakeCallAudio(),
+    webRtc: createFakeWebRtc(),
     tokenStorage: {
       readSecret: async () => secret,
       writeSecret: async value => void (secret = value),

@@ -9,6 +9,7 @@ import { browserTokenStorage, openBrowserStorage } from "./storage";
 import { browserGeolocation } from "./geolocation";
 import { browserMicrophone } from "./microphone";
 import { browserPlayer } from "./player";
+import { browserCallAudio, browserWebRtc } from "./webRtc";
 
 export function createBrowserServices(apiUrl: string): PlatformServices {
   return {
@@ -33,6 +34,8 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     openStorage: openBrowserStorage,
     scanner: browserScanner,
     printer: browserPrinter,
+    callAudio: browserCallAudio,
+    webRtc: browserWebRtc,
     tokenStorage: browserTokenStorage
   };
 }

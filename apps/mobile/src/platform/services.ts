@@ -13,6 +13,8 @@ import type { Clipboard } from "./clipboard";
 import type { Geolocation } from "./geolocation";
 import type { Microphone } from "./microphone";
 import type { Player } from "./player";
+import type { CallAudio } from "./callAudio";
+import type { WebRtc } from "./webRtc";
 
 /** Every native capability that the app uses. An entry point passes the implementations in. */
 export interface PlatformServices {
@@ -32,5 +34,7 @@ export interface PlatformServices {
   pushService?: PushService;
   scanner: Scanner;
   printer: Printer;
+  callAudio: CallAudio;
+  webRtc: WebRtc;
   tokenStorage: TokenStorage;
 }

@@ -14,6 +14,8 @@ import { nativeClipboard } from "./clipboard";
 import { nativeGeolocation } from "./geolocation";
 import { nativeMicrophone } from "./microphone";
 import { nativePlayer } from "./player";
+import { nativeCallAudio } from "./callAudio";
+import { nativeWebRtc } from "./webRtc";
 
 export function getBuildSetting(name: string, defaultValue?: string): string {
   const value = Config[name] || defaultValue;
@@ -39,6 +41,8 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     openStorage: openMmkvStorage,
     scanner: nativeScanner,
     printer: nativePrinter,
+    callAudio: nativeCallAudio,
+    webRtc: nativeWebRtc,
     tokenStorage: keychainTokenStorage
   };
 }
