@@ -5,6 +5,7 @@ import type { Config } from "../src/config";
 import { createServerContext } from "../src/create_context";
 import { migrateDatabase } from "../src/db/migrate";
 import { startServer, type RunningServer } from "../src/lifecycle";
+import { moveTokenToHeader } from "./browser_socket_token";
 import { loadDemoDataOnce } from "./demo";
 import { createDevRouter } from "./dev_router";
 import { createMailbox } from "./mailbox";
@@ -22,5 +23,7 @@ export async function startDevServer(config: Config): Promise<RunningServer> {
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: "*", maxAge: 600 }));
   app.use("/dev", createDevRouter(context, mailbox));
   app.use(createApiServer(context));
-  return startServer(context, app);
+  const server = await startServer(context, app);
+  server.httpServer.prependListener("upgrade", moveTokenToHeader);
+  return server;
 }

@@ -1,5 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { createOpenApiDocument } from "../src/http/openapi";
-import { ROUTES } from "../src/modules";
+import { ROUTES, SOCKET_CONTRACT } from "../src/modules";
 
-await writeFile("openapi.json", `${JSON.stringify(createOpenApiDocument(ROUTES), null, 2)}\n`);
+const document = createOpenApiDocument(ROUTES, SOCKET_CONTRACT);
+await writeFile("openapi.json", `${JSON.stringify(document, null, 2)}\n`);

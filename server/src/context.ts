@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import type { Config } from "./config";
 import type { Mailer } from "./mail/mailer";
 import type { FileStorage } from "./storage/file_storage";
+import type { SocketHub } from "./websocket/socket_hub";
 
 export interface Clock {
   getNow(): Date;
@@ -18,4 +19,5 @@ export interface ServerContext {
   logger: Logger;
   mailer: Mailer;
   storage: FileStorage;
+  socketHub: SocketHub;
 }

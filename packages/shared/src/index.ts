@@ -35,3 +35,4 @@ export * from "./inputs/calls";
 export * from "./calls_rules";
 export * from "./inputs/hr";
 export * from "./hr_rules";
+export * from "./socket_protocol";

@@ -3,23 +3,36 @@ import type { Transaction } from "./query";
 
 type Operation<Result> = (transaction: Transaction) => Promise<Result>;
 
+const commitCallbacksByTransaction = new WeakMap<Transaction, (() => void)[]>();
+
 async function runBetween<Result>(
   pool: Pool,
   beginStatement: string,
   operation: Operation<Result>
 ): Promise<Result> {
   const client = await pool.connect();
+  const commitCallbacks: (() => void)[] = [];
+  commitCallbacksByTransaction.set(client, commitCallbacks);
+  let result: Result;
   try {
     await client.query(beginStatement);
-    const result = await operation(client);
+    result = await operation(client);
     await client.query("COMMIT");
     client.release();
-    return result;
   } catch (error) {
     // A client that cannot roll back is destroyed instead of returned to the pool.
     await client.query("ROLLBACK").then(() => client.release(), client.release);
     throw error;
   }
+  for (const callback of commitCallbacks) callback();
+  return result;
+}
+
+/** Calls `callback` once `transaction` has committed, and never if it rolls back. */
+export function runAfterCommit(transaction: Transaction, callback: () => void): void {
+  const callbacks = commitCallbacksByTransaction.get(transaction);
+  if (!callbacks) throw new Error("transaction was not opened by runInTransaction");
+  callbacks.push(callback);
 }
 
 export function runInTransaction<Result>(

@@ -4,6 +4,8 @@ import {
   type RouteConfig
 } from "@asteasolutions/zod-to-openapi";
 import { z } from "zod";
+import type { SocketContract } from "../websocket/events";
+import { describeSocketContract } from "../websocket/socket_contract";
 import { problemSchema } from "./api_error";
 import { getParamsSchema, type RouteContract } from "./route";
 
@@ -33,7 +35,10 @@ function describeSuccessResponse(route: RouteContract): RouteConfig["responses"]
   return { 204: { description: "No content" } };
 }
 
-export function createOpenApiDocument(routes: readonly RouteContract[]): object {
+export function createOpenApiDocument(
+  routes: readonly RouteContract[],
+  socketContract: SocketContract
+): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent("securitySchemes", "accessToken", { type: "http", scheme: "bearer" });
   registry.registerComponent("responses", "Problem", {
@@ -61,7 +66,8 @@ export function createOpenApiDocument(routes: readonly RouteContract[]): object 
       }
     });
   }
-  return new OpenApiGeneratorV31([...registry.definitions, problemSchema]).generateDocument({
+  const schemas = [problemSchema, ...describeSocketContract(socketContract)];
+  return new OpenApiGeneratorV31([...registry.definitions, ...schemas]).generateDocument({
     openapi: "3.1.0",
     info: { title: "Tradehall API", version: "0.1.0" }
   });

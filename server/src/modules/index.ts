@@ -1,3 +1,4 @@
+import { createSocketContract } from "../websocket/socket_contract";
 import { authModule } from "./auth/auth_module";
 import { businessesModule } from "./businesses/businesses_module";
 import { catalogModule } from "./catalog/catalog_module";
@@ -60,4 +61,5 @@ const MODULES: ServerModule[] = [
 ];
 
 export const ROUTES = MODULES.flatMap(module => module.routes);
+export const SOCKET_CONTRACT = createSocketContract(MODULES);
 export const JOB_HANDLERS = MODULES.flatMap(module => module.jobHandlers ?? []);

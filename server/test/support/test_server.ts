@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { SOCKET_PATH } from "@tradehall/shared";
 import { runOnce } from "graphile-worker";
 import supertest from "supertest";
 import { inject } from "vitest";
@@ -12,7 +13,8 @@ import { createMailbox } from "../../dev/mailbox";
 import { createApiServer } from "../../src/api_server";
 import { createServerContext } from "../../src/create_context";
 import { createRunnerOptions } from "../../src/jobs/job_runner";
-import { JOB_HANDLERS } from "../../src/modules";
+import { JOB_HANDLERS, SOCKET_CONTRACT } from "../../src/modules";
+import { attachSocketServer } from "../../src/websocket/socket_server";
 
 const INITIAL_TIME = "2026-06-15T12:00:00.000Z";
 let now = new Date(INITIAL_TIME);
@@ -36,7 +38,9 @@ const config = createDevConfig({
 export const context = { ...createServerContext(config), clock, mailer: mailbox };
 
 const httpServer = createApiServer(context).listen(0, "127.0.0.1");
+export const socketServer = attachSocketServer(context, httpServer, SOCKET_CONTRACT);
 await once(httpServer, "listening");
+export const socketUrl = `ws://127.0.0.1:${httpServer.address().port}${SOCKET_PATH}`;
 
 /** Returns a supertest agent, with the bearer token if one is given. */
 export function createClient(accessToken?) {
@@ -54,6 +58,7 @@ export function runPendingJobs() {
 }
 
 export async function stopTestServer() {
+  await socketServer.stop();
   await once(httpServer.close(), "close");
   await context.pool.end();
   await dropTemporaryDatabase(config.DATABASE_URL);

@@ -2,9 +2,11 @@ import { useLostMembershipCleanup } from "../features/business/useLostMembership
 import { useStockCountSync } from "../features/inventory/useStockCountSync";
 import { usePushRegistration } from "../features/notifications/usePushRegistration";
 import { usePosBackgroundSync } from "../features/pos/usePosBackgroundSync";
+import { useRealtimeConnection } from "../services/realtime/hooks";
 
 /** Runs for as long as a user is signed in, whichever screen is open. */
 export function BackgroundTasks(): null {
+  useRealtimeConnection();
   useLostMembershipCleanup();
   usePosBackgroundSync();
   useStockCountSync();

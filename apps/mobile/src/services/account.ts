@@ -1,10 +1,12 @@
 import type { QueryClient } from "@tanstack/react-query";
+import { SOCKET_PATH } from "@tradehall/shared";
 import { createContext } from "react";
 import type { KeyValueStorage } from "../platform/storage";
 import { createAccountClient } from "./api/accountClient";
 import type { ApiClient } from "./api/types";
 import type { AppRuntime } from "./appRuntime";
 import { createQueryClient } from "./queryCache";
+import { createRealtimeClient, type RealtimeClient } from "./realtime/realtimeClient";
 import { useRequiredContext } from "./requiredContext";
 import type { Session } from "./sessionManager";
 import { removeItemsWithPrefix } from "./storedState";
@@ -26,17 +28,25 @@ export interface Account {
   deviceSuffix: string;
   runtime: AppRuntime;
   api: ApiClient;
+  realtime: RealtimeClient;
   queryClient: QueryClient;
   storage: AccountStorage;
 }
 
 export function createAccount(runtime: AppRuntime, { userId, deviceSuffix }: Session): Account {
-  const { openStorage } = runtime.services;
+  const { apiUrl, openSocket, openStorage } = runtime.services;
+  const api = createAccountClient(runtime.sendRequest, runtime.sessions, userId);
+  const socketUrl = apiUrl.replace(/^http/, "ws").replace(/\/?$/, SOCKET_PATH);
   return {
     userId,
     deviceSuffix,
     runtime,
-    api: createAccountClient(runtime.sendRequest, runtime.sessions, userId),
+    api,
+    realtime: createRealtimeClient({
+      openSocket: () => openSocket(socketUrl, runtime.sessions.getAccessToken(userId)),
+      // A refused handshake looks like any other close. A request tells a 401 apart, and refreshes.
+      renewAccessToken: () => api.get("/me", {})
+    }),
     queryClient: createQueryClient(),
     storage: {
       queries: openStorage(`${userId}.queries`, "cache"),

@@ -1,1 +1,1 @@
-export const CHAT_NOTIFICATION_KINDS = [] as const;
+export const CHAT_NOTIFICATION_KINDS = ["mentionedInChat"] as const;

@@ -1,10 +1,12 @@
 import type { ServerContext } from "../../context";
 import type { AttachedMedia } from "../uploads/media_schemas";
+import { selectCanReadAttachment } from "./participant_repository";
 
-export async function canReadChatFile(
-  _context: ServerContext,
-  _userId: string,
-  _media: AttachedMedia
+/** A file is readable in the group that it pictures, and wherever a message still carries it. */
+export function canReadChatFile(
+  context: ServerContext,
+  userId: string,
+  media: AttachedMedia
 ): Promise<boolean> {
-  return false;
+  return selectCanReadAttachment(context.pool, userId, media.attachedId);
 }

@@ -1,3 +1,11 @@
 import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
 
-export const CHAT_NOTIFICATIONS = {} satisfies NotificationKindTable;
+export const CHAT_NOTIFICATIONS = {
+  mentionedInChat: {
+    icon: "at",
+    tone: "green",
+    requiresMembership: false,
+    openSubject: (navigation, conversationId) =>
+      navigation.navigate("Conversation", { conversationId })
+  }
+} satisfies NotificationKindTable;

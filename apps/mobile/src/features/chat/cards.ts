@@ -1,0 +1,20 @@
+import type { CardKind } from "@tradehall/shared";
+import i18next from "i18next";
+import type { ComponentType } from "react";
+import type { Tone } from "../../styles/theme";
+import type { Message } from "./types";
+
+export interface CardDefinition {
+  /** Fills the bubble. `message.sequence` grows whenever the card's record changes. */
+  Component: ComponentType<{ cardId: string; message: Message }>;
+  /** Returns the line that stands for the card in the chats list. */
+  describePreview(
+    parameters: Record<string, string>,
+    isOwn: boolean
+  ): { text: string; tone?: Tone };
+}
+
+export const CARDS: Record<CardKind, CardDefinition> = {
+  call: { Component: () => null, describePreview: () => ({ text: i18next.t("common.appName") }) },
+  meeting: { Component: () => null, describePreview: () => ({ text: i18next.t("common.appName") }) }
+};

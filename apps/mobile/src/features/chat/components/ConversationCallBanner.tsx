@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import type { Conversation } from "../types";
+
+export function ConversationCallBanner(_props: { conversation: Conversation }): ReactNode {
+  return null;
+}
