@@ -4,6 +4,7 @@ import { migrateDatabase } from "../db/migrate";
 import { verifyLedger } from "../modules/audit/ledger_audit_service";
 import { issueActivationCode } from "../modules/team/plan_service";
 import { getDatabaseUrl, runWithPool } from "./database";
+import { addModerationCommands } from "./moderation_commands";
 
 const program = new Command("tradehall").description("Operator commands. They need DATABASE_URL.");
 
@@ -31,5 +32,7 @@ program
   .action(async () =>
     console.log(await runWithPool(pool => issueActivationCode(pool, new Date())))
   );
+
+addModerationCommands(program);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,1 +1,7 @@
-export const SOCIAL_NOTIFICATION_KINDS = [] as const;
+export const SOCIAL_NOTIFICATION_KINDS = [
+  "connectionRequested",
+  "connectionAccepted",
+  "postLiked",
+  "postCommented",
+  "contentRemoved"
+] as const;

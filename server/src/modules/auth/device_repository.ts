@@ -4,7 +4,7 @@ import type { Device } from "./auth_schemas";
 
 export function selectSignedInDevices(
   database: Database,
-  caller: Caller,
+  caller: Pick<Caller, "userId"> & Partial<Caller>,
   now: Date
 ): Promise<Device[]> {
   return queryRows(

@@ -26,10 +26,10 @@ export async function revokeDevice(
 
 export async function revokeAllDevices(
   transaction: Transaction,
-  caller: Caller,
+  user: Pick<Caller, "userId">,
   now: Date
 ): Promise<void> {
-  for (const device of await selectSignedInDevices(transaction, caller, now)) {
+  for (const device of await selectSignedInDevices(transaction, user, now)) {
     await revokeSession(transaction, device.id);
   }
 }

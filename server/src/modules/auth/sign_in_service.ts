@@ -7,7 +7,7 @@ import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
 import { addJob, type JobType } from "../../jobs/job";
 import { createSignature, isSameSignature } from "../../signing";
-import { findOrCreateUser, getCurrentUser } from "../users/user_service";
+import { assertNotSuspended, findOrCreateUser, getCurrentUser } from "../users/user_service";
 import type { SignInInput, SignInResult } from "./auth_schemas";
 import { createSession } from "./session_service";
 import {
@@ -112,6 +112,7 @@ export async function signInWithCode(
   const session = await runInTransaction(context.pool, async transaction => {
     if (!(await consumeSignInCode(transaction, input.email, codeHash, now))) return null;
     const userId = await findOrCreateUser(transaction, input.email, now);
+    await assertNotSuspended(transaction, userId);
     return createSession(transaction, context, userId, input);
   });
   if (!session) {

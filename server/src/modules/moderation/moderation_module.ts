@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { contentReportRoutes } from "./content_report_router";
 
-export const moderationModule: ServerModule = { routes: [] };
+export const moderationModule: ServerModule = { routes: contentReportRoutes };

@@ -6,7 +6,16 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import type { NewNotification, Notification, NotificationSettings } from "./notification_schemas";
+import type {
+  NewNotification,
+  Notification,
+  NotificationFilter,
+  NotificationSettings
+} from "./notification_schemas";
+
+// A block hides the other user's personal notifications. Those about a business's work remain.
+const UNBLOCKED_CONDITION = `(notification.business_id IS NOT NULL OR NOT EXISTS (
+  SELECT 1 FROM blocked_pairs WHERE user_id = $1 AND other_user_id = notification.actor_user_id))`;
 
 /** Skips the users who have muted the kind. */
 export async function insertNotifications(
@@ -46,7 +55,7 @@ export function selectNotifications(
      FROM notifications notification
      LEFT JOIN businesses business ON business.id = notification.business_id
      LEFT JOIN users actor ON actor.id = notification.actor_user_id
-     WHERE notification.user_id = $1
+     WHERE notification.user_id = $1 AND ${UNBLOCKED_CONDITION}
        AND ($2::timestamptz IS NULL OR (notification.created_at, notification.id) < ($2, $3::uuid))
      ORDER BY notification.created_at DESC, notification.id DESC
      LIMIT $4`,
@@ -60,7 +69,8 @@ export function selectUnreadCount(
 ): Promise<{ unreadCount: number }> {
   return queryRow(
     database,
-    "SELECT count(*)::integer AS unread_count FROM notifications WHERE user_id = $1 AND read_at IS NULL",
+    `SELECT count(*)::integer AS unread_count FROM notifications notification
+     WHERE user_id = $1 AND read_at IS NULL AND ${UNBLOCKED_CONDITION}`,
     [userId]
   );
 }
@@ -102,5 +112,18 @@ export async function updateKindMuted(
       ? "INSERT INTO muted_notification_kinds (user_id, kind) VALUES ($1, $2) ON CONFLICT DO NOTHING"
       : "DELETE FROM muted_notification_kinds WHERE user_id = $1 AND kind = $2",
     [userId, kind]
+  );
+}
+
+export async function deleteNotifications(
+  transaction: Transaction,
+  filter: NotificationFilter
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `DELETE FROM notifications
+     WHERE subject_id = $1 AND kind = ANY($2)
+       AND ($3::uuid IS NULL OR actor_user_id = $3) AND ($4::uuid IS NULL OR user_id = $4)`,
+    [filter.subjectId, filter.kinds, filter.actorUserId, filter.userId]
   );
 }

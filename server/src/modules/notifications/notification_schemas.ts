@@ -12,6 +12,13 @@ export interface NewNotification {
   createdAt: Date;
 }
 
+export interface NotificationFilter {
+  subjectId: string;
+  kinds: NotificationKind[];
+  actorUserId?: string;
+  userId?: string;
+}
+
 export const notificationKindSchema = z.enum(NOTIFICATION_KINDS);
 
 export const notificationSchema = z

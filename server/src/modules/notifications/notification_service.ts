@@ -4,6 +4,7 @@ import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
 import { loadPage, type Page, type PageQuery } from "../../http/pagination";
 import {
+  deleteNotifications,
   insertNotifications,
   selectNotifications,
   selectNotificationSettings,
@@ -11,7 +12,12 @@ import {
   updateKindMuted,
   updateReadAt
 } from "./notification_repository";
-import type { NewNotification, Notification, NotificationSettings } from "./notification_schemas";
+import type {
+  NewNotification,
+  Notification,
+  NotificationFilter,
+  NotificationSettings
+} from "./notification_schemas";
 
 export function notifyUsers(
   transaction: Transaction,
@@ -19,6 +25,14 @@ export function notifyUsers(
   notification: NewNotification
 ): Promise<void> {
   return insertNotifications(transaction, userIds, notification);
+}
+
+/** Removes the notifications of something that has been undone or deleted. */
+export function withdrawNotifications(
+  transaction: Transaction,
+  filter: NotificationFilter
+): Promise<void> {
+  return deleteNotifications(transaction, filter);
 }
 
 export function listNotifications(

@@ -86,3 +86,28 @@ export async function updateDeletionRequestedAt(
     [userId, requestedAt]
   );
 }
+
+/** Returns whether the user exists. */
+export async function updateSuspendedAt(
+  transaction: Transaction,
+  userId: string,
+  suspendedAt: Date | null
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    "UPDATE users SET suspended_at = $2 WHERE id = $1",
+    [userId, suspendedAt]
+  );
+  return rowCount > 0;
+}
+
+export function lockSuspension(
+  transaction: Transaction,
+  userId: string
+): Promise<{ isSuspended: boolean }> {
+  return queryRow(
+    transaction,
+    "SELECT suspended_at IS NOT NULL AS is_suspended FROM users WHERE id = $1 FOR NO KEY UPDATE",
+    [userId]
+  );
+}

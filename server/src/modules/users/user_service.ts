@@ -3,15 +3,17 @@ import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
-import { requireRecord } from "../../http/api_error";
+import { ApiError, requireRecord } from "../../http/api_error";
 import { loadPage, type Page } from "../../http/pagination";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { setAttachedImages } from "../uploads/media_service";
 import {
+  lockSuspension,
   selectListedUser,
   selectMatchingUsers,
   selectUser,
   updateDeletionRequestedAt,
+  updateSuspendedAt,
   updateUserProfile,
   upsertUser
 } from "./user_repository";
@@ -31,16 +33,28 @@ export async function getCurrentUser(context: ServerContext, userId: string): Pr
   return { ...user, avatarUrl: createThumbnailUrl(context, user.avatarMediaId) };
 }
 
+async function saveProfile(
+  transaction: Transaction,
+  userId: string,
+  profile: ProfileInput
+): Promise<void> {
+  const mediaIds = profile.avatarMediaId ? [profile.avatarMediaId] : [];
+  await setAttachedImages(transaction, { kind: "avatar", id: userId }, mediaIds, userId);
+  await updateUserProfile(transaction, userId, profile);
+}
+
+/** Removes the headline and avatar, and keeps the name. */
+export async function clearProfileDetails(transaction: Transaction, userId: string): Promise<void> {
+  const { name } = await selectUser(transaction, userId);
+  await saveProfile(transaction, userId, { name, headline: "", avatarMediaId: null });
+}
+
 export async function updateProfile(
   context: ServerContext,
   userId: string,
   profile: ProfileInput
 ): Promise<CurrentUser> {
-  await runInTransaction(context.pool, async transaction => {
-    const mediaIds = profile.avatarMediaId ? [profile.avatarMediaId] : [];
-    await setAttachedImages(transaction, { kind: "avatar", id: userId }, mediaIds, userId);
-    await updateUserProfile(transaction, userId, profile);
-  });
+  await runInTransaction(context.pool, transaction => saveProfile(transaction, userId, profile));
   return getCurrentUser(context, userId);
 }
 
@@ -89,4 +103,19 @@ export function setDeletionRequestedAt(
   requestedAt: Date | null
 ): Promise<void> {
   return updateDeletionRequestedAt(database, userId, requestedAt);
+}
+
+export async function setSuspendedAt(
+  transaction: Transaction,
+  userId: string,
+  suspendedAt: Date | null
+): Promise<void> {
+  if (!(await updateSuspendedAt(transaction, userId, suspendedAt)))
+    throw new ApiError("NOT_FOUND", `userId ${userId} does not exist`);
+}
+
+/** Locks the user, so that a concurrent suspension sees the session that this transaction opens. */
+export async function assertNotSuspended(transaction: Transaction, userId: string): Promise<void> {
+  if ((await lockSuspension(transaction, userId)).isSuspended)
+    throw new ApiError("ACCOUNT_SUSPENDED", `userId ${userId} is suspended`);
 }
