@@ -36,7 +36,7 @@ describe("the Sync screen", () => {
 
   it("lists a refused stock count with its reason", async () => {
     const app = await renderApp();
-    await screen.findByText("Open your workspace");
+    await screen.findByText("Find people");
     const payload = {
       id: "count",
       businessId: BUSINESS_ID,

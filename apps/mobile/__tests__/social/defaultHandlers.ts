@@ -1,3 +1,9 @@
+import { buildPage } from "../support/fixtures";
+
 export function buildSocialDefaultHandlers() {
-  return {};
+  return {
+    "GET /feed": buildPage([]),
+    "GET /stories": [],
+    "GET /me/network": { connectionCount: 0, receivedCount: 0, followCount: 0 }
+  };
 }

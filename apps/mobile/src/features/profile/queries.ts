@@ -7,6 +7,7 @@ import {
 import type { ProfileInput } from "@tradehall/shared";
 import { useAccount, useApi } from "../../services/account";
 import type { Schemas } from "../../services/api/types";
+import { reloadSocialQueries } from "../social/socialCache";
 
 export type CurrentUser = Schemas["CurrentUser"];
 
@@ -24,6 +25,9 @@ export function useUpdateProfile(): UseMutationResult<CurrentUser, Error, Profil
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: body => api.put("/me/profile", { body }),
-    onSuccess: user => queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user)
+    onSuccess: user => {
+      queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
+      void reloadSocialQueries(queryClient);
+    }
   });
 }

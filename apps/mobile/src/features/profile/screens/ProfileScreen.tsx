@@ -5,6 +5,8 @@ import { useStackNavigation } from "../../../navigation/hooks";
 import { NotificationButton } from "../../notifications/components/NotificationButton";
 import { SyncLink } from "../../pos/components/SyncLink";
 import { SettingsRow } from "../../settings/components/SettingsRow";
+import { NetworkLinks } from "../../social/components/NetworkLinks";
+import { useReloadOnTabPress } from "../../social/socialCache";
 import { IdentityCard } from "../../team/components/IdentityCard";
 import { useCurrentUserQuery } from "../queries";
 import { useSignOut } from "../useSignOut";
@@ -14,6 +16,7 @@ export function ProfileScreen(): ReactElement {
   const navigation = useStackNavigation();
   const userQuery = useCurrentUserQuery();
   const signOut = useSignOut();
+  useReloadOnTabPress();
 
   return (
     <Screen kind="tab" title={t("common.tabs.profile")} isGrouped actions={<NotificationButton />}>
@@ -22,6 +25,7 @@ export function ProfileScreen(): ReactElement {
           <ScrollContent onRefresh={userQuery.refetch}>
             <SyncLink />
             <IdentityCard name={user.name} headline={user.headline} avatarUrl={user.avatarUrl} />
+            <NetworkLinks />
             <Section title={t("profile.account")}>
               <RowGroup>
                 <SettingsRow

@@ -31,6 +31,13 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
             subtitle={t("settings.devices.summary")}
             onPress={() => navigation.navigate("Devices")}
           />
+          <SettingsRow
+            icon="account-cancel-outline"
+            tone="amber"
+            title={t("social.block.listTitle")}
+            subtitle={t("social.block.listSummary")}
+            onPress={() => navigation.navigate("BlockedPeople")}
+          />
         </RowGroup>
         <Section title={t("settings.appearance")}>
           <Card>

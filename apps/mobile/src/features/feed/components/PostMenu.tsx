@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useFeedback, type SheetAction } from "../../../components/ui";
+import { useStackNavigation } from "../../../navigation/hooks";
+import { useConfirmedAction } from "../../settings/useConfirmedAction";
+import { useSafetyActions } from "../../social/useSafetyActions";
+import { useDeletePost, type Publisher } from "../queries";
+import { MenuButton } from "../../social/components/MenuButton";
+
+interface PostMenuProps {
+  kind: "post" | "story";
+  postId: string;
+  publisher: Publisher;
+  canManage: boolean;
+  onOpen?(): void;
+  /** Called when the post is deleted, or its author blocked. */
+  onRemoved?(): void;
+}
+
+export function PostMenu({
+  kind,
+  postId,
+  publisher,
+  canManage,
+  onOpen,
+  onRemoved
+}: PostMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { showToast } = useFeedback();
+  const runConfirmed = useConfirmedAction();
+  const deletePost = useDeletePost();
+  const { createReportAction, createBlockAction } = useSafetyActions();
+
+  const editAction: SheetAction = {
+    label: t("feed.post.edit"),
+    icon: "pencil-outline",
+    requiresConnection: true,
+    onPress: () => navigation.navigate("EditPost", { postId })
+  };
+  const deleteAction: SheetAction = {
+    label: t(`feed.${kind}.delete`),
+    icon: "trash-can-outline",
+    tone: "red",
+    requiresConnection: true,
+    onPress: () =>
+      runConfirmed({
+        title: t(`feed.${kind}.deleteTitle`),
+        message: t(`feed.${kind}.deleteMessage`),
+        confirmLabel: t("feed.delete"),
+        async run() {
+          await deletePost.mutateAsync(postId);
+          showToast(t(`feed.${kind}.deleted`));
+          onRemoved?.();
+        }
+      })
+  };
+  const reportAction = { ...createReportAction("post", postId), label: t(`feed.${kind}.report`) };
+
+  return (
+    <MenuButton
+      label={t(`feed.${kind}.menu`)}
+      title={t(`feed.${kind}.title`)}
+      onOpen={onOpen}
+      actions={
+        canManage
+          ? [kind === "post" && editAction, deleteAction]
+          : [reportAction, publisher.kind === "person" && createBlockAction(publisher, onRemoved)]
+      }
+    />
+  );
+}
