@@ -50,7 +50,9 @@ export const AVAILABLE_MODULES = [
   "sales",
   "purchases",
   "expenses",
-  "reports"
+  "reports",
+  "hr",
+  "payroll"
 ] as const satisfies OptionalModule[];
 export type AvailableModule = (typeof AVAILABLE_MODULES)[number];
 

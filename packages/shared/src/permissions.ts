@@ -26,7 +26,9 @@ export const PERMISSIONS = [
   "purchases.manage",
   "expenses.manage",
   "expenses.manageAccounts",
-  "reports.view"
+  "reports.view",
+  "hr.manage",
+  "payroll.manage"
 ] as const satisfies readonly `${BusinessModule}.${string}`[];
 export type Permission = (typeof PERMISSIONS)[number];
 
@@ -39,7 +41,7 @@ export const UNRESTRICTED_DISCOUNT_PCT = "10";
 
 const OWNER_ONLY_PERMISSIONS: readonly Permission[] = ["business.own"];
 
-/** What a manager holds, and the most that a custom role can hold. */
+/** The most that a custom role can hold. */
 export const CUSTOM_ROLE_PERMISSIONS = PERMISSIONS.filter(
   permission => !OWNER_ONLY_PERMISSIONS.includes(permission)
 );
@@ -72,7 +74,7 @@ export function addPrerequisites(permissions: readonly Permission[]): Permission
 // Built-in roles are defined in code, so that a new permission needs no data migration.
 const BUILT_IN_ROLE_PERMISSIONS: Record<BuiltInRoleKind, readonly Permission[]> = {
   owner: PERMISSIONS,
-  manager: CUSTOM_ROLE_PERMISSIONS,
+  manager: CUSTOM_ROLE_PERMISSIONS.filter(permission => permission !== "payroll.manage"),
   cashier: ["pos.sell", "products.view", "contacts.view", "contacts.create"],
   staff: ["products.view", "inventory.count"]
 };

@@ -7,7 +7,8 @@ export const REPORT_KINDS = [
   "balanceSheet",
   "tax",
   "receivables",
-  "payables"
+  "payables",
+  "labour"
 ] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 

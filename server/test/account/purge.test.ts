@@ -27,7 +27,7 @@ it("has a rule for every foreign key to users", async () => {
      FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = ANY(conkey)
      WHERE contype = 'f' AND confrelid = 'users'::regclass`
   );
-  expect(USER_DATA_RULES.map(rule => rule.reference).sort()).toEqual(
+  expect([...new Set(USER_DATA_RULES.map(rule => rule.reference))].sort()).toEqual(
     rows.map(row => row.reference).sort()
   );
 });

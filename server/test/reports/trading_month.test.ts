@@ -230,6 +230,9 @@ const EXPECTED_REPORTS = {
   ]
 };
 
+// The payroll tests cover the labour report.
+const TRADING_REPORT_KINDS = REPORT_KINDS.filter(kind => kind !== "labour");
+
 describe.each(["unfolded", "folded"])("a month of mixed trading, %s", state => {
   let business;
   beforeAll(async () => {
@@ -240,7 +243,7 @@ describe.each(["unfolded", "folded"])("a month of mixed trading, %s", state => {
 
   it("passes the ledger audit", () => expectCleanLedger(business));
 
-  it.each(REPORT_KINDS)("matches the %s report", async kind => {
+  it.each(TRADING_REPORT_KINDS)("matches the %s report", async kind => {
     const report = await getReport(business, kind, MAY);
 
     expect([report.headline.amount, report.headline.previousAmount, getAmounts(report)]).toEqual(
@@ -259,7 +262,7 @@ describe.each(["unfolded", "folded"])("a month of mixed trading, %s", state => {
     });
   });
 
-  it.each(REPORT_KINDS)("lists records that add up to each figure of %s", async kind => {
+  it.each(TRADING_REPORT_KINDS)("lists records that add up to each figure of %s", async kind => {
     const report = await getReport(business, kind, MAY);
     const figures = [
       { ...report.headline, records: report.records },

@@ -42,7 +42,7 @@ export function createFakeServices(apiUrl, overrides = {}) {
       currency: "GBP",
       generateId: randomUUID
     },
-    datePicker: { DatePicker: () => null },
+    datePicker: { DatePicker: () => null, TimePicker: () => null },
     haptics: { playFeedback: jest.fn() },
     media: {
       pickFiles: jest.fn(),

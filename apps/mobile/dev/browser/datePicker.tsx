@@ -2,14 +2,15 @@ import { useRef, type ReactElement } from "react";
 import { Button, Gutter, Sheet } from "../../src/components/ui";
 import type { DatePickerProps, DatePickerService } from "../../src/platform/datePicker";
 
-function BrowserDatePicker({
+function BrowserPicker({
+  type,
   title,
   value,
   minDate,
   maxDate,
   onSelect,
   onCancel
-}: DatePickerProps): ReactElement {
+}: DatePickerProps & { type: "date" | "time" }): ReactElement {
   const inputRef = useRef<HTMLInputElement>(null);
 
   function confirmDate(): void {
@@ -21,8 +22,8 @@ function BrowserDatePicker({
       <Gutter>
         <input
           ref={inputRef}
-          type="date"
-          aria-label="Calendar"
+          type={type}
+          aria-label={type === "date" ? "Calendar" : "Clock"}
           required
           defaultValue={value}
           min={minDate}
@@ -35,4 +36,7 @@ function BrowserDatePicker({
   );
 }
 
-export const browserDatePicker: DatePickerService = { DatePicker: BrowserDatePicker };
+export const browserDatePicker: DatePickerService = {
+  DatePicker: props => <BrowserPicker {...props} type="date" />,
+  TimePicker: props => <BrowserPicker {...props} type="time" />
+};

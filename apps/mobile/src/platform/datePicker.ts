@@ -10,7 +10,16 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
+/** Every time is a wall-clock time, as "HH:mm". */
+export interface TimePickerProps {
+  title: string;
+  value: string;
+  onSelect(time: string): void;
+  onCancel(): void;
+}
+
 export interface DatePickerService {
-  /** Opens when it is mounted. The parent unmounts it after either callback. */
+  /** Each opens when it is mounted. The parent unmounts it after either callback. */
   DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 }

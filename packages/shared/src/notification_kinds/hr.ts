@@ -1,1 +1,10 @@
-export const HR_NOTIFICATION_KINDS = [] as const;
+export const HR_NOTIFICATION_KINDS = [
+  "attendanceCorrected",
+  "leaveRequested",
+  "leaveApproved",
+  "leaveRejected",
+  "leaveCancelled",
+  "rotaPublished",
+  "rotaShiftChanged",
+  "payslipIssued"
+] as const;

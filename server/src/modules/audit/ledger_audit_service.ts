@@ -20,6 +20,7 @@ import {
   selectStockValue,
   selectUnbalancedEntries
 } from "./ledger_audit_repository";
+import { selectMismatchedPayrollRuns, selectWageTotals } from "./payroll_audit_repository";
 
 /** Works out account balances, as debits less credits, from the records instead of the journal. */
 async function calculateExpectedBalances(
@@ -36,11 +37,14 @@ async function calculateExpectedBalances(
   const documents = await selectDocumentFigures(transaction, businessId);
   const bookedTax = await selectBookedAmount(transaction, businessId, "taxCollected");
   const bookedCard = await selectBookedAmount(transaction, businessId, "card");
+  const wages = await selectWageTotals(transaction, businessId);
   return [
     ["inventory", new Big(stockValue)],
     ["sales", new Big(sales.subtotal).plus(documents.revenue).neg()],
     ["taxCollected", new Big(bookedTax).minus(sales.tax).minus(documents.tax)],
-    ["card", new Big(payments.card).plus(documents.card).plus(bookedCard)],
+    ["card", new Big(payments.card).plus(documents.card).plus(bookedCard).minus(wages.card)],
+    ["wages", new Big(wages.total)],
+    ["wagesPayable", new Big(wages.unpaid).neg()],
     ["cashDifferences", new Big(payments.cashShortfall)],
     ["receivables", new Big(documents.receivables)],
     ["payables", new Big(documents.payables).neg()]
@@ -66,6 +70,9 @@ export function verifyLedger(pool: Pool, businessId: string): Promise<string[]> 
     }
     for (const { id } of await selectMismatchedDocuments(transaction, businessId)) {
       discrepancies.push(`documentId ${id} disagrees with its lines or its payments`);
+    }
+    for (const { id } of await selectMismatchedPayrollRuns(transaction, businessId)) {
+      discrepancies.push(`runId ${id} disagrees with the hours that it locks`);
     }
     for (const [accountKey, expectedBalance] of await calculateExpectedBalances(
       transaction,

@@ -1,5 +1,11 @@
 import { buffer } from "node:stream/consumers";
-import type { DocumentView, PageView, PartyView, StatementView } from "./document_view";
+import type {
+  DocumentView,
+  PageView,
+  PartyView,
+  PayslipView,
+  StatementView
+} from "./document_view";
 import {
   COLORS,
   CONTENT_WIDTH,
@@ -215,5 +221,17 @@ export function renderStatementPdf(view: StatementView): Promise<Buffer> {
       { label: "Balance", key: "balance", ...AMOUNT_COLUMN }
     ],
     rows: view.entries
+  });
+}
+
+export function renderPayslipPdf(view: PayslipView): Promise<Buffer> {
+  return renderPdf(view, {
+    descriptionWidth: 240,
+    figureColumns: [
+      { label: "Hours", key: "hours", ...createRightColumn(330, 82) },
+      { label: "Hourly rate", key: "rate", ...createRightColumn(411, 72) },
+      { label: "Amount", key: "amount", ...AMOUNT_COLUMN }
+    ],
+    rows: view.lines
   });
 }

@@ -48,6 +48,10 @@ export interface DocumentView extends PageView {
   hasTax: boolean;
 }
 
+export interface PayslipView extends PageView {
+  lines: { description: string; detail: string; hours: string; rate: string; amount: string }[];
+}
+
 export interface StatementView extends PageView {
   entries: { description: string; date: string; amount: string; balance: string }[];
 }

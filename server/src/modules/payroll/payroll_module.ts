@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { payrollRoutes } from "./payroll_router";
 
-export const payrollModule: ServerModule = { routes: [] };
+export const payrollModule: ServerModule = { routes: payrollRoutes };

@@ -124,7 +124,8 @@ export function selectRecords(
     scope.database,
     `SELECT record.id, record.source_kind, record.day, record.occurred_at, record.due_date,
        record.amount, document.kind AS document_kind, coalesce(document.side, payment.side) AS side,
-       coalesce(sale.id, document.id, cash_movement.shift_id, record.source_id) AS target_id,
+       coalesce(sale.id, document.id, cash_movement.shift_id, wage_posting.run_id,
+         record.source_id) AS target_id,
        coalesce(sale.number, document.number) AS number, movement.account_key,
        coalesce(contact.name, nullif(expense.description, ''), nullif(movement.note, ''),
          nullif(cash_movement.note, '')) AS name
@@ -145,6 +146,8 @@ export function selectRecords(
      LEFT JOIN money_movements movement ON movement.business_id = $1 AND movement.id = record.source_id
      LEFT JOIN cash_movements cash_movement
        ON cash_movement.business_id = $1 AND cash_movement.id = record.source_id
+     LEFT JOIN wage_postings wage_posting
+       ON wage_posting.business_id = $1 AND wage_posting.id = record.source_id
      LEFT JOIN contacts contact
        ON contact.id = coalesce(sale.contact_id, document.contact_id, payment.contact_id)
      ORDER BY record.day DESC, record.occurred_at DESC, record.id DESC`,

@@ -1,5 +1,6 @@
 import Big from "big.js";
 import { formatCsv } from "../../http/csv";
+import { toDecimalHours } from "../payroll/payroll_export_service";
 import type { Period, Report, ReportRow } from "./report_schemas";
 
 /** Turns "costOfGoodsSold" into "Cost of goods sold", and "expense:bankFees" into "Bank fees". */
@@ -26,7 +27,7 @@ export function formatReportCsv(kind: string, period: Period, report: Report): s
     [
       "Section",
       "Item",
-      "Quantity",
+      kind === "labour" ? "Hours" : "Quantity",
       "Before tax",
       formatPeriod(period),
       formatPeriod(previousPeriod)
@@ -37,7 +38,7 @@ export function formatReportCsv(kind: string, period: Period, report: Report): s
         ...rows.map(row => [
           formatTerm(key),
           formatLabel(row),
-          row.quantity,
+          row.minutes === undefined ? row.quantity : toDecimalHours(row.minutes),
           row.netAmount,
           row.amount,
           row.previousAmount

@@ -86,6 +86,7 @@ const rowSchema = figureSchema
       .describe("The app translates a term, formats a day or rate, and names a location's cash."),
     label: z.string(),
     quantity: z.string().optional(),
+    minutes: z.int().optional().describe("The time that a labour cost pays for."),
     netAmount: z.string().optional().describe("The amount on which a tax was charged."),
     product: z
       .object({ id: z.uuid(), icon: z.enum(PRODUCT_ICONS), unit: z.enum(PRODUCT_UNITS) })
@@ -107,6 +108,7 @@ const sectionSchema = z
       "bySupplier",
       "byCustomer",
       "byAge",
+      "byPayType",
       "lowStock",
       "stockChanges",
       "grossProfit",

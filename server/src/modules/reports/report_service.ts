@@ -23,6 +23,7 @@ import {
   sumAccounts
 } from "./financial_reports";
 import { buildInventoryReport } from "./inventory_report";
+import { buildLabourReport } from "./labour_report";
 import { formatReportCsv } from "./report_csv";
 import type {
   Dashboard,
@@ -54,7 +55,8 @@ const REPORT_BUILDERS: Record<ReportKind, (scope: ReportScope) => Promise<Report
   balanceSheet: buildBalanceSheet,
   tax: buildTaxSummary,
   receivables: scope => buildAgedReport(scope, "receivables"),
-  payables: scope => buildAgedReport(scope, "payables")
+  payables: scope => buildAgedReport(scope, "payables"),
+  labour: buildLabourReport
 };
 
 /** Runs `read` on one snapshot, so that a concurrent sale or fold cannot split its figures. */
@@ -72,6 +74,7 @@ export function runInReportScope<Result>(
 
 async function buildReport(scope: ReportScope, member: Member, kind: ReportKind): Promise<Report> {
   if (COST_REPORT_KINDS.includes(kind)) assertPermission(member, "products.viewCost");
+  if (kind === "labour") assertPermission(member, "payroll.manage");
   return { ...(await REPORT_BUILDERS[kind](scope)), previousPeriod: scope.previousPeriod };
 }
 

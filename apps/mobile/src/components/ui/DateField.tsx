@@ -1,6 +1,6 @@
 import { format } from "date-fns";
-import { useState, type ReactElement } from "react";
-import { useFormatters } from "../../i18n/formatters";
+import { useMemo, useState, type ReactElement } from "react";
+import { createFormatters, useFormatters } from "../../i18n/formatters";
 import type { DatePickerProps } from "../../platform/datePicker";
 import { useServices } from "../../services/appRuntime";
 import { Icon } from "./Icon";
@@ -44,6 +44,41 @@ export function DateField({
           minDate={minDate}
           maxDate={maxDate}
           onSelect={selectDate}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface TimeFieldProps extends FieldProps {
+  /** A wall-clock time, as "HH:mm". */
+  value: string | null;
+  onChange(time: string): void;
+}
+
+export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
+  const { datePicker, device } = useServices();
+  const { formatTime } = useMemo(() => createFormatters(device.locale, "UTC"), [device.locale]);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectTime(time: string): void {
+    setIsOpen(false);
+    onChange(time);
+  }
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        valueLabel={value ? formatTime(`1970-01-01T${value}:00Z`) : undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <datePicker.TimePicker
+          title={fieldProps.label}
+          value={value ?? "12:00"}
+          onSelect={selectTime}
           onCancel={() => setIsOpen(false)}
         />
       )}

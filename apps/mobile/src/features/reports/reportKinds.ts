@@ -34,10 +34,14 @@ export const REPORT_STYLES: Record<ReportKind, ReportStyle> = {
   balanceSheet: { icon: "scale-balance", tone: "blue", time: "endDate", isRiseGood: true },
   tax: { icon: "percent-outline", tone: "violet", time: "period", isRiseGood: false },
   receivables: { icon: "cash-plus", tone: "amber", time: "endDate", isRiseGood: false },
-  payables: { icon: "cash-minus", tone: "amber", time: "endDate", isRiseGood: false }
+  payables: { icon: "cash-minus", tone: "amber", time: "endDate", isRiseGood: false },
+  labour: { icon: "account-clock-outline", tone: "amber", time: "period", isRiseGood: false }
 };
 
 export function usePermittedReportKinds(): ReportKind[] {
-  const canViewCost = useWorkspace().hasPermission("products.viewCost");
-  return REPORT_KINDS.filter(kind => canViewCost || !COST_REPORT_KINDS.includes(kind));
+  const { hasPermission } = useWorkspace();
+  return REPORT_KINDS.filter(kind => {
+    if (kind === "labour") return hasPermission("payroll.manage");
+    return hasPermission("products.viewCost") || !COST_REPORT_KINDS.includes(kind);
+  });
 }

@@ -5,36 +5,36 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button, Gutter, Sheet } from "../../components/ui";
 import { useTheme } from "../../styles/ThemeProvider";
-import type { DatePickerProps, DatePickerService } from "../datePicker";
+import type { DatePickerProps, DatePickerService, TimePickerProps } from "../datePicker";
 
-// The picker works in the device's zone, as parseISO and format do, so the day is preserved.
-function toCalendarDay(date: Date): string {
-  return format(date, "yyyy-MM-dd");
+interface NativePickerProps {
+  title: string;
+  mode: "date" | "time";
+  initialDate: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onSelect(date: Date): void;
+  onCancel(): void;
 }
 
-function NativeDatePicker({
+function NativePicker({
   title,
-  value,
-  minDate,
-  maxDate,
+  initialDate,
   onSelect,
-  onCancel
-}: DatePickerProps): ReactElement {
+  onCancel,
+  ...pickerProps
+}: NativePickerProps): ReactElement {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
-  const [date, setDate] = useState(() => parseISO(value));
-  const limits = {
-    minimumDate: minDate ? parseISO(minDate) : undefined,
-    maximumDate: maxDate ? parseISO(maxDate) : undefined
-  };
+  const [date, setDate] = useState(initialDate);
 
-  // Android shows a dialog of its own. iOS draws a calendar, which reports every change of month.
+  // Android shows a dialog of its own. iOS draws a calendar or wheels, which report every change.
   if (Platform.OS === "android") {
     return (
       <DateTimePicker
-        {...limits}
+        {...pickerProps}
         value={date}
-        onValueChange={(_event, selectedDate) => onSelect(toCalendarDay(selectedDate))}
+        onValueChange={(_event, selectedDate) => onSelect(selectedDate)}
         onDismiss={onCancel}
       />
     );
@@ -43,17 +43,52 @@ function NativeDatePicker({
     <Sheet title={title} onClose={onCancel}>
       <Gutter>
         <DateTimePicker
-          {...limits}
+          {...pickerProps}
           value={date}
-          display="inline"
+          display={pickerProps.mode === "date" ? "inline" : "spinner"}
           themeVariant={isDark ? "dark" : "light"}
           accentColor={colors.primary}
           onValueChange={(_event, selectedDate) => setDate(selectedDate)}
         />
-        <Button label={t("common.ok")} onPress={() => onSelect(toCalendarDay(date))} />
+        <Button label={t("common.ok")} onPress={() => onSelect(date)} />
       </Gutter>
     </Sheet>
   );
 }
 
-export const nativeDatePicker: DatePickerService = { DatePicker: NativeDatePicker };
+// The picker works in the device's zone, as parseISO and format do, so the value is preserved.
+function NativeDatePicker({
+  value,
+  minDate,
+  maxDate,
+  onSelect,
+  ...props
+}: DatePickerProps): ReactElement {
+  return (
+    <NativePicker
+      {...props}
+      mode="date"
+      initialDate={parseISO(value)}
+      minimumDate={minDate ? parseISO(minDate) : undefined}
+      maximumDate={maxDate ? parseISO(maxDate) : undefined}
+      onSelect={date => onSelect(format(date, "yyyy-MM-dd"))}
+    />
+  );
+}
+
+// A fixed day without a clock change has every time.
+function NativeTimePicker({ value, onSelect, ...props }: TimePickerProps): ReactElement {
+  return (
+    <NativePicker
+      {...props}
+      mode="time"
+      initialDate={parseISO(`2026-01-15T${value}`)}
+      onSelect={date => onSelect(format(date, "HH:mm"))}
+    />
+  );
+}
+
+export const nativeDatePicker: DatePickerService = {
+  DatePicker: NativeDatePicker,
+  TimePicker: NativeTimePicker
+};

@@ -13,7 +13,8 @@ const NAMED_SOURCE_KINDS = [
   "cashMovement",
   "shiftClose",
   "expense",
-  "payment"
+  "payment",
+  "wagesPayment"
 ] as const;
 
 export function TransactionRow({ transaction }: { transaction: AccountTransaction }): ReactElement {

@@ -23,7 +23,9 @@ const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
   sales: { icon: "file-document-outline", tone: "green" },
   purchases: { icon: "cart-outline", tone: "orange" },
   expenses: { icon: "wallet-outline", tone: "blue" },
-  reports: { icon: "chart-box-outline", tone: "blue" }
+  reports: { icon: "chart-box-outline", tone: "blue" },
+  hr: { icon: "clock-outline", tone: "amber" },
+  payroll: { icon: "cash-multiple", tone: "amber" }
 };
 
 function ModuleSwitch({ module }: { module: AvailableModule }): ReactElement {

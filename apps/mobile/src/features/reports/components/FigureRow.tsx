@@ -5,6 +5,7 @@ import { IconTile, ListRow, Text } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
 import { CATEGORY_ICON_STYLES } from "../../expenses/categoryIcons";
+import { useHrFormatters } from "../../hr/useHrFormatters";
 import { ProductPicture } from "../../products/components/ProductPicture";
 import { useQuantityFormatters } from "../../products/useQuantityFormatters";
 import type { Figure, ReportRow } from "../queries";
@@ -36,12 +37,14 @@ export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
   const navigation = useStackNavigation();
   const { formatMoney } = useWorkspace();
   const { formatQuantity } = useQuantityFormatters();
+  const { formatMinutes } = useHrFormatters();
   const openRecords = useOpenRecords();
   const title = useReportFormatters().formatRowLabel(row);
   const { product, quantity, netAmount, records } = row;
   const category = EXPENSE_CATEGORIES.find(name => records?.key === EXPENSE_PREFIX + name);
 
   function describeRow(): string | undefined {
+    if (row.minutes !== undefined) return formatMinutes(row.minutes);
     if (netAmount) return t("reports.taxBase", { amount: formatMoney(netAmount) });
     if (!quantity) return undefined;
     if (!product) return t("reports.saleCount", { count: Number(quantity) });

@@ -55,6 +55,13 @@ function getRecordStyle({
         tone: "blue",
         destination: ["ExpenseDetail", { expenseId: targetId }]
       };
+    case "wages":
+    case "wagesPayment":
+      return {
+        icon: "cash-multiple",
+        tone: "amber",
+        destination: ["PayrollRun", { runId: targetId }]
+      };
     case "stockOperation":
       return {
         icon: "package-variant-closed",

@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   Divider,
+  RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
@@ -13,6 +14,7 @@ import {
 import { useGoBack, useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { useWorkspace } from "../../business/workspace";
+import { PayRateRow } from "../../payroll/components/PayRateRow";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { describeLocations, getRoleLabel } from "../accessLabels";
 import { IdentityCard } from "../components/IdentityCard";
@@ -52,6 +54,14 @@ function MemberDetails({ teamMember }: { teamMember: TeamMember }): ReactElement
           <ValueRow label={t("team.role")} value={getRoleLabel(role)} />
           <ValueRow label={t("team.worksAt")} value={describeLocations(teamMember, member)} />
         </IdentityCard>
+        {hasPermission("payroll.manage") && (
+          <RowGroup>
+            <PayRateRow
+              membershipId={id}
+              onPress={() => navigation.navigate("PayRate", { membershipId: id, name })}
+            />
+          </RowGroup>
+        )}
         <PermissionList permissions={role.permissions} />
         {canManage && id !== member.membershipId && (
           <Button

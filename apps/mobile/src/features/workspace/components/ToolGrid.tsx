@@ -10,8 +10,12 @@ import { useOpenRoute } from "../useOpenRoute";
 export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
-  const { hasPermission } = useWorkspace();
-  const tools = TOOLS.filter(({ permission }) => !permission || hasPermission(permission));
+  const { business, hasPermission } = useWorkspace();
+  const tools = TOOLS.filter(
+    ({ permission, module }) =>
+      (!permission || hasPermission(permission)) &&
+      (!module || business.activeModules.includes(module))
+  );
   return (
     <Section title={t("workspace.tools")}>
       <Card style={styles.grid}>
