@@ -1,6 +1,9 @@
-import { Router } from "express";
+import { randomUUID } from "node:crypto";
+import { json, Router } from "express";
 import type { ServerContext } from "../src/context";
 import { verifyLedger } from "../src/modules/audit/ledger_audit_service";
+import { createStory } from "../src/modules/feed/post_service";
+import { createPastContext } from "./demo/past_context";
 import { listDemoLogins } from "./demo/people";
 import type { Mailbox } from "./mailbox";
 
@@ -14,6 +17,13 @@ export function createDevRouter(context: ServerContext, mailbox: Mailbox): Route
   });
   router.get("/ledger/:businessId", async (request, response) => {
     response.json(await verifyLedger(context.pool, request.params.businessId));
+  });
+  // Publishes a story in the past, so that a test need not wait for it to expire.
+  router.post("/stories", json(), async (request, response) => {
+    const { userId, text, ageHours } = request.body;
+    const story = { id: randomUUID(), businessId: null, text, mediaIds: [] };
+    await createStory(createPastContext(context, ageHours / 24), userId, story);
+    response.json(story);
   });
   return router;
 }

@@ -13,7 +13,11 @@ const PORTRAIT_STYLES = [
   { background: "#CDEFE3", skin: "#F2C9A8", hair: "#B5651D", shirt: "#B5441A", hairRadius: 27 },
   { background: "#E2D6FB", skin: "#B47A52", hair: "#15100E", shirt: "#6B3FC4", hairRadius: 26 },
   { background: "#FFD6D0", skin: "#EDBE9B", hair: "#8A8F94", shirt: "#54656F", hairRadius: 21 },
-  { background: "#FFF1D6", skin: "#E0B089", hair: "#6B3FC4", shirt: "#B3261E", hairRadius: 29 }
+  { background: "#FFF1D6", skin: "#E0B089", hair: "#6B3FC4", shirt: "#B3261E", hairRadius: 29 },
+  { background: "#BFE6F2", skin: "#6E4429", hair: "#15100E", shirt: "#E09A2F", hairRadius: 33 },
+  { background: "#E4EFC8", skin: "#F0C2A0", hair: "#A34A1F", shirt: "#24504A", hairRadius: 20 },
+  { background: "#FBD9EA", skin: "#F5D3B8", hair: "#E2B94F", shirt: "#1B5FC1", hairRadius: 28 },
+  { background: "#DDE3EA", skin: "#A96F48", hair: "#1E1A18", shirt: "#B5441A", hairRadius: 21 }
 ] as const;
 
 export function drawPortrait(index: number): string {

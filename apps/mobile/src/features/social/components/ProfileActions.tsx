@@ -4,6 +4,7 @@ import { Button, Column, Row, Text, type ButtonProps } from "../../../components
 import { useStackNavigation } from "../../../navigation/hooks";
 import type { PersonProfile } from "../queries";
 import { useConnectionActions } from "../useConnectionActions";
+import { MessageButton } from "./MessageButton";
 
 function ConnectionButtons({ person }: { person: PersonProfile }): ReactElement {
   const { t } = useTranslation();
@@ -85,6 +86,9 @@ export function ProfileActions({ person }: { person: PersonProfile }): ReactElem
   return (
     <Column gap="sm">
       <ConnectionButtons person={person} />
+      <Row gap="sm">
+        <MessageButton target={{ userId: person.id }} />
+      </Row>
     </Column>
   );
 }

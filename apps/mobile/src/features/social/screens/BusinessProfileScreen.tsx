@@ -12,6 +12,7 @@ import {
 } from "../businessQueries";
 import { useFollowButtonProps } from "../components/BusinessRow";
 import { LocationsSection } from "../components/LocationsSection";
+import { MessageButton } from "../components/MessageButton";
 import { ProfileHeader } from "../components/ProfileHeader";
 
 /** Shown in this order above the posts. A section with nothing to show returns null. */
@@ -54,6 +55,7 @@ function BusinessActions({ business }: { business: BusinessProfile }): ReactElem
         icon={isFollowed ? "check" : "plus"}
         variant={isFollowed ? "tonal" : "primary"}
       />
+      <MessageButton target={{ businessId }} />
     </Row>
   );
 }
