@@ -47,7 +47,7 @@ test(
     ]);
     await publishPost(ada, "Sourdough is back");
     await openAppAs(page, ada);
-    await findButton(page, "Find people").click();
+    await openTab(page, "Discover");
     await page.getByRole("searchbox").fill(ben.email);
     await findButton(page, "Connect with Ben Okri").click();
     await expect(findButton(page, /^Pending/)).toBeVisible();

@@ -32,6 +32,13 @@ test(
   }
 );
 
+test("the empty feed leads to the people search", async ({ page }) => {
+  await openAppAs(page, await createTestUser());
+  await findButton(page, "Find people").click();
+
+  await expect(findText(page, "Find people you know")).toBeVisible();
+});
+
 test("an avatar chosen during profile setup is saved", async ({ page }) => {
   const user = await signInUser(generateEmail());
   await openAppAs(page, user);

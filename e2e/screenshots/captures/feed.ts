@@ -1,5 +1,6 @@
 import { createTestUser } from "../../support/api";
-import { findButton, findField, openAppAs } from "../../support/device";
+import { findButton, findField } from "../../support/device";
+import { openAppAsNewUser } from "../../support/social";
 
 const inFeed = { login: "Owner", path: "/feed" };
 
@@ -17,7 +18,7 @@ export const captures = [
   {
     name: "feed-empty",
     route: "Feed",
-    prepare: async page => openAppAs(page, await createTestUser())
+    prepare: async page => openAppAsNewUser(page, await createTestUser())
   },
   { name: "feed-post-menu", route: "Feed", ...inFeed, prepare: openNewestPostMenu },
   {

@@ -1,5 +1,6 @@
 import { createTestUser } from "../../support/api";
-import { findButton, openAppAs } from "../../support/device";
+import { findButton } from "../../support/device";
+import { openAppAsNewUser } from "../../support/social";
 
 async function openPerson(page, name) {
   await page.getByRole("searchbox").fill(name);
@@ -86,7 +87,7 @@ export const captures = [
     async prepare(page) {
       const [user, otherUser] = [await createTestUser(), await createTestUser("Victor Crane")];
       await user.request("PUT", `/me/blocks/${otherUser.id}`);
-      await openAppAs(page, user, "/settings/blocked");
+      await openAppAsNewUser(page, user, "/settings/blocked");
     }
   }
 ];

@@ -5,6 +5,7 @@ import { usePagedQuery, type PagedQuery } from "../../services/usePagedQuery";
 import {
   reloadSocialQueries,
   SOCIAL_KEY,
+  SUGGESTIONS_QUERY_KEY,
   updatePagedItem,
   useSocialMutation,
   type SocialMutation
@@ -19,9 +20,6 @@ export type ConnectionList = (typeof CONNECTION_LISTS)[number];
 
 type ConnectionChange = "request" | "accept" | "decline" | "remove";
 type ConnectionResult = Pick<Person, "connectionStatus">;
-
-// Not under SOCIAL_KEY: a suggestion stays in its row after the user has asked to connect.
-const SUGGESTIONS_QUERY_KEY = ["suggestions"];
 
 /** Connections and teammates, or everyone who matches a search of two characters or more. */
 export function usePeople(search: string): PagedQuery<Person> {

@@ -15,6 +15,9 @@ import type { ApiClient } from "../../services/api/types";
 /** Starts the key of every query whose result depends on connections, follows or posts. */
 export const SOCIAL_KEY = "social";
 
+// Not under SOCIAL_KEY: a suggestion stays in its row after the user has asked to connect.
+export const SUGGESTIONS_QUERY_KEY = ["suggestions"];
+
 export type SocialMutation<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;
 
 export function reloadSocialQueries(queryClient: QueryClient): Promise<void> {
@@ -57,7 +60,11 @@ export function useReloadOnTabPress(): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams>>();
   const { queryClient } = useAccount();
   useEffect(
-    () => navigation.addListener("tabPress", () => void reloadSocialQueries(queryClient)),
+    () =>
+      navigation.addListener("tabPress", () => {
+        void reloadSocialQueries(queryClient);
+        void queryClient.invalidateQueries({ queryKey: SUGGESTIONS_QUERY_KEY });
+      }),
     [navigation, queryClient]
   );
 }

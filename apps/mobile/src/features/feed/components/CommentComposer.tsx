@@ -73,6 +73,7 @@ export function CommentComposer({
           onChangeText={onChange}
           style={[
             styles.input,
+            value === "" && styles.emptyInput,
             { color: colors.textPrimary, backgroundColor: colors.inputBackground }
           ]}
         />
@@ -86,7 +87,7 @@ export function CommentComposer({
           <IconButton
             icon="send"
             label={t("feed.comments.send")}
-            tone={hasText ? "green" : undefined}
+            tone="green"
             requiresConnection
             onPress={() => hasText && submitForm()}
           />
@@ -106,5 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontSize: typography.rowTitle.fontSize
   },
+  emptyInput: { height: size.touchTarget },
   spinner: { width: size.touchTarget, height: size.touchTarget }
 });

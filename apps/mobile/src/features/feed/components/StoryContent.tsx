@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RemoteImage, Text } from "../../../components/ui";
-import { spacing, TONES } from "../../../styles/theme";
+import { opacity, spacing, TONES } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { VideoPlayer } from "../../media/components/VideoPlayer";
 import type { Story } from "../storyQueries";
 
 const MIN_DURATION_MS = 6000;
 const READING_MS_PER_CHARACTER = 60;
+const BACKDROP_BLUR_RADIUS = 40;
 const TICK_MS = 50;
 const MAX_LARGE_TEXT_LENGTH = 140;
 
@@ -41,6 +42,11 @@ function TimedContent({ story, isPaused, ...callbacks }: StoryContentProps): Rea
   if (photo) {
     return (
       <View style={styles.content}>
+        <RemoteImage
+          url={photo.thumbnailUrl ?? photo.url}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         {!isLoaded && <ActivityIndicator aria-hidden size="large" />}
         <RemoteImage
           url={photo.url}
@@ -82,5 +88,6 @@ export function StoryContent(props: StoryContentProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { opacity: opacity.disabled },
   content: { flex: 1, justifyContent: "center", padding: spacing.xxl }
 });

@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/ui";
 import { useOpenConversation, type ConversationTarget } from "../../chat/useOpenConversation";
 
-export function MessageButton({ target }: { target: ConversationTarget }): ReactElement {
+export function MessageButton({
+  target,
+  isPrimary
+}: {
+  target: ConversationTarget;
+  isPrimary?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { openConversation, isOpening } = useOpenConversation();
   return (
@@ -11,7 +17,7 @@ export function MessageButton({ target }: { target: ConversationTarget }): React
       isFlexible
       label={t("social.message")}
       icon="message-text-outline"
-      variant="tonal"
+      variant={isPrimary ? "primary" : "tonal"}
       isLoading={isOpening}
       requiresConnection
       onPress={() => openConversation(target)}

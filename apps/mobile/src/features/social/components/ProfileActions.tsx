@@ -31,16 +31,6 @@ function ConnectionButtons({ person }: { person: PersonProfile }): ReactElement 
         onPress={actions.endConnection}
       />
     );
-  if (connectionStatus === "connected")
-    return (
-      <Button
-        {...props}
-        label={t("social.connected")}
-        icon="account-check-outline"
-        variant="tonal"
-        onPress={actions.endConnection}
-      />
-    );
   return (
     <Column gap="sm">
       <Text variant="label" align="center">
@@ -85,9 +75,12 @@ export function ProfileActions({ person }: { person: PersonProfile }): ReactElem
   }
   return (
     <Column gap="sm">
-      <ConnectionButtons person={person} />
+      {person.connectionStatus !== "connected" && <ConnectionButtons person={person} />}
       <Row gap="sm">
-        <MessageButton target={{ userId: person.id }} />
+        <MessageButton
+          target={{ userId: person.id }}
+          isPrimary={person.connectionStatus === "connected"}
+        />
       </Row>
     </Column>
   );

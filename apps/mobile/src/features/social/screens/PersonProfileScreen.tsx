@@ -85,6 +85,7 @@ export function PersonProfileScreen({ route }: ScreenProps<"PersonProfile">): Re
                 {...person}
                 coverTone="green"
                 facts={[
+                  person.connectionStatus === "connected" && t("social.connected"),
                   t("social.connectionCount", { count: person.connectionCount }),
                   person.connectionStatus !== "self" &&
                     person.mutualCount > 0 &&
