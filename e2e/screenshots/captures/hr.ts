@@ -12,6 +12,7 @@ function capture(name, route, login, path, ...buttonNames) {
 
 export const captures = [
   capture("hr-time-clock", "TimeClock", "Cashier", "/time-clock"),
+  capture("hr-time-clock-break", "TimeClock", "Supplier", "/time-clock", "Clock in", "Start break"),
   capture("hr-timesheets", "Timesheets", "Owner", "/timesheets"),
   capture(
     "hr-member-timesheet",

@@ -88,6 +88,20 @@ describe("saving a shift", () => {
   });
 });
 
+it("marks the days on which a member works at another location", async () => {
+  const business = await createEmployer();
+  await putShift(business, TUESDAY, "00:30", "08:00", {
+    locationId: await addTestLocation(business)
+  });
+  const rota = await getResource(
+    business,
+    `/rota?locationId=${business.locationId}&date=${MONDAY}`
+  );
+  expect(rota.daysElsewhere).toEqual([
+    { membershipId: business.employee.membershipId, date: TUESDAY }
+  ]);
+});
+
 describe("publishing", () => {
   it("shows a member their shifts only afterwards", async () => {
     const business = await createEmployer();

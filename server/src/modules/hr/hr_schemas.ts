@@ -141,6 +141,11 @@ export const scheduleSchema = z
 export type MemberSchedule = z.infer<typeof scheduleSchema>;
 
 export const rotaSchema = scheduleSchema
-  .extend({ members: z.array(staffMemberSchema) })
+  .extend({
+    members: z.array(staffMemberSchema),
+    daysElsewhere: z
+      .array(z.object({ membershipId: z.uuid(), date: z.iso.date() }))
+      .describe("The days on which a member has a shift at another location.")
+  })
   .meta({ id: "Rota" });
 export type Rota = z.infer<typeof rotaSchema>;

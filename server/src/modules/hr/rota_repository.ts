@@ -7,7 +7,7 @@ import {
   type Transaction
 } from "../../db/query";
 import type { Business } from "../businesses/business_schemas";
-import type { RotaShift } from "./hr_schemas";
+import type { Rota, RotaShift } from "./hr_schemas";
 import type { TimeRange } from "./work_time";
 
 // $1 is the business and $2 its time zone.
@@ -39,6 +39,21 @@ export function selectShiftsAtLocation(
   return queryRows(
     database,
     `${SHIFT_SELECT} AND location_id = $3 AND starts_at >= $4 AND starts_at < $5 ORDER BY starts_at`,
+    [id, timeZone, locationId, startsAt, endsAt]
+  );
+}
+
+export function selectDaysElsewhere(
+  database: Database,
+  { id, timeZone }: Business,
+  locationId: string,
+  { startsAt, endsAt }: TimeRange
+): Promise<Rota["daysElsewhere"]> {
+  return queryRows(
+    database,
+    `SELECT DISTINCT membership_id, (starts_at AT TIME ZONE $2)::date AS date FROM rota_shifts
+     WHERE location_id IN (SELECT id FROM locations WHERE business_id = $1 AND id <> $3)
+       AND starts_at >= $4 AND starts_at < $5`,
     [id, timeZone, locationId, startsAt, endsAt]
   );
 }

@@ -16,6 +16,7 @@ import {
   deleteShift,
   insertNextWeekCopies,
   markShiftsPublished,
+  selectDaysElsewhere,
   selectShift,
   selectShiftsAtLocation,
   selectShiftsOfMember,
@@ -80,10 +81,18 @@ export async function getRota(
     person => isActiveAt(person, [week.locationId]) || scheduledIds.has(person.membershipId)
   );
   const membershipIds = members.map(person => person.membershipId);
+  const range = getWeekRange(week.date);
+  const daysElsewhere = await selectDaysElsewhere(
+    pool,
+    business,
+    week.locationId,
+    toTimeRange(business, range)
+  );
   return {
     shifts,
+    daysElsewhere: daysElsewhere.filter(day => membershipIds.includes(day.membershipId)),
     members: members.map(person => addAvatarUrl(context, person)),
-    leave: await selectApprovedLeave(pool, business.id, membershipIds, getWeekRange(week.date))
+    leave: await selectApprovedLeave(pool, business.id, membershipIds, range)
   };
 }
 

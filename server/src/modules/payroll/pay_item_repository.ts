@@ -33,7 +33,10 @@ export function selectUnassignedHours(
 ): Promise<HoursItem[]> {
   return queryRows(
     database,
-    buildHoursQuery("payroll_run_id IS NULL AND date <@ ANY($3::daterange[])"),
+    // The bounds add no condition, but unlike <@ they can use the index.
+    buildHoursQuery(`payroll_run_id IS NULL AND date <@ ANY($3::daterange[])
+      AND date >= (SELECT min(lower(period)) FROM unnest($3::daterange[]) period)
+      AND date < (SELECT max(upper(period)) FROM unnest($3::daterange[]) period)`),
     [businessId, startDate, periods]
   );
 }

@@ -5,22 +5,26 @@ import { Column, Icon, Text, Touchable } from "../../../components/ui";
 import { radius, size, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import type { RotaShift } from "../rotaQueries";
+import type { DayState } from "../rotaRules";
 
 // Seven cells share the screen's width, so their text can grow only a little.
 const CELL_TEXT = { variant: "tabLabel", maxFontSizeMultiplier: 1.3 } as const;
+
+const STATE_ICONS = { free: "plus", leave: "beach", elsewhere: "store-outline" } as const;
 
 interface RotaCellProps {
   /** The member and the day. */
   label: string;
   shifts: RotaShift[];
-  isOnLeave: boolean;
+  state: DayState;
   /** Receives no shift for an empty day. */
   onPress(shift?: RotaShift): void;
 }
 
-export function RotaCell({ label, shifts, isOnLeave, onPress }: RotaCellProps): ReactElement {
+export function RotaCell({ label, shifts, state, onPress }: RotaCellProps): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const stateTone = state === "leave" ? "amber" : undefined;
   return (
     <Column isFlexible gap="xs">
       {shifts.map(shift => {
@@ -30,7 +34,7 @@ export function RotaCell({ label, shifts, isOnLeave, onPress }: RotaCellProps): 
         return (
           <Touchable
             key={id}
-            aria-label={t(isPublished ? "hr.rota.shiftCell" : "hr.rota.draftCell", {
+            aria-label={t(isPublished ? "hr.rota.cells.published" : "hr.rota.cells.draft", {
               label,
               startTime,
               endTime
@@ -47,24 +51,20 @@ export function RotaCell({ label, shifts, isOnLeave, onPress }: RotaCellProps): 
           </Touchable>
         );
       })}
-      {(isOnLeave || shifts.length === 0) && (
+      {(state === "leave" || shifts.length === 0) && (
         <Touchable
-          aria-label={t(isOnLeave ? "hr.rota.leaveCell" : "hr.rota.emptyCell", { label })}
+          aria-label={t(`hr.rota.cells.${state}`, { label })}
           onPress={() => onPress()}
           style={[
             styles.cell,
-            { backgroundColor: isOnLeave ? tones.amber.tint : colors.inputBackground }
+            { backgroundColor: stateTone ? tones[stateTone].tint : colors.inputBackground }
           ]}
         >
-          {isOnLeave ? (
-            <>
-              <Icon name="beach" size={16} tone="amber" />
-              <Text {...CELL_TEXT} tone="amber">
-                {t("hr.leave.title")}
-              </Text>
-            </>
-          ) : (
-            <Icon name="plus" size={16} color="textSecondary" />
+          <Icon name={STATE_ICONS[state]} size={16} color="textSecondary" tone={stateTone} />
+          {state !== "free" && (
+            <Text {...CELL_TEXT} color="textSecondary" tone={stateTone}>
+              {t(`hr.rota.states.${state}`)}
+            </Text>
           )}
         </Touchable>
       )}

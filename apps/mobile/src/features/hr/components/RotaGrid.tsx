@@ -5,14 +5,11 @@ import { FlatList, StyleSheet } from "react-native";
 import { Avatar, Column, Divider, Row, Text, useRefreshControl } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { spacing } from "../../../styles/theme";
-import type { Rota, RotaShift, RotaWeek } from "../rotaQueries";
+import type { Rota, RotaWeek } from "../rotaQueries";
+import { getDayState, sumShiftMinutes } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
 import { useToday } from "../useToday";
 import { RotaCell } from "./RotaCell";
-
-export function sumShiftMinutes(shifts: RotaShift[]): number {
-  return shifts.reduce((sum, shift) => sum + shift.minutes, 0);
-}
 
 interface RotaGridProps {
   rota: Rota;
@@ -31,7 +28,6 @@ export function RotaGrid({ rota, week, onRefresh }: RotaGridProps): ReactElement
 
   function renderMember({ membershipId, name, avatarUrl }: Rota["members"][number]): ReactElement {
     const shifts = rota.shifts.filter(shift => shift.membershipId === membershipId);
-    const leave = rota.leave.filter(span => span.membershipId === membershipId);
     return (
       <Column gap="sm" style={styles.member}>
         <Row gap="sm">
@@ -49,7 +45,7 @@ export function RotaGrid({ rota, week, onRefresh }: RotaGridProps): ReactElement
               key={date}
               label={`${name}, ${formatShortDay(date)}`}
               shifts={shifts.filter(shift => shift.date === date)}
-              isOnLeave={leave.some(span => span.startDate <= date && date <= span.endDate)}
+              state={getDayState(rota, membershipId, date)}
               onPress={shift =>
                 navigation.navigate("RotaShift", {
                   locationId: week.locationId,
@@ -91,7 +87,7 @@ export function RotaGrid({ rota, week, onRefresh }: RotaGridProps): ReactElement
         refreshControl={refreshControl}
         ListFooterComponent={
           <Text variant="secondary" align="center" style={styles.member}>
-            {t(rota.shifts.length === 0 ? "hr.rota.emptyHint" : "hr.rota.legend")}
+            {t(rota.shifts.every(shift => shift.isPublished) ? "hr.rota.hint" : "hr.rota.legend")}
           </Text>
         }
       />

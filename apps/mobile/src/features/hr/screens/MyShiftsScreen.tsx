@@ -13,9 +13,9 @@ import {
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
-import { sumShiftMinutes } from "../components/RotaGrid";
 import { ShiftRow } from "../components/ShiftRow";
 import { useOwnScheduleQuery, type MemberSchedule } from "../rotaQueries";
+import { sumShiftMinutes } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
 import { useToday } from "../useToday";
 

@@ -1,5 +1,5 @@
 import { leaveInputSchema, listLeaveDays } from "@tradehall/shared";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
@@ -39,6 +39,10 @@ export function NewLeaveScreen(): ReactElement {
     name: ["startDate", "endDate", "isPaid", "weekdays"]
   });
   const paidDayCount = listLeaveDays({ startDate, endDate, weekdays }).length;
+
+  useEffect(() => {
+    if (endDate < startDate) form.setValue("endDate", startDate);
+  }, [form, startDate, endDate]);
 
   return (
     <FormScreen

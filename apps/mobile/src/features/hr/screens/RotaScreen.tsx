@@ -13,9 +13,10 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import { getOpenLocations, useWorkspace } from "../../business/workspace";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
-import { RotaGrid, sumShiftMinutes } from "../components/RotaGrid";
+import { RotaGrid } from "../components/RotaGrid";
 import { WeekSwitcher } from "../components/WeekSwitcher";
 import { useCopyPreviousWeek, usePublishRota, useRotaQuery } from "../rotaQueries";
+import { sumShiftMinutes } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
 import { useToday } from "../useToday";
 

@@ -19,6 +19,7 @@ import {
   type Rota,
   type RotaShift
 } from "../rotaQueries";
+import { getDayState } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
 import { useLinkedDate } from "../useLinkedDate";
 
@@ -51,9 +52,7 @@ function ShiftForm({ title, rota, shift, slot }: ShiftFormProps): ReactElement {
   );
   const { control } = form;
   const [membershipId, date] = useWatch({ control, name: ["membershipId", "date"] });
-  const isOnLeave = rota.leave.some(
-    span => span.membershipId === membershipId && span.startDate <= date && date <= span.endDate
-  );
+  const dayState = getDayState(rota, membershipId, date);
 
   function confirmRemoval(): Promise<void> {
     return runConfirmedAction({
@@ -78,7 +77,7 @@ function ShiftForm({ title, rota, shift, slot }: ShiftFormProps): ReactElement {
       {shift?.isPublished && (
         <Banner tone="blue" icon="bell-outline" message={t("hr.rota.publishedHint")} />
       )}
-      {isOnLeave && <Banner tone="amber" icon="beach" message={t("hr.rota.onLeave")} />}
+      {dayState !== "free" && <Banner tone="amber" message={t(`hr.rota.warnings.${dayState}`)} />}
       <Card>
         <FormSelect
           control={control}
