@@ -2,11 +2,16 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { HTTP_STATUS_BY_ERROR_CODE } from "@tradehall/shared";
+import { attachMemoryChatServer } from "../../dev/memoryChatServer";
+import { USER_ID } from "./fixtures";
 
 const runningServers = [];
 
 afterEach(() => {
-  for (const server of runningServers.splice(0)) server.close().closeAllConnections();
+  for (const { server, chatServer } of runningServers.splice(0)) {
+    chatServer.dropSockets();
+    server.close().closeAllConnections();
+  }
 });
 
 export function buildProblem(code, extras = {}) {
@@ -20,7 +25,7 @@ export const NO_RESPONSE = Symbol("no response");
  * Starts a loopback HTTP server. `handlers` maps "METHOD /path" to a response body, a problem, or
  * a function of the request that returns one. A test may change `handlers` while it runs.
  */
-export async function startFakeServer(handlers) {
+export async function startFakeServer(handlers, socketOptions = {}) {
   const requests = [];
   const server = createServer(async (incoming, response) => {
     const url = new URL(incoming.url, "http://127.0.0.1");
@@ -42,10 +47,12 @@ export async function startFakeServer(handlers) {
       .writeHead(result?.detail ? result.status : 200, { "Content-Type": "application/json" })
       .end(JSON.stringify(result));
   });
-  runningServers.push(server.listen(0, "127.0.0.1"));
-  await once(server, "listening");
+  const chatServer = attachMemoryChatServer(server, { userId: USER_ID, ...socketOptions });
+  runningServers.push({ server, chatServer });
+  await once(server.listen(0, "127.0.0.1"), "listening");
   return {
     handlers,
+    chatServer,
     url: `http://127.0.0.1:${server.address().port}`,
     getRequests: route => requests.filter(request => request.route === route)
   };

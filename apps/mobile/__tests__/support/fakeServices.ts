@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { openIdleSocket } from "./fakeSocket";
+import { openNodeSocket } from "./fakeSocket";
 import { createFakeCallAudio, createFakeWebRtc } from "./fakeWebRtc";
 
 export function createMemoryStorage() {
@@ -56,7 +56,7 @@ export function createFakeServices(apiUrl, overrides = {}) {
     geolocation: { getPosition: jest.fn(async () => null) },
     microphone: { recorder, useRecorder: () => recorder },
     player: { PlayerView: jest.fn(() => null) },
-    openSocket: openIdleSocket,
+    openSocket: openNodeSocket,
     openStorage: id => storages.get(id) ?? storages.set(id, createMemoryStorage()).get(id),
     callAudio: createFakeCallAudio(),
     webRtc: createFakeWebRtc(),

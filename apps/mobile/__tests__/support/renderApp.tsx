@@ -28,6 +28,7 @@ export async function renderApp({
 
   return {
     server,
+    chatServer: server.chatServer,
     services,
     setOnline: isOnline => act(async () => services.connectivity.setOnline(isOnline)),
     restartApp(nextPath = path) {

@@ -1,4 +1,5 @@
 import { useLostMembershipCleanup } from "../features/business/useLostMembershipCleanup";
+import { useChatSync } from "../features/chat/useChatSync";
 import { useStockCountSync } from "../features/inventory/useStockCountSync";
 import { usePushRegistration } from "../features/notifications/usePushRegistration";
 import { usePosBackgroundSync } from "../features/pos/usePosBackgroundSync";
@@ -7,6 +8,7 @@ import { useRealtimeConnection } from "../services/realtime/hooks";
 /** Runs for as long as a user is signed in, whichever screen is open. */
 export function BackgroundTasks(): null {
   useRealtimeConnection();
+  useChatSync();
   useLostMembershipCleanup();
   usePosBackgroundSync();
   useStockCountSync();

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/ui";
+import { useInboxQuery } from "../features/chat/queries";
 import { ChatListScreen } from "../features/chat/screens/ChatListScreen";
 import { DiscoverScreen } from "../features/discover/screens/DiscoverScreen";
 import { FeedScreen } from "../features/feed/screens/FeedScreen";
@@ -66,6 +67,11 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useInboxQuery().data?.unreadConversationCount ?? 0;
+  const unreadOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount,
+    tabBarAccessibilityLabel: t("chat.unreadTab", { count: unreadCount })
+  };
   return (
     <Tab.Navigator
       screenOptions={{
@@ -73,6 +79,11 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: { ...typography.tabLabel, fontFamily: "System" },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.primary,
+          color: colors.onPrimary,
+          fontFamily: "System"
+        },
         tabBarLabelPosition: "below-icon",
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 }
       }}
@@ -83,6 +94,7 @@ export function TabNavigator(): ReactElement {
           name={name}
           component={component}
           options={{
+            ...(name === "Chats" && unreadOptions),
             tabBarLabel: t(`common.tabs.${path}`),
             tabBarIcon: ({ focused }) => (
               <Icon

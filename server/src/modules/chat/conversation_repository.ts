@@ -1,11 +1,5 @@
 import { MAX_PAGE_SIZE, MAX_UNREAD_COUNT, type MessageMarks } from "@tradehall/shared";
-import {
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-  toContainsPattern,
-  type Database
-} from "../../db/query";
+import { queryRow, queryRows, toContainsPattern, type Database } from "../../db/query";
 import type {
   ConversationListQuery,
   ConversationMember,
@@ -58,15 +52,15 @@ const CONVERSATION_COLUMNS = `
    FROM conversation_members WHERE conversation_id = conversation.id AND party_id <> member.party_id
    HAVING count(*) > 0) AS other_marks`;
 
-export function selectConversation(
+export function selectConversationsById(
   database: Database,
   userId: string,
-  conversationId: string
-): Promise<ConversationRecord | null> {
-  return queryOptionalRow(
+  conversationIds: string[]
+): Promise<ConversationRecord[]> {
+  return queryRows(
     database,
-    `SELECT ${CONVERSATION_COLUMNS} FROM ${CONVERSATIONS_OF_USER} AND conversation.id = $2`,
-    [userId, conversationId]
+    `SELECT ${CONVERSATION_COLUMNS} FROM ${CONVERSATIONS_OF_USER} AND conversation.id = ANY($2)`,
+    [userId, conversationIds]
   );
 }
 

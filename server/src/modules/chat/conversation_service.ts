@@ -9,8 +9,8 @@ import { publishAfterCommit, publishEvent } from "../../websocket/publisher";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { conversationChangedEvent, messageStatusEvent } from "./chat_events";
 import {
-  selectConversation,
   selectConversations,
+  selectConversationsById,
   selectInbox,
   selectMembers,
   type ConversationKey,
@@ -71,8 +71,8 @@ export async function getConversation(
   userId: string,
   conversationId: string
 ): Promise<Conversation & { sequence: number }> {
-  const record = await selectConversation(database, userId, conversationId);
-  const [summary] = record ? await toSummaries(database, context, [record]) : [];
+  const records = await selectConversationsById(database, userId, [conversationId]);
+  const [summary] = await toSummaries(database, context, records);
   return {
     ...requireRecord(summary, `conversationId ${conversationId}`),
     members: (await selectMembers(database, conversationId)).map(member => ({
@@ -80,6 +80,17 @@ export async function getConversation(
       avatarUrl: createThumbnailUrl(context, member.avatarMediaId)
     }))
   };
+}
+
+/** Leaves out the conversations that `userId` may not open. */
+export async function loadConversationsById(
+  context: ServerContext,
+  userId: string,
+  conversationIds: string[]
+): Promise<Map<string, ConversationSummary>> {
+  const records = await selectConversationsById(context.pool, userId, conversationIds);
+  const summaries = await toSummaries(context.pool, context, records);
+  return new Map(summaries.map(summary => [summary.id, summary]));
 }
 
 export async function listConversations(

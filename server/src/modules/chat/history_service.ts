@@ -20,7 +20,7 @@ import type {
   MessageSearchResult,
   SharedFilesQuery
 } from "./message_schemas";
-import { loadMessage, toMessages } from "./message_service";
+import { toMessages } from "./message_service";
 import { getParticipation } from "./participant_service";
 
 export const MAX_CHANGE_COUNT = 200;
@@ -71,16 +71,6 @@ export function getChanges(
     const { sequence } = (hasMore && messages.at(-1)) || conversation;
     return { conversation, messages, sequence, hasMore };
   });
-}
-
-export async function getMessage(
-  context: ServerContext,
-  userId: string,
-  messageId: string
-): Promise<Message> {
-  const message = await loadMessage(context.pool, context, messageId);
-  await getParticipation(context.pool, message.conversationId, userId);
-  return message;
 }
 
 export async function listSharedFiles(

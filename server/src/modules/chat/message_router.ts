@@ -2,13 +2,7 @@ import { messageTextInputSchema } from "@tradehall/shared";
 import { createPageSchema } from "../../http/pagination";
 import { defineRoute } from "../../http/route";
 import { changesSchema, timelineSchema } from "./conversation_schemas";
-import {
-  getChanges,
-  getHistory,
-  getMessage,
-  listSharedFiles,
-  searchMessages
-} from "./history_service";
+import { getChanges, getHistory, listSharedFiles, searchMessages } from "./history_service";
 import { deleteMessage, editMessage, setReaction } from "./message_change_service";
 import {
   changesQuerySchema,
@@ -63,15 +57,6 @@ export const messageRoutes = [
     query: messageSearchQuerySchema,
     response: createPageSchema(messageSearchResultSchema),
     handle: ({ context, caller, query }) => searchMessages(context, caller.userId, query)
-  }),
-  defineRoute({
-    method: "get",
-    path: "/messages/{messageId}",
-    operationId: "getMessage",
-    summary: "Get a message, with fresh addresses for its files",
-    access: "signedIn",
-    response: messageSchema,
-    handle: ({ context, caller, params }) => getMessage(context, caller.userId, params.messageId)
   }),
   defineRoute({
     method: "put",

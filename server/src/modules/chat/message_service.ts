@@ -33,8 +33,7 @@ export async function getMessageRecord(
   return requireRecord(await selectMessage(database, messageId), `messageId ${messageId}`);
 }
 
-/** Checks nobody's access. */
-export async function loadMessage(
+async function loadMessage(
   database: Database,
   context: ServerContext,
   messageId: string

@@ -99,17 +99,15 @@ export async function updateCard(
   );
 }
 
-/** The assignments that erase a message. Its row stays, so that numbers have no gaps. */
-const ERASED_COLUMNS = `
-  is_deleted = true, is_silent = true, is_edited = false, is_forwarded = false, text = '',
-  mentioned_user_ids = '{}', media_ids = '{}', file_kind = NULL, file_message_id = NULL,
-  reply_to_message_id = NULL`;
-
+/** The row stays, so that numbers have no gaps. */
 export async function eraseMessage(transaction: Transaction, messageId: string): Promise<void> {
   await executeStatement(
     transaction,
     `WITH deleted_reactions AS (DELETE FROM message_reactions WHERE message_id = $1)
-     UPDATE messages SET ${ERASED_COLUMNS} WHERE id = $1`,
+     UPDATE messages SET is_deleted = true, is_silent = true, is_edited = false, is_forwarded = false, text = '',
+       mentioned_user_ids = '{}', media_ids = '{}', file_kind = NULL, file_message_id = NULL,
+       reply_to_message_id = NULL
+     WHERE id = $1`,
     [messageId]
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useIsOnline } from "../../services/appRuntime";
 import type { Tone } from "../../styles/theme";
 import { IconTile, type IconName } from "./Icon";
@@ -17,16 +17,19 @@ export interface SheetAction {
 
 interface ActionSheetProps {
   title: string;
+  /** Stands above the actions, in place of the visible title. */
+  header?: ReactNode;
   /** False entries are skipped, for actions that depend on a condition. */
   actions: (SheetAction | false)[];
   onClose(): void;
 }
 
 /** A menu that closes when an action is chosen. */
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactElement {
+export function ActionSheet({ title, header, actions, onClose }: ActionSheetProps): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isTitleHidden={header !== undefined} onClose={onClose}>
+      {header}
       {actions
         .filter(action => action !== false)
         .map(({ label, hint, icon, tone = "green", requiresConnection, onPress }) => (
