@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import { expect, test } from "@playwright/test";
 import { callApi, signInUser } from "../support/api";
 import { openAppAs } from "../support/device";
+import { closeDevices } from "../support/calls";
 
 /**
  * Each file in captures/ exports `captures`, a list of:
@@ -10,6 +11,7 @@ import { openAppAs } from "../support/device";
  *   login    the label of a demo login; omit it to stay signed out
  *   path     the deep link to open
  *   prepare  optional steps after opening it
+ *   isAnimated  set on a screen that never stands still, such as a call
  */
 const captures = readdirSync(`${__dirname}/captures`).flatMap(
   fileName => require(`./captures/${fileName}`).captures
@@ -64,7 +66,9 @@ async function takeStableScreenshot(page, path) {
     .toBe(true);
 }
 
-for (const { name, route, login, path = "/", prepare } of captures) {
+test.afterEach(closeDevices);
+
+for (const { name, route, login, path = "/", prepare, isAnimated } of captures) {
   test(`${name} renders without errors or overflow`, async ({ page }) => {
     const errors = [];
     page.on("pageerror", error => errors.push(error.message));
@@ -82,7 +86,10 @@ for (const { name, route, login, path = "/", prepare } of captures) {
 
     for (const colorScheme of ["light", "dark"]) {
       await page.emulateMedia({ colorScheme });
-      await takeStableScreenshot(page, `screenshots/${colorScheme}/${name}.png`);
+      const imagePath = `screenshots/${colorScheme}/${name}.png`;
+      await (isAnimated
+        ? page.screenshot({ path: imagePath })
+        : takeStableScreenshot(page, imagePath));
     }
     expect(await page.evaluate(findOverflowingText)).toEqual([]);
     expect(errors).toEqual([]);

@@ -2,25 +2,39 @@ import { z } from "zod";
 
 const countSchema = z.coerce.number().int().positive();
 
-export const configSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: countSchema.default(10),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().min(3),
-  TOKEN_SECRET: z.string().min(32),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, "")),
-  UPGRADE_CONTACT: z.string().max(200).default(""),
-  STORAGE_DIRECTORY: z.string().min(1).default("storage"),
-  HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
-  REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),
-  SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(120),
-  SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10),
-  DOCUMENT_LINK_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(60),
-  DOCUMENT_EMAILS_PER_BUSINESS_PER_DAY: countSchema.default(200)
-});
+export const configSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    DATABASE_POOL_SIZE: countSchema.default(10),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().min(3),
+    TOKEN_SECRET: z.string().min(32),
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, "")),
+    UPGRADE_CONTACT: z.string().max(200).default(""),
+    STORAGE_DIRECTORY: z.string().min(1).default("storage"),
+    ICE_SERVER_URLS: z
+      .string()
+      .default("")
+      .transform(text => text.split(/[\s,]+/).filter(Boolean))
+      .pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),
+    TURN_SECRET: z.string().default(""),
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+    REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),
+    SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(120),
+    SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10),
+    DOCUMENT_LINK_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(60),
+    DOCUMENT_EMAILS_PER_BUSINESS_PER_DAY: countSchema.default(200)
+  })
+  .refine(
+    config => config.TURN_SECRET || !config.ICE_SERVER_URLS.some(url => url.startsWith("turn")),
+    {
+      path: ["TURN_SECRET"],
+      message: "Required when ICE_SERVER_URLS names a TURN server"
+    }
+  );
 
 export type Config = z.infer<typeof configSchema>;
 

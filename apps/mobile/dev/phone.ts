@@ -6,7 +6,10 @@ import { DEV_API_URL } from "./devServer";
 import { createFakePushService } from "./fakePushService";
 
 const services = createNativeServices(getBuildSetting("API_URL", DEV_API_URL));
+const pushService = createFakePushService(services.device);
+// A developer emits test pushes from the debugger's console.
+Object.assign(globalThis, { pushService });
 registerApp({
-  services: { ...services, pushService: createFakePushService(services.device) },
+  services: { ...services, pushService },
   signInFooter: DemoSignIn
 });

@@ -16,7 +16,10 @@ Object.assign(window, { routeNames: [...TABS.map(tab => tab.name), ...Object.key
 
 loadPreviewFonts();
 const services = createBrowserServices(apiUrl);
+const pushService = createFakePushService(services.device);
+// A developer emits test pushes from the debugger's console.
+Object.assign(globalThis, { pushService });
 registerApp({
-  services: { ...services, pushService: createFakePushService(services.device) },
+  services: { ...services, pushService },
   signInFooter: DemoSignIn
 });

@@ -3,6 +3,7 @@ import { buildProduct } from "./productFixtures";
 import { buildSocialDefaultHandlers } from "../social/defaultHandlers";
 import { buildChatDefaultHandlers } from "../chat/defaultHandlers";
 import { buildHrDefaultHandlers } from "../hr/defaultHandlers";
+import { buildCallsDefaultHandlers } from "../calls/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
 export function buildDefaultHandlers() {
@@ -10,6 +11,7 @@ export function buildDefaultHandlers() {
     ...buildSocialDefaultHandlers(),
     ...buildChatDefaultHandlers(),
     ...buildHrDefaultHandlers(),
+    ...buildCallsDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],
     "GET /me/notifications/unread-count": { unreadCount: 0 },

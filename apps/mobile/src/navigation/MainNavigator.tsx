@@ -8,6 +8,7 @@ import { ROUTES } from "./routes";
 import { TabNavigator, TABS } from "./TabNavigator";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 import type { RouteDefinition, RouteName, StackParams } from "./types";
+import { CallOverlay } from "../features/calls/components/CallOverlay";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -50,6 +51,7 @@ export function MainNavigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      <CallOverlay />
     </ThemedNavigationContainer>
   );
 }

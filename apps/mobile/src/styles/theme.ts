@@ -18,6 +18,7 @@ const lightColors = {
   conversationBackground: "#EFEAE2",
   sentMessageBackground: "#D9FDD3",
   sentMessageTime: "#54656F",
+  endCall: "#D93025",
   mediaBackground: "#000000",
   onMedia: "#FFFFFF"
 };
@@ -61,6 +62,7 @@ export const darkTheme: Theme = {
     conversationBackground: "#0B141A",
     sentMessageBackground: "#005C4B",
     sentMessageTime: "#B5D3CC",
+    endCall: "#D93025",
     mediaBackground: "#000000",
     onMedia: "#FFFFFF"
   },

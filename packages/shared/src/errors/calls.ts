@@ -1,1 +1,7 @@
-export const CALLS_ERRORS = {} as const;
+export const CALLS_ERRORS = {
+  CALL_NOT_ALLOWED: 403,
+  ALREADY_IN_CALL: 409,
+  CALL_ENDED: 409,
+  CALL_FULL: 409,
+  MEETING_IN_PAST: 422
+} as const;

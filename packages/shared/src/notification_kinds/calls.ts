@@ -1,1 +1,1 @@
-export const CALLS_NOTIFICATION_KINDS = [] as const;
+export const CALLS_NOTIFICATION_KINDS = ["meetingReminder"] as const;

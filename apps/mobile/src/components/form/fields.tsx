@@ -13,6 +13,7 @@ import {
   SelectField,
   SwitchRow,
   TextField,
+  TimeField,
   type ChipsProps,
   type SelectFieldProps,
   type SwitchRowProps,
@@ -95,6 +96,22 @@ export function FormDateField<Values extends FieldValues>({
       onChange={field.onChange}
       error={fieldState.error?.message}
       {...props}
+    />
+  );
+}
+
+export function FormTimeField<Values extends FieldValues>({
+  control,
+  name,
+  label
+}: ControlledProps<Values> & { label: string }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TimeField
+      label={label}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
     />
   );
 }

@@ -1,7 +1,19 @@
+import { useTranslation } from "react-i18next";
 import type { SheetAction } from "../../components/ui";
+import { useStackNavigation } from "../../navigation/hooks";
 import type { Conversation } from "./types";
 
 /** Returns the attachment sheet's entries that other features contribute. */
-export function useExtraAttachmentActions(_conversation: Conversation): SheetAction[] {
-  return [];
+export function useExtraAttachmentActions(conversation: Conversation): SheetAction[] {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return [
+    {
+      label: t("calls.meeting.schedule"),
+      icon: "calendar-clock-outline",
+      tone: "amber",
+      requiresConnection: true,
+      onPress: () => navigation.navigate("ScheduleMeeting", { conversationId: conversation.id })
+    }
+  ];
 }

@@ -1,0 +1,3 @@
+export function buildCallsDefaultHandlers() {
+  return { "GET /calls/current": [] };
+}
