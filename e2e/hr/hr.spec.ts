@@ -23,7 +23,9 @@ async function createBusinessWithShift(date = TODAY) {
   return { business, employee };
 }
 
-test("a rota shift that overlaps another shows a validation error", async ({ page }) => {
+test("a rota shift that overlaps another shows a validation error @acceptance", async ({
+  page
+}) => {
   const { business } = await createBusinessWithShift();
   await openAppAs(page, business.owner, "/rota");
   await findButton(page, "Add shift").click();

@@ -6,15 +6,22 @@ function pressButtons(...names) {
   };
 }
 
-function capture(name, route, login, path, ...buttonNames) {
+function defineCapture(name, route, login, path, ...buttonNames) {
   return { name, route, login, path, prepare: pressButtons(...buttonNames) };
 }
 
 export const captures = [
-  capture("hr-time-clock", "TimeClock", "Cashier", "/time-clock"),
-  capture("hr-time-clock-break", "TimeClock", "Supplier", "/time-clock", "Clock in", "Start break"),
-  capture("hr-timesheets", "Timesheets", "Owner", "/timesheets"),
-  capture(
+  defineCapture("hr-time-clock", "TimeClock", "Cashier", "/time-clock"),
+  defineCapture(
+    "hr-time-clock-break",
+    "TimeClock",
+    "Supplier",
+    "/time-clock",
+    "Clock in",
+    "Start break"
+  ),
+  defineCapture("hr-timesheets", "Timesheets", "Owner", "/timesheets"),
+  defineCapture(
     "hr-member-timesheet",
     "MemberTimesheet",
     "Owner",
@@ -22,7 +29,7 @@ export const captures = [
     /Tomás Ortega/,
     "Previous week"
   ),
-  capture(
+  defineCapture(
     "hr-attendance-new",
     "NewAttendance",
     "Owner",
@@ -30,8 +37,8 @@ export const captures = [
     /Tomás Ortega/,
     "Add hours"
   ),
-  capture("hr-attendance-record", "AttendanceRecord", "Owner", "/timesheets", /Noor Haddad/),
-  capture(
+  defineCapture("hr-attendance-record", "AttendanceRecord", "Owner", "/timesheets", /Noor Haddad/),
+  defineCapture(
     "hr-attendance-correct",
     "CorrectAttendance",
     "Owner",
@@ -39,26 +46,26 @@ export const captures = [
     /Noor Haddad/,
     "Correct times"
   ),
-  capture("hr-leave-list", "LeaveList", "Owner", "/leave?scope=team"),
-  capture("hr-leave-empty", "LeaveList", "Owner", "/leave"),
-  capture("hr-leave-new", "NewLeave", "Cashier", "/leave/new"),
-  capture("hr-leave-detail", "LeaveDetail", "Owner", "/leave?scope=pending", /Tomás Ortega/),
-  capture("hr-rota", "Rota", "Owner", "/rota"),
+  defineCapture("hr-leave-list", "LeaveList", "Owner", "/leave?scope=team"),
+  defineCapture("hr-leave-empty", "LeaveList", "Owner", "/leave"),
+  defineCapture("hr-leave-new", "NewLeave", "Cashier", "/leave/new"),
+  defineCapture("hr-leave-detail", "LeaveDetail", "Owner", "/leave?scope=pending", /Tomás Ortega/),
+  defineCapture("hr-rota", "Rota", "Owner", "/rota"),
   {
-    ...capture("hr-rota-drafts", "Rota", "Owner", "/rota"),
+    ...defineCapture("hr-rota-drafts", "Rota", "Owner", "/rota"),
     async prepare(page) {
       await page.getByRole("radio", { name: "Market Hall" }).click();
       await findButton(page, "Next week").click();
       await findButton(page, /^Publish/).waitFor();
     }
   },
-  capture("hr-rota-shift", "RotaShift", "Owner", "/rota", /12:00 to 17:30$/),
-  capture("hr-my-shifts", "MyShifts", "Cashier", "/my-shifts"),
-  capture("payroll-list", "PayrollRunList", "Owner", "/payroll"),
-  capture("payroll-new", "NewPayrollRun", "Owner", "/payroll/new"),
-  capture("payroll-draft", "PayrollRun", "Owner", "/payroll", /Draft$/),
-  capture("payroll-paid", "PayrollRun", "Owner", "/payroll", /Paid$/),
-  capture("payroll-payment", "PayWages", "Owner", "/payroll", /Final$/, "Mark as paid"),
-  capture("payroll-rate", "PayRate", "Owner", "/team", /Tomás Ortega/, /^Hourly rate/),
-  capture("payroll-payslips", "Payslips", "Cashier", "/payslips")
+  defineCapture("hr-rota-shift", "RotaShift", "Owner", "/rota", /12:00 to 17:30$/),
+  defineCapture("hr-my-shifts", "MyShifts", "Cashier", "/my-shifts"),
+  defineCapture("payroll-list", "PayrollRunList", "Owner", "/payroll"),
+  defineCapture("payroll-new", "NewPayrollRun", "Owner", "/payroll/new"),
+  defineCapture("payroll-draft", "PayrollRun", "Owner", "/payroll", /Draft$/),
+  defineCapture("payroll-paid", "PayrollRun", "Owner", "/payroll", /Paid$/),
+  defineCapture("payroll-payment", "PayWages", "Owner", "/payroll", /Final$/, "Mark as paid"),
+  defineCapture("payroll-rate", "PayRate", "Owner", "/team", /Tomás Ortega/, /^Hourly rate/),
+  defineCapture("payroll-payslips", "Payslips", "Cashier", "/payslips")
 ];
