@@ -9,6 +9,7 @@ import {
   openSecondDevice,
   openTab
 } from "../support/device";
+import { recordVideo } from "../support/social";
 
 const EMPTY_FEED_TITLE = "Connect with people to see updates";
 
@@ -31,7 +32,7 @@ function publishPastStory(user, text, ageHours) {
 }
 
 async function attachFiles(page, sourceName, files) {
-  await findButton(page, "Add photos, videos or documents").click();
+  await findButton(page, /^Add (photos|a photo)/).click();
   const chooser = page.waitForEvent("filechooser");
   await findButton(page, sourceName).click();
   await (await chooser).setFiles(files);
@@ -136,6 +137,29 @@ test("a connection can open each of a post's ten photos", async ({ page, browser
     ).toBeInViewport();
     await findButton(benPage, "Next").click();
   }
+});
+
+test("a video gets a poster frame and a duration, and plays", async ({ page }) => {
+  await openAppAs(page, await createTestUser(), "/posts/new");
+  await attachFiles(page, "Photos and videos", await recordVideo(page));
+  await findButton(page, "Post").click();
+
+  const tile = findButton(page.getByRole("article"), "Play video 1");
+  await expect(tile).toContainText(/0:0\d/);
+  await expect(tile.locator("img")).toHaveJSProperty("naturalWidth", 160);
+  await tile.click();
+  await expect
+    .poll(() => page.locator("video").evaluate(video => video.currentTime))
+    .toBeGreaterThan(0);
+});
+
+test("a video story closes when the video ends", async ({ page }) => {
+  await openAppAs(page, await createTestUser("Ada Lovelace"), "/stories/new");
+  await attachFiles(page, "Photos and videos", await recordVideo(page));
+  await findButton(page, "Share story").click();
+  await findButton(page, "Ada Lovelace, new story").click();
+
+  await expect(findButton(page, "Ada Lovelace, story seen")).toBeVisible();
 });
 
 test("an oversize file is refused with the limit, and the draft is kept", async ({ page }) => {

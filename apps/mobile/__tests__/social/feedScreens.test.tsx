@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildProblem } from "../support/fakeServer";
-import { buildMember, buildPage } from "../support/fixtures";
+import { buildMember, buildPage, USER_ID } from "../support/fixtures";
 import { pressButton, renderApp, typeText } from "../support/renderApp";
 import { BEN, buildPost, POST_ID } from "./socialFixtures";
 
@@ -81,6 +81,55 @@ it("retries a failed comment with the same id and text", async () => {
   await screen.findByDisplayValue("");
   const [firstRequest, secondRequest] = server.getRequests(COMMENTS_ROUTE);
   expect(secondRequest.body).toEqual({ id: firstRequest.body.id, text: "Lovely" });
+});
+
+describe("one's own content", () => {
+  const ownPost = buildPost({ canManage: true });
+
+  it("shows a post's new text after an edit", async () => {
+    const editedPost = { ...ownPost, text: "Sold out" };
+    const { server } = await renderPost({
+      [`GET ${POST_PATH}`]: ownPost,
+      [`PUT ${POST_PATH}`]: () => (server.handlers[`GET ${POST_PATH}`] = editedPost)
+    });
+    await pressButton("More about this post");
+    await pressButton("Edit post");
+    await typeText("Text", "Sold out");
+    await pressButton("Save");
+    expect(await screen.findByText("Sold out")).toBeOnTheScreen();
+  });
+
+  it("removes a deleted post from the feed", async () => {
+    const { server } = await renderFeed({
+      "GET /feed": buildPage([ownPost]),
+      [`DELETE ${POST_PATH}`]: () => (server.handlers["GET /feed"] = buildPage([]))
+    });
+    await pressButton("More about this post");
+    await pressButton("Delete post");
+    await pressButton("Delete");
+    expect(await screen.findByText("Connect with people to see updates")).toBeOnTheScreen();
+  });
+
+  it("keeps the draft of a new comment while another is edited", async () => {
+    const comment = {
+      id: "comment",
+      author: { ...BEN, id: USER_ID },
+      text: "Lovly",
+      createdAt: ownPost.createdAt,
+      editedAt: null
+    };
+    await renderPost({
+      [`GET ${POST_PATH}/comments`]: buildPage([comment]),
+      "PUT /comments/comment": ({ body }) => Object.assign(comment, body)
+    });
+    await typeText("Add a comment", "And another thing");
+    await pressButton("More about Ben Okri's comment");
+    await pressButton("Edit comment");
+    await typeText("Edit comment", "Lovely");
+    await pressButton("Send comment");
+    await screen.findByText("Lovely");
+    expect(await screen.findByLabelText("Add a comment")).toHaveDisplayValue("And another thing");
+  });
 });
 
 it("sends a report of a post with its reason", async () => {

@@ -18,7 +18,6 @@ async function openFirstStory(groups) {
   const app = await renderApp({
     handlers: { "GET /stories": groups, ...Object.fromEntries(storyHandlers) }
   });
-  await screen.findByText("Connect with people to see updates");
   await pressButton("Ben Okri, new story");
   return app;
 }

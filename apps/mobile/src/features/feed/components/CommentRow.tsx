@@ -55,6 +55,7 @@ export function CommentRow({ comment, canManagePost, onEdit }: CommentRowProps):
         <Text selectable>{comment.text}</Text>
       </Column>
       <MenuButton
+        key={comment.id}
         label={t("feed.comments.menu", { name })}
         title={t("feed.comments.title")}
         actions={[

@@ -52,7 +52,9 @@ export function PostCard({ post, onOpen, onComment, onRemoved }: PostCardProps):
     <Column role="article" gap="md" style={styles.card}>
       <Row style={styles.header}>
         <PublisherLink publisher={publisher} caption={caption} />
+        {/* A recycled row must not keep its menu open for another post. */}
         <PostMenu
+          key={id}
           kind="post"
           postId={id}
           publisher={publisher}

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { ScrollView } from "react-native";
 import {
   Column,
   PagedList,
@@ -43,23 +42,22 @@ interface ListWithHeaderProps<Item> {
 export function ListWithHeader<Item extends { id: string }>({
   query,
   skeleton,
+  emptyState,
   ...listProps
 }: ListWithHeaderProps<Item>): ReactElement {
   const { queryClient } = useAccount();
   const refetch: typeof query.refetch = () => reloadSocialQueries(queryClient).then(() => query);
   return (
-    <QueryContent
-      query={query}
-      skeleton={skeleton}
-      renderFrame={state => (
-        <ScrollView>
-          {listProps.header}
-          {state}
-        </ScrollView>
-      )}
-    >
-      {() => <PagedList query={{ ...query, refetch }} {...listProps} />}
-    </QueryContent>
+    <PagedList
+      query={{ ...query, refetch }}
+      items={query.data ?? []}
+      emptyState={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryContent>
+      }
+      {...listProps}
+    />
   );
 }
 
