@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Column, Row, Text, type ButtonProps } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
+import { CallPersonButton } from "../../calls/components/CallPersonButton";
 import type { PersonProfile } from "../queries";
 import { useConnectionActions } from "../useConnectionActions";
 import { MessageButton } from "./MessageButton";
@@ -81,6 +82,7 @@ export function ProfileActions({ person }: { person: PersonProfile }): ReactElem
           target={{ userId: person.id }}
           isPrimary={person.connectionStatus === "connected"}
         />
+        <CallPersonButton userId={person.id} name={person.name} />
       </Row>
     </Column>
   );
