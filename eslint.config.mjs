@@ -37,6 +37,11 @@ const SERVER_MODULES = [
   "calls",
   "hr",
   "payroll",
+  "jobs",
+  "crm",
+  "marketplace",
+  "orders",
+  "campaigns",
   "moderation",
   // Compositions
   "reports",

@@ -52,7 +52,11 @@ export const AVAILABLE_MODULES = [
   "expenses",
   "reports",
   "hr",
-  "payroll"
+  "payroll",
+  "recruitment",
+  "marketplace",
+  "crm",
+  "campaigns"
 ] as const satisfies OptionalModule[];
 export type AvailableModule = (typeof AVAILABLE_MODULES)[number];
 

@@ -28,7 +28,11 @@ export const PERMISSIONS = [
   "expenses.manageAccounts",
   "reports.view",
   "hr.manage",
-  "payroll.manage"
+  "payroll.manage",
+  "recruitment.manage",
+  "marketplace.sell",
+  "crm.manage",
+  "campaigns.manage"
 ] as const satisfies readonly `${BusinessModule}.${string}`[];
 export type Permission = (typeof PERMISSIONS)[number];
 
@@ -58,6 +62,9 @@ export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> =
   "pos.discount": "pos.sell",
   "pos.refund": "pos.sell",
   "pos.manage": "pos.sell",
+  "crm.manage": "contacts.view",
+  "campaigns.manage": "contacts.view",
+  "marketplace.sell": "products.view",
   "sales.manage": "sales.view",
   "purchases.manage": "purchases.view"
 };

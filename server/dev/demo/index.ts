@@ -15,6 +15,9 @@ import { createDemoSocial } from "./social";
 import { createDemoChat } from "./chat";
 import { createDemoCalls } from "./calls";
 import { createDemoHr } from "./hr";
+import { createDemoJobs } from "./jobs";
+import { createDemoCrm } from "./crm";
+import { createDemoMarketplace } from "./marketplace";
 
 /** Fills a database that has no users, through the services that the routes call. */
 export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
@@ -42,4 +45,7 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoChat(context, demo);
   await createDemoCalls(context, demo);
   await createDemoHr(context, demo);
+  await createDemoJobs(context, demo);
+  await createDemoCrm(context, demo);
+  await createDemoMarketplace(context, demo);
 }

@@ -28,6 +28,11 @@ import { callsModule } from "./calls/calls_module";
 import { hrModule } from "./hr/hr_module";
 import { payrollModule } from "./payroll/payroll_module";
 import { moderationModule } from "./moderation/moderation_module";
+import { jobsModule } from "./jobs/jobs_module";
+import { crmModule } from "./crm/crm_module";
+import { marketplaceModule } from "./marketplace/marketplace_module";
+import { ordersModule } from "./orders/orders_module";
+import { campaignsModule } from "./campaigns/campaigns_module";
 
 const MODULES: ServerModule[] = [
   uploadsModule,
@@ -54,6 +59,11 @@ const MODULES: ServerModule[] = [
   hrModule,
   payrollModule,
   moderationModule,
+  jobsModule,
+  crmModule,
+  marketplaceModule,
+  ordersModule,
+  campaignsModule,
   reportsModule,
   workspaceModule,
   accountModule,

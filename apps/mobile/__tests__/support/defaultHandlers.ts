@@ -4,6 +4,9 @@ import { buildSocialDefaultHandlers } from "../social/defaultHandlers";
 import { buildChatDefaultHandlers } from "../chat/defaultHandlers";
 import { buildHrDefaultHandlers } from "../hr/defaultHandlers";
 import { buildCallsDefaultHandlers } from "../calls/defaultHandlers";
+import { buildJobsDefaultHandlers } from "../jobs/defaultHandlers";
+import { buildCrmDefaultHandlers } from "../crm/defaultHandlers";
+import { buildMarketplaceDefaultHandlers } from "../marketplace/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
 export function buildDefaultHandlers() {
@@ -12,6 +15,9 @@ export function buildDefaultHandlers() {
     ...buildChatDefaultHandlers(),
     ...buildHrDefaultHandlers(),
     ...buildCallsDefaultHandlers(),
+    ...buildJobsDefaultHandlers(),
+    ...buildCrmDefaultHandlers(),
+    ...buildMarketplaceDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],
     "GET /me/notifications/unread-count": { unreadCount: 0 },

@@ -22,6 +22,11 @@ import { chatRoutes } from "../features/chat/routes";
 import { callsRoutes } from "../features/calls/routes";
 import { hrRoutes } from "../features/hr/routes";
 import { payrollRoutes } from "../features/payroll/routes";
+import { jobsRoutes } from "../features/jobs/routes";
+import { crmRoutes } from "../features/crm/routes";
+import { marketplaceRoutes } from "../features/marketplace/routes";
+import { ordersRoutes } from "../features/orders/routes";
+import { campaignsRoutes } from "../features/campaigns/routes";
 
 export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Name> } = {
   ...businessRoutes,
@@ -46,5 +51,10 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...callsRoutes,
   ...hrRoutes,
   ...payrollRoutes,
+  ...jobsRoutes,
+  ...crmRoutes,
+  ...marketplaceRoutes,
+  ...ordersRoutes,
+  ...campaignsRoutes,
   NotFound: { path: "*", component: NotFoundScreen }
 };

@@ -14,6 +14,9 @@ import { SOCIAL_ERRORS } from "./social";
 import { CHAT_ERRORS } from "./chat";
 import { CALLS_ERRORS } from "./calls";
 import { HR_ERRORS } from "./hr";
+import { JOBS_ERRORS } from "./jobs";
+import { CRM_ERRORS } from "./crm";
+import { MARKETPLACE_ERRORS } from "./marketplace";
 
 /** Every error code of the API, with its HTTP status. The app translates each code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
@@ -30,6 +33,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...CHAT_ERRORS,
   ...CALLS_ERRORS,
   ...HR_ERRORS,
+  ...JOBS_ERRORS,
+  ...CRM_ERRORS,
+  ...MARKETPLACE_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,
   ...PRODUCT_ERRORS

@@ -2,6 +2,9 @@ import { SOCIAL_NOTIFICATION_KINDS } from "./social";
 import { CHAT_NOTIFICATION_KINDS } from "./chat";
 import { CALLS_NOTIFICATION_KINDS } from "./calls";
 import { HR_NOTIFICATION_KINDS } from "./hr";
+import { JOBS_NOTIFICATION_KINDS } from "./jobs";
+import { CRM_NOTIFICATION_KINDS } from "./crm";
+import { MARKETPLACE_NOTIFICATION_KINDS } from "./marketplace";
 
 export const NOTIFICATION_KINDS = [
   "invitationReceived",
@@ -17,6 +20,9 @@ export const NOTIFICATION_KINDS = [
   ...SOCIAL_NOTIFICATION_KINDS,
   ...CHAT_NOTIFICATION_KINDS,
   ...CALLS_NOTIFICATION_KINDS,
-  ...HR_NOTIFICATION_KINDS
+  ...HR_NOTIFICATION_KINDS,
+  ...JOBS_NOTIFICATION_KINDS,
+  ...CRM_NOTIFICATION_KINDS,
+  ...MARKETPLACE_NOTIFICATION_KINDS
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

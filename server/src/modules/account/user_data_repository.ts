@@ -3,6 +3,9 @@ import { SOCIAL_DATA_RULES } from "./social_data_repository";
 import { CHAT_DATA_RULES } from "./chat_data_repository";
 import { CALLS_DATA_RULES } from "./calls_data_repository";
 import { HR_DATA_RULES } from "./hr_data_repository";
+import { JOBS_DATA_RULES } from "./jobs_data_repository";
+import { CRM_DATA_RULES } from "./crm_data_repository";
+import { MARKETPLACE_DATA_RULES } from "./marketplace_data_repository";
 
 /** A test compares this list with the database's foreign keys. The statements run in this order. */
 export const USER_DATA_RULES: UserDataRule[] = [
@@ -10,6 +13,9 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...CHAT_DATA_RULES,
   ...CALLS_DATA_RULES,
   ...HR_DATA_RULES,
+  ...JOBS_DATA_RULES,
+  ...CRM_DATA_RULES,
+  ...MARKETPLACE_DATA_RULES,
   {
     reference: "media.owner_id",
     // The hourly media job deletes unattached files. Those attached to business records stay.

@@ -7,6 +7,7 @@ import { canReadPostFile } from "../feed/post_file_access";
 import type { AttachedMedia, AttachmentKind, MediaRecord } from "../uploads/media_schemas";
 import { getMediaRecord } from "../uploads/media_service";
 import { selectExpenseScope, selectProductBusinessId } from "./download_repository";
+import { canReadCv } from "../jobs/cv_access";
 
 type ReadCheck = (context: ServerContext, userId: string, media: AttachedMedia) => Promise<boolean>;
 
@@ -41,6 +42,7 @@ const READ_CHECKS: Record<AttachmentKind, ReadCheck> = {
   businessLogo: async () => true,
   product: canReadProduct,
   expense: canReadExpense,
+  cv: canReadCv,
   post: canReadPostFile,
   message: canReadChatFile,
   conversation: canReadChatFile

@@ -4,6 +4,9 @@ import { SOCIAL_NOTIFICATIONS } from "../social/notificationKinds";
 import { CHAT_NOTIFICATIONS } from "../chat/notificationKinds";
 import { CALLS_NOTIFICATIONS } from "../calls/notificationKinds";
 import { HR_NOTIFICATIONS } from "../hr/notificationKinds";
+import { JOBS_NOTIFICATIONS } from "../jobs/notificationKinds";
+import { CRM_NOTIFICATIONS } from "../crm/notificationKinds";
+import { MARKETPLACE_NOTIFICATIONS } from "../marketplace/notificationKinds";
 
 function openWorkspace(navigation: Navigation): void {
   navigation.popTo("Tabs", { screen: "Workspace" });
@@ -22,6 +25,9 @@ export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, Notificatio
   ...CHAT_NOTIFICATIONS,
   ...CALLS_NOTIFICATIONS,
   ...HR_NOTIFICATIONS,
+  ...JOBS_NOTIFICATIONS,
+  ...CRM_NOTIFICATIONS,
+  ...MARKETPLACE_NOTIFICATIONS,
   invitationReceived: {
     icon: "email-open-outline",
     tone: "violet",

@@ -6,6 +6,9 @@ import { POS_TOOLS } from "../pos/workspaceEntries";
 import { PRODUCT_TOOLS } from "../products/workspaceEntries";
 import { TEAM_TOOLS } from "../team/workspaceEntries";
 import { HR_TOOLS } from "../hr/workspaceEntries";
+import { JOBS_TOOLS } from "../jobs/workspaceEntries";
+import { CRM_TOOLS } from "../crm/workspaceEntries";
+import { MARKETPLACE_TOOLS } from "../marketplace/workspaceEntries";
 
 export const TOOLS: Tool[] = [
   ...POS_TOOLS,
@@ -14,5 +17,8 @@ export const TOOLS: Tool[] = [
   ...PURCHASE_TOOLS,
   ...FINANCE_TOOLS,
   ...HR_TOOLS,
+  ...JOBS_TOOLS,
+  ...CRM_TOOLS,
+  ...MARKETPLACE_TOOLS,
   ...TEAM_TOOLS
 ];

@@ -25,6 +25,10 @@ const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
   expenses: { icon: "wallet-outline", tone: "blue" },
   reports: { icon: "chart-box-outline", tone: "blue" },
   hr: { icon: "clock-outline", tone: "amber" },
+  recruitment: { icon: "account-search-outline", tone: "amber" },
+  marketplace: { icon: "storefront-outline", tone: "green" },
+  crm: { icon: "filter-variant", tone: "violet" },
+  campaigns: { icon: "bullhorn-outline", tone: "violet" },
   payroll: { icon: "cash-multiple", tone: "amber" }
 };
 

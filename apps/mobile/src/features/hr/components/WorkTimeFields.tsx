@@ -1,27 +1,14 @@
 import type { WorkTimes } from "@tradehall/shared";
 import type { ReactElement } from "react";
-import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
+import type { Control, Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FormDateField, FormSwitch, type ControlledProps } from "../../../components/form";
-import { Column, Row, TimeField } from "../../../components/ui";
-
-function FormTimeField<Values extends FieldValues>({
-  control,
-  name,
-  label
-}: ControlledProps<Values> & { label: string }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Column isFlexible>
-      <TimeField
-        label={label}
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-      />
-    </Column>
-  );
-}
+import {
+  FormDateField,
+  FormSwitch,
+  FormTimeField,
+  type ControlledProps
+} from "../../../components/form";
+import { Column, Row } from "../../../components/ui";
 
 export function WorkTimeFields<Values extends WorkTimes>({
   control,
@@ -39,8 +26,12 @@ export function WorkTimeFields<Values extends WorkTimes>({
     <>
       <FormDateField {...bindField("date")} label={t("hr.fields.date")} maxDate={maxDate} />
       <Row gap="md" align="flex-start">
-        <FormTimeField {...bindField("startTime")} label={t("hr.fields.start")} />
-        <FormTimeField {...bindField("endTime")} label={t("hr.fields.end")} />
+        <Column isFlexible>
+          <FormTimeField {...bindField("startTime")} label={t("hr.fields.start")} />
+        </Column>
+        <Column isFlexible>
+          <FormTimeField {...bindField("endTime")} label={t("hr.fields.end")} />
+        </Column>
       </Row>
       <FormSwitch {...bindField("endsNextDay")} label={t("hr.fields.endsNextDay")} />
     </>

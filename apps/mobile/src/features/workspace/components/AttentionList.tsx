@@ -5,6 +5,9 @@ import { useDocumentAttentionItems } from "../../documents/workspaceEntries";
 import { usePosAttentionItems } from "../../pos/workspaceEntries";
 import { useProductAttentionItems } from "../../products/workspaceEntries";
 import { useHrAttentionItems } from "../../hr/workspaceEntries";
+import { useJobsAttentionItems } from "../../jobs/workspaceEntries";
+import { useCrmAttentionItems } from "../../crm/workspaceEntries";
+import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
@@ -12,6 +15,9 @@ export function AttentionList(): ReactElement | null {
     ...usePosAttentionItems(),
     ...useDocumentAttentionItems(),
     ...useHrAttentionItems(),
+    ...useJobsAttentionItems(),
+    ...useCrmAttentionItems(),
+    ...useMarketplaceAttentionItems(),
     ...useProductAttentionItems()
   ].filter(item => item.count > 0);
   if (items.length === 0) return null;

@@ -28,6 +28,11 @@ import calls from "./calls.json";
 import hr from "./hr.json";
 import payroll from "./payroll.json";
 import discover from "./discover.json";
+import jobs from "./jobs.json";
+import crm from "./crm.json";
+import marketplace from "./marketplace.json";
+import orders from "./orders.json";
+import campaigns from "./campaigns.json";
 
 // Each feature translates its own error codes. A code without a translation does not compile.
 const errors = {
@@ -44,6 +49,9 @@ const errors = {
   ...chat.errors,
   ...calls.errors,
   ...hr.errors,
+  ...jobs.errors,
+  ...crm.errors,
+  ...marketplace.errors,
   ...media.errors,
   ...pos.errors,
   ...products.errors
@@ -54,10 +62,18 @@ const notificationKinds = {
   ...social.notificationKinds,
   ...chat.notificationKinds,
   ...calls.notificationKinds,
-  ...hr.notificationKinds
+  ...hr.notificationKinds,
+  ...jobs.notificationKinds,
+  ...crm.notificationKinds,
+  ...marketplace.notificationKinds
 } satisfies Record<NotificationKind, { text: string; label: string }>;
 
 export const en = {
+  campaigns,
+  orders,
+  marketplace,
+  crm,
+  jobs,
   discover,
   payroll,
   hr,

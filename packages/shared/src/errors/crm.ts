@@ -1,0 +1,1 @@
+export const CRM_ERRORS = {} as const;

@@ -1,0 +1,1 @@
+export const JOBS_ERRORS = {} as const;

@@ -1,0 +1,1 @@
+export const CRM_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,1 @@
+export const JOBS_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,1 @@
+export const MARKETPLACE_NOTIFICATION_KINDS = [] as const;
