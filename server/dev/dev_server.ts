@@ -7,6 +7,7 @@ import { migrateDatabase } from "../src/db/migrate";
 import { startServer, type RunningServer } from "../src/lifecycle";
 import { moveTokenToHeader } from "./browser_socket_token";
 import { loadDemoDataOnce } from "./demo";
+import { createDevMessageRouter } from "./dev_message_router";
 import { createDevRouter } from "./dev_router";
 import { createMailbox } from "./mailbox";
 
@@ -21,7 +22,7 @@ export async function startDevServer(config: Config): Promise<RunningServer> {
 
   const app = express();
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: "*", maxAge: 600 }));
-  app.use("/dev", createDevRouter(context, mailbox));
+  app.use("/dev", createDevRouter(context, mailbox), createDevMessageRouter(context));
   app.use(createApiServer(context));
   const server = await startServer(context, app);
   server.httpServer.prependListener("upgrade", moveTokenToHeader);

@@ -1,5 +1,6 @@
 import { useLostMembershipCleanup } from "../features/business/useLostMembershipCleanup";
 import { useChatSync } from "../features/chat/useChatSync";
+import { useMessagePush } from "../features/chat/useMessagePush";
 import { useStockCountSync } from "../features/inventory/useStockCountSync";
 import { usePushRegistration } from "../features/notifications/usePushRegistration";
 import { usePosBackgroundSync } from "../features/pos/usePosBackgroundSync";
@@ -9,6 +10,7 @@ import { useRealtimeConnection } from "../services/realtime/hooks";
 export function BackgroundTasks(): null {
   useRealtimeConnection();
   useChatSync();
+  useMessagePush();
   useLostMembershipCleanup();
   usePosBackgroundSync();
   useStockCountSync();

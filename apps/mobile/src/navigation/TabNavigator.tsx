@@ -82,6 +82,9 @@ export function TabNavigator(): ReactElement {
         tabBarBadgeStyle: {
           backgroundColor: colors.primary,
           color: colors.onPrimary,
+          ...typography.tabLabel,
+          lineHeight: 18,
+          end: -10,
           fontFamily: "System"
         },
         tabBarLabelPosition: "below-icon",

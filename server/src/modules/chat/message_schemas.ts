@@ -27,7 +27,7 @@ export const messageSchema = z
     number: z.int().describe("The position in the conversation, from 1 and without gaps."),
     sequence: z.int().describe("Of two versions of a message, the higher is the later."),
     senderId: z.uuid(),
-    senderName: z.string().describe("Empty for a deleted account."),
+    senderName: z.string(),
     partyId: z.uuid().describe("The sender, or the business that the sender answered for."),
     text: z.string(),
     mentions: z.array(namedUserSchema).describe("The users whom the text or group event names."),

@@ -10,12 +10,8 @@ import type { Media, Message } from "./types";
 const MAX_LISTED_NAME_COUNT = 3;
 const WEEKDAY_RANGE_DAYS = 6;
 
-export function describeName(name: string): string {
-  return name || i18next.t("chat.deletedAccount");
-}
-
 export function getFirstName(name: string): string {
-  return name.split(" ")[0] || describeName(name);
+  return name.split(" ")[0] ?? name;
 }
 
 export function getLocalFileKind({ type }: LocalFile): Media["kind"] {
@@ -49,11 +45,11 @@ export function describeGroupEvent(
 ): string {
   const names = message.mentions
     .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(user => describeName(user.name))
+    .map(user => user.name)
     .join(", ");
   const count = message.mentions.length - MAX_LISTED_NAME_COUNT;
   return i18next.t(`chat.groupEvents.${groupEvent}`, {
-    actor: message.senderId === userId ? i18next.t("chat.you") : describeName(message.senderName),
+    actor: message.senderId === userId ? i18next.t("chat.you") : message.senderName,
     title: message.text,
     names: count > 0 ? i18next.t("chat.groupEvents.andOthers", { names, count }) : names
   });

@@ -11,7 +11,7 @@ import { AttachmentSourceSheet } from "../../media/components/AttachmentSourceSh
 import { useFilePicker } from "../../media/useFilePicker";
 import { useVoiceRecorder } from "../../media/useVoiceRecorder";
 import { completeMention, suggestMentions } from "../mentions";
-import { describeContent, describeName } from "../messageDisplay";
+import { describeContent } from "../messageDisplay";
 import { useComposer, type ComposerOptions } from "../useComposer";
 import { useExtraAttachmentActions } from "../useExtraAttachmentActions";
 import {
@@ -105,11 +105,7 @@ export function Composer(options: ComposerOptions): ReactElement {
                 onRemove={onClearSubject}
               >
                 <Quote
-                  title={
-                    isEditing
-                      ? t("chat.composer.editing")
-                      : describeName(subject.message.senderName)
-                  }
+                  title={isEditing ? t("chat.composer.editing") : subject.message.senderName}
                   text={describeContent(subject.message)}
                 />
               </RemovableItem>

@@ -14,7 +14,7 @@ import {
 import { useStackNavigation } from "../../../navigation/hooks";
 import { spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
-import { describeName, useChatTimeFormatters } from "../messageDisplay";
+import { useChatTimeFormatters } from "../messageDisplay";
 import type { ConversationSummary } from "../types";
 import { useConversationActions } from "../useConversationActions";
 import { ConversationAvatar } from "./ConversationAvatar";
@@ -40,8 +40,7 @@ export function ConversationRow({
   const { formatListTime } = useChatTimeFormatters();
   const actions = useConversationActions(conversation);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { unreadCount, inboxName, isMuted } = conversation;
-  const title = describeName(conversation.title);
+  const { title, unreadCount, inboxName, isMuted } = conversation;
   const isUrgent = unreadCount > 0 && !isMuted;
 
   return (
@@ -61,7 +60,7 @@ export function ConversationRow({
             <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
               {title}
               {inboxName && (
-                <Text variant="secondary">{`  ${t("chat.inbox", { name: inboxName })}`}</Text>
+                <Text variant="secondary">{` · ${t("chat.inbox", { name: inboxName })}`}</Text>
               )}
             </Text>
             <Text

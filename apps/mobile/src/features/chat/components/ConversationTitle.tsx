@@ -6,7 +6,7 @@ import { useFormatters } from "../../../i18n/formatters";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useIsRealtimeConnected } from "../../../services/realtime/hooks";
 import { size, spacing } from "../../../styles/theme";
-import { describeName, getFirstName, useChatTimeFormatters } from "../messageDisplay";
+import { getFirstName, useChatTimeFormatters } from "../messageDisplay";
 import type { Conversation } from "../types";
 import { useTypistName } from "../typingStore";
 
@@ -39,7 +39,7 @@ export function ConversationTitle({ conversation }: { conversation: Conversation
   const navigation = useStackNavigation();
   const typistName = useTypistName(conversation.id);
   const subtitle = useConversationSubtitle(conversation);
-  const title = describeName(conversation.title);
+  const { title } = conversation;
   const typingText =
     typistName &&
     (conversation.kind === "direct"

@@ -2,7 +2,6 @@ import { getMessageStatus } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, ListRow, Sheet, Text } from "../../../components/ui";
-import { describeName } from "../messageDisplay";
 import type { Conversation, Message } from "../types";
 import { StatusMark } from "./StatusMark";
 
@@ -19,7 +18,7 @@ export function ReactionsSheet({ conversation, message, onClose }: DetailSheetPr
       {message.reactions.map(({ userId, name, emoji }) => (
         <ListRow
           key={userId}
-          title={describeName(name)}
+          title={name}
           leading={
             <Avatar
               name={name}

@@ -14,6 +14,8 @@ import type { MessageHandlers } from "./SentMessage";
 import { TimelineItem } from "./TimelineItem";
 
 const HIGHLIGHT_DURATION_MS = 2000;
+/** Leaves some earlier messages visible above the one that the list scrolls to. */
+const TARGET_VIEW_OFFSET = -80;
 /** As a fraction of the list's height. Nearer to the end than this, the list follows new messages. */
 const FOLLOW_THRESHOLD = 0.3;
 
@@ -41,27 +43,30 @@ export function MessageList({ view, timeline, ...handlers }: MessageListProps): 
     [timeline, queuedMessages, toCalendarDay]
   );
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [isDrawn, setIsDrawn] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [highlightedNumber, setHighlightedNumber] = useState<number | null>(null);
   const hasOlder = (timeline.messages[0]?.number ?? 1) > 1;
   const isDistant = view.anchorNumber !== null && hasNewerMessages(timeline);
   const findRowIndex = (number: number | null): number =>
     rows.findIndex(row => getRowNumber(row) === number);
-  const [anchorIndex] = useState(() => findRowIndex(view.anchorNumber));
+  const [start] = useState(() => ({
+    target: view.scrollTarget,
+    index: findRowIndex(view.scrollTarget?.number ?? null)
+  }));
 
   const scrollToTarget = useEffectEvent((target: ScrollTarget) => {
+    setHighlightedNumber(target.number !== null && target.isHighlighted ? target.number : null);
+    if (target === start.target) return;
     if (target.number === null) return listRef.current?.scrollToEnd({ animated: false });
     const index = findRowIndex(target.number);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.2 });
-    if (target.isHighlighted) setHighlightedNumber(target.number);
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewOffset: TARGET_VIEW_OFFSET });
   });
   useEffect(() => {
-    if (!isDrawn || !view.scrollTarget) return;
+    if (!view.scrollTarget) return;
     scrollToTarget(view.scrollTarget);
     const timer = setTimeout(() => setHighlightedNumber(null), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isDrawn, view.scrollTarget]);
+  }, [view.scrollTarget]);
 
   if (rows.length === 0) {
     return (
@@ -99,14 +104,14 @@ export function MessageList({ view, timeline, ...handlers }: MessageListProps): 
             onShowMessage={view.showMessage}
           />
         )}
-        initialScrollIndex={anchorIndex >= 0 ? anchorIndex : undefined}
+        initialScrollIndex={start.index >= 0 ? start.index : undefined}
+        initialScrollIndexParams={{ viewOffset: start.index >= 0 ? TARGET_VIEW_OFFSET : 0 }}
         maintainVisibleContentPosition={{
-          startRenderingFromBottom: anchorIndex < 0,
+          startRenderingFromBottom: true,
           autoscrollToBottomThreshold: isDistant ? undefined : FOLLOW_THRESHOLD,
           animateAutoScrollToBottom: false
         }}
         ListHeaderComponent={hasOlder ? olderIndicator : null}
-        onLoad={() => setIsDrawn(true)}
         onStartReached={view.loadOlder}
         onStartReachedThreshold={1}
         onEndReached={view.loadNewer}

@@ -2,14 +2,15 @@ import { REACTION_EMOJIS } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ActionSheet, Row, Text, Touchable, useFeedback } from "../../../components/ui";
+import { ActionSheet, Gutter, Row, Text, Touchable, useFeedback } from "../../../components/ui";
 import { useAccount } from "../../../services/account";
 import { useIsOnline, useServices } from "../../../services/appRuntime";
-import { radius, size, spacing } from "../../../styles/theme";
+import { radius, size } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { describeContent } from "../messageDisplay";
 import { useMessageChange } from "../queries";
 import type { Conversation, Message } from "../types";
+import { Quote } from "./Quote";
 
 const EXCERPT_LENGTH = 80;
 
@@ -40,7 +41,7 @@ function ReactionBar({
   }
 
   return (
-    <Row justify="space-between" style={styles.reactionBar}>
+    <Row justify="space-between">
       {REACTION_EMOJIS.map(emoji => (
         <Touchable
           key={emoji}
@@ -91,7 +92,12 @@ export function MessageMenu({
   return (
     <ActionSheet
       title={t("chat.message.actions")}
-      header={<ReactionBar message={message} onClose={onClose} />}
+      header={
+        <Gutter>
+          <Quote title={message.senderName} text={describeContent(message)} />
+          <ReactionBar message={message} onClose={onClose} />
+        </Gutter>
+      }
       onClose={onClose}
       actions={[
         !conversation.isClosed && {
@@ -140,7 +146,6 @@ export function MessageMenu({
 }
 
 const styles = StyleSheet.create({
-  reactionBar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   reaction: {
     width: size.button,
     height: size.button,

@@ -4,7 +4,7 @@ import { ActionSheet, ProgressBar, Text, Touchable } from "../../../components/u
 import { describeProblem } from "../../../i18n/describeError";
 import { useAccount } from "../../../services/account";
 import { spacing } from "../../../styles/theme";
-import { describeContent, describeName, describeOutgoing } from "../messageDisplay";
+import { describeContent, describeOutgoing } from "../messageDisplay";
 import { getOutbox, useUploadFraction, type QueuedMessage } from "../outbox";
 import { Bubble } from "./Bubble";
 import { LocalFileTile } from "./LocalFileTile";
@@ -35,9 +35,7 @@ export function QueuedBubble({
         status={problem ? "failed" : "queued"}
         onOpenMenu={openMenu}
       >
-        {replyTo && (
-          <Quote title={describeName(replyTo.senderName)} text={describeContent(replyTo)} />
-        )}
+        {replyTo && <Quote title={replyTo.senderName} text={describeContent(replyTo)} />}
         {files?.map(file => (
           <LocalFileTile key={file.uri} file={file} />
         ))}

@@ -7,7 +7,7 @@ import { useAccount } from "../../../services/account";
 import { radius, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { CARDS } from "../cards";
-import { describeContent, describeName } from "../messageDisplay";
+import { describeContent } from "../messageDisplay";
 import type { Conversation, Message } from "../types";
 import { Bubble } from "./Bubble";
 import { MessageFiles } from "./MessageFiles";
@@ -55,7 +55,7 @@ export function SentMessage({
         {...message}
         isOwn={isOwn}
         isWide={card !== null || media.length > 0}
-        senderName={showsSender ? describeName(message.senderName) : undefined}
+        senderName={showsSender ? message.senderName : undefined}
         text={
           message.text ||
           (media.length === 0 ? describeContent({ text: "", fileKind: message.fileKind }) : "")
@@ -70,7 +70,7 @@ export function SentMessage({
             onPress={() => handlers.onShowMessage(replyTo.number)}
             onLongPress={openMenu}
           >
-            <Quote title={describeName(replyTo.senderName)} text={describeContent(replyTo)} />
+            <Quote title={replyTo.senderName} text={describeContent(replyTo)} />
           </Touchable>
         )}
         {Card && <Card key={card.id} cardId={card.id} message={message} />}

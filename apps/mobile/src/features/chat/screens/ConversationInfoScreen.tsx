@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import {
   Avatar,
   Banner,
+  Card,
   Column,
   IconButton,
   IconTile,
@@ -19,7 +20,7 @@ import { useIsOnline } from "../../../services/appRuntime";
 import { ConversationContent } from "../components/ConversationContent";
 import { useConversationSubtitle } from "../components/ConversationTitle";
 import { GroupMembers } from "../components/GroupMembers";
-import { describeName } from "../messageDisplay";
+import { SafetyRows } from "../components/SafetyRows";
 import { useChangeSettings } from "../queries";
 import type { Conversation } from "../types";
 
@@ -63,7 +64,7 @@ function ConversationInfo({ conversation }: { conversation: Conversation }): Rea
         <Column align="center" gap="xs">
           <Avatar name={conversation.title} url={conversation.pictureUrl} size={96} />
           <Text variant="screenTitle" align="center">
-            {describeName(conversation.title)}
+            {conversation.title}
           </Text>
           <Text variant="secondary" align="center">
             {subtitle}
@@ -95,7 +96,7 @@ function ConversationInfo({ conversation }: { conversation: Conversation }): Rea
             onPress={() => navigation.navigate("MessageSearch", { conversationId })}
           />
         </RowGroup>
-        <RowGroup>
+        <Card>
           {SETTINGS.map(({ name, label, icon, tone }) => (
             <SwitchRow
               key={name}
@@ -107,7 +108,10 @@ function ConversationInfo({ conversation }: { conversation: Conversation }): Rea
               onChange={value => changeSettings(conversationId, { [name]: value })}
             />
           ))}
-        </RowGroup>
+        </Card>
+        {conversation.kind === "direct" && otherUserId && !conversation.isClosed && (
+          <SafetyRows userId={otherUserId} name={conversation.title} />
+        )}
         {conversation.kind === "group" && <GroupMembers group={conversation} isAdmin={isAdmin} />}
       </ScrollContent>
     </Screen>

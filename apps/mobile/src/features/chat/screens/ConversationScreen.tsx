@@ -70,7 +70,8 @@ function ConversationView({
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, background]}>
         {view.timeline ? (
           <MessageList
-            key={view.anchorNumber}
+            // The list takes its starting position only when it mounts.
+            key={`${view.anchorNumber}/${view.firstUnreadNumber}`}
             view={view}
             timeline={view.timeline}
             onOpenMenu={message => openSheet("menu", message)}

@@ -14,12 +14,7 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import type { Schemas } from "../../../services/api/types";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
-import {
-  describeContent,
-  describeName,
-  getFirstName,
-  useChatTimeFormatters
-} from "../messageDisplay";
+import { describeContent, getFirstName, useChatTimeFormatters } from "../messageDisplay";
 import { useMessageSearch } from "../queries";
 
 const EXCERPT_LEAD_LENGTH = 40;
@@ -43,7 +38,7 @@ export function MessageSearchScreen({
 
   function renderResult(message: Schemas["MessageSearchResult"]): ReactElement {
     const text = createExcerpt(describeContent(message), search);
-    const title = describeName(conversationId ? message.senderName : message.conversationTitle);
+    const title = conversationId ? message.senderName : message.conversationTitle;
     const params = { conversationId: message.conversationId, messageNumber: message.number };
     return (
       <ListRow

@@ -14,7 +14,6 @@ import { useFormatters } from "../../../i18n/formatters";
 import type { ScreenProps } from "../../../navigation/types";
 import { MessageFiles } from "../components/MessageFiles";
 import { SharedMediaGrid } from "../components/SharedMediaGrid";
-import { describeName } from "../messageDisplay";
 import { useSharedFiles, type SharedFileKind } from "../queries";
 import type { Media, Message } from "../types";
 
@@ -70,7 +69,7 @@ export function SharedFilesScreen({ route }: ScreenProps<"SharedFiles">): ReactE
           renderItem={message => (
             <Gutter gap="xs">
               <MessageFiles media={message.media} />
-              <Text variant="secondary">{`${describeName(message.senderName)} · ${formatDateTime(message.sentAt)}`}</Text>
+              <Text variant="secondary">{`${message.senderName} · ${formatDateTime(message.sentAt)}`}</Text>
             </Gutter>
           )}
         />
