@@ -28,7 +28,8 @@ export async function upsertContacts(
        email text, address text, "taxNumber" text, tags text[])
      ON CONFLICT (business_id, id) DO UPDATE
        SET name = excluded.name, kind = excluded.kind, phone = excluded.phone, email = excluded.email,
-         address = excluded.address, tax_number = excluded.tax_number, tags = excluded.tags`,
+         address = excluded.address, tax_number = excluded.tax_number, tags = excluded.tags,
+         is_name_from_profile = contacts.is_name_from_profile AND contacts.name = excluded.name`,
     [businessId, createdAt, JSON.stringify(contacts)]
   );
 }

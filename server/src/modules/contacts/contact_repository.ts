@@ -12,8 +12,8 @@ import {
 } from "../../db/query";
 import type { Contact, ContactListQuery } from "./contact_schemas";
 
-const CONTACT_COLUMNS =
-  "id, name, kind, phone, email, address, tax_number, tags, payment_term_days, discount_pct, is_archived";
+export const CONTACT_COLUMNS = `id, name, kind, phone, email, address, tax_number, tags, payment_term_days,
+  discount_pct, is_archived, linked_user_id, linked_business_id`;
 
 function toFieldValues(contact: ContactInput): unknown[] {
   const { name, kind, phone, email, address, taxNumber, tags, paymentTermDays, discountPct } =
@@ -54,7 +54,8 @@ export function updateContactFields(
     database,
     `UPDATE contacts
      SET name = $3, kind = $4, phone = $5, email = $6, address = $7, tax_number = $8, tags = $9,
-       payment_term_days = coalesce($10, payment_term_days), discount_pct = coalesce($11, discount_pct)
+       payment_term_days = coalesce($10, payment_term_days), discount_pct = coalesce($11, discount_pct),
+       is_name_from_profile = is_name_from_profile AND name = $3
      WHERE business_id = $1 AND id = $2
      RETURNING ${CONTACT_COLUMNS}`,
     [businessId, contactId, ...toFieldValues(contact)]

@@ -14,7 +14,12 @@ export const contactSchema = z
     tags: z.array(z.string()),
     paymentTermDays: z.int(),
     discountPct: z.string(),
-    isArchived: z.boolean()
+    isArchived: z.boolean(),
+    linkedUserId: z
+      .uuid()
+      .nullable()
+      .describe("The user that the contact is, or who last acted for `linkedBusinessId`."),
+    linkedBusinessId: z.uuid().nullable()
   })
   .meta({ id: "Contact" });
 export type Contact = z.infer<typeof contactSchema>;
@@ -26,3 +31,6 @@ export const contactListQuerySchema = pageQuerySchema.extend({
   status: z.enum(["active", "archived"]).default("active")
 });
 export type ContactListQuery = z.infer<typeof contactListQuerySchema>;
+
+/** A user, or a business with the user who acted for it, if any. */
+export type LinkedParty = { userId: string } | { businessId: string; userId?: string };
