@@ -16,7 +16,7 @@ async function openConversationOnDevices(page, userCount) {
   const { id } = await (userCount > 2
     ? createCallGroup(user, others)
     : user.request("POST", "/conversations", { userId: others[0].id }));
-  await page.evaluate(() => localStorage.clear());
+  await page.evaluate(() => localStorage.removeItem("device:installationId"));
   await openAppAs(page, user, `/chats/${id}`);
   return Promise.all(
     others.map(other => openDeviceAs(page.context().browser(), other, `/chats/${id}`))

@@ -8,7 +8,7 @@ import { ROUTES } from "./routes";
 import { TabNavigator, TABS } from "./TabNavigator";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 import type { RouteDefinition, RouteName, StackParams } from "./types";
-import { CallOverlay } from "../features/calls/components/CallOverlay";
+import { CallLayer } from "../features/calls/components/CallLayer";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -51,7 +51,7 @@ export function MainNavigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      <CallOverlay />
+      <CallLayer />
     </ThemedNavigationContainer>
   );
 }

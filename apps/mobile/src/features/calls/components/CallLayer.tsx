@@ -7,7 +7,7 @@ import { useSessionAudio, useSessionTimeouts } from "../useSessionEffects";
 import { CallView } from "./CallView";
 import { ReturnToCallButton } from "./ReturnToCallButton";
 
-function SessionOverlay({ session }: { session: CallSession }): ReactElement {
+function SessionLayer({ session }: { session: CallSession }): ReactElement {
   useSessionAudio(session);
   useSessionTimeouts(session);
   useEffect(() => Keyboard.dismiss(), [session.isMinimized]);
@@ -20,8 +20,8 @@ function SessionOverlay({ session }: { session: CallSession }): ReactElement {
 }
 
 /** Covers whichever screen is open, so a call neither interrupts a sale nor loses a form. */
-export function CallOverlay(): ReactElement | null {
+export function CallLayer(): ReactElement | null {
   useCallEvents();
   const session = useCallSession();
-  return session && <SessionOverlay session={session} />;
+  return session && <SessionLayer session={session} />;
 }
