@@ -2,13 +2,14 @@ import { expect } from "@playwright/test";
 import {
   createCallers,
   createCallGroup,
+  expectVideoFrom,
   findCallScreen,
   openDeviceAs,
   pressCallButton
 } from "../../support/calls";
 import { findButton, findField, openAppAs } from "../../support/device";
 
-const NAMES = ["Maya Okafor", "Tomás Ortega", "Ellen Marsh", "Priya Raman"];
+const NAMES = ["Nadia Haddad", "Owen Pryce", "Ruth Adeyemi", "Felix Brandt"];
 
 /** Opens one conversation on a device for each of `userCount` new users. `page` is the first. */
 async function openConversationOnDevices(page, userCount) {
@@ -94,7 +95,7 @@ export const captures = [
       for (const [index, otherPage] of otherPages.entries())
         await pressCallButton(otherPage, index === 0 ? "Accept" : "Voice only");
       await pressCallButton(otherPages[1], "Mute");
-      await expect(findCallScreen(page)).not.toContainText("Connecting");
+      await expectVideoFrom(page, NAMES[1]);
     }
   }
 ];

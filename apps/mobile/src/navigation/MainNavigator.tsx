@@ -36,22 +36,23 @@ export function MainNavigator(): ReactElement {
   return (
     <ThemedNavigationContainer linking={linking}>
       <BackgroundTasks />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen
-          name="Tabs"
-          component={TabNavigator}
-          layout={({ children }) => <RouteLayout>{children}</RouteLayout>}
-        />
-        {Object.entries(ROUTES).map(([name, { component, access }]) => (
+      <CallLayer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen
-            key={name}
-            name={name as RouteName}
-            component={component as ComponentType}
-            layout={({ children }) => <RouteLayout access={access}>{children}</RouteLayout>}
+            name="Tabs"
+            component={TabNavigator}
+            layout={({ children }) => <RouteLayout>{children}</RouteLayout>}
           />
-        ))}
-      </Stack.Navigator>
-      <CallLayer />
+          {Object.entries(ROUTES).map(([name, { component, access }]) => (
+            <Stack.Screen
+              key={name}
+              name={name as RouteName}
+              component={component as ComponentType}
+              layout={({ children }) => <RouteLayout access={access}>{children}</RouteLayout>}
+            />
+          ))}
+        </Stack.Navigator>
+      </CallLayer>
     </ThemedNavigationContainer>
   );
 }

@@ -17,6 +17,8 @@ interface CallButtonProps {
   icon: IconName;
   label: string;
   variant?: keyof typeof COLORS_BY_VARIANT;
+  /** Makes the button a switch, for a control whose label does not change. */
+  isChecked?: boolean;
   onPress(): void;
 }
 
@@ -24,12 +26,19 @@ export function CallButton({
   icon,
   label,
   variant = "plain",
+  isChecked,
   onPress
 }: CallButtonProps): ReactElement {
   const { colors } = useTheme();
   const roles = COLORS_BY_VARIANT[variant];
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      role={isChecked === undefined ? "button" : "switch"}
+      aria-checked={isChecked}
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <View style={[styles.circle, { backgroundColor: colors[roles.background] }]}>
         <Icon name={icon} color={roles.icon} size={26} />
       </View>

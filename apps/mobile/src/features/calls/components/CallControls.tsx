@@ -115,7 +115,8 @@ function InCallControls({ session }: ControlsProps): ReactElement {
       <CallButton
         icon={isSpeakerOn ? "volume-high" : "volume-low"}
         variant={isSpeakerOn ? "active" : "plain"}
-        label={t(isSpeakerOn ? "calls.speakerOff" : "calls.speakerOn")}
+        label={t("calls.speaker")}
+        isChecked={isSpeakerOn}
         onPress={() => updateSession(account, { isSpeakerOn: !isSpeakerOn })}
       />
       <CallButton

@@ -7,6 +7,7 @@ import { spacing } from "../../../styles/theme";
 import type { Message } from "../../chat/types";
 import { CALL_ICONS, describeCallEntry } from "../callDisplay";
 import { useCallConversation } from "../useStartCall";
+import { CardFrame } from "../../chat/components/CardFrame";
 
 /** A call's entry in its conversation. Tapping it calls back, or joins the running meeting. */
 export function CallEntryCard({ message }: { message: Message }): ReactElement {
@@ -18,18 +19,20 @@ export function CallEntryCard({ message }: { message: Message }): ReactElement {
     message.senderId === userId
   );
   return (
-    <Touchable
-      accessibilityHint={t("calls.call")}
-      disabled={isStarting}
-      onPress={() => callConversation({ conversationId: message.conversationId }, type)}
-      style={styles.card}
-    >
-      <IconTile icon={CALL_ICONS[type]} tone={tone ?? "blue"} isRound />
-      <Column isFlexible>
-        <Text variant="rowTitle">{title}</Text>
-        <Text variant="secondary">{detail}</Text>
-      </Column>
-    </Touchable>
+    <CardFrame>
+      <Touchable
+        accessibilityHint={t("calls.call")}
+        disabled={isStarting}
+        onPress={() => callConversation({ conversationId: message.conversationId }, type)}
+        style={styles.card}
+      >
+        <IconTile icon={CALL_ICONS[type]} tone={tone ?? "blue"} isRound />
+        <Column isFlexible>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="secondary">{detail}</Text>
+        </Column>
+      </Touchable>
+    </CardFrame>
   );
 }
 

@@ -1,17 +1,19 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Keyboard } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column } from "../../../components/ui";
 import { DarkTheme } from "../../../styles/ThemeProvider";
 import { useCallSession, type CallSession } from "../callStore";
 import { useCallEvents } from "../useCallEvents";
 import { useSessionAudio, useSessionTimeouts } from "../useSessionEffects";
 import { CallView } from "./CallView";
-import { ReturnToCallButton } from "./ReturnToCallButton";
+import { ReturnToCallBar } from "./ReturnToCallBar";
 
-function SessionLayer({ session }: { session: CallSession }): ReactElement {
+function SessionLayer({ session }: { session: CallSession }): ReactElement | null {
   useSessionAudio(session);
   useSessionTimeouts(session);
   useEffect(() => Keyboard.dismiss(), [session.isMinimized]);
-  if (session.isMinimized) return <ReturnToCallButton session={session} />;
+  if (session.isMinimized) return null;
   return (
     <DarkTheme>
       <CallView session={session} />
@@ -19,9 +21,21 @@ function SessionLayer({ session }: { session: CallSession }): ReactElement {
   );
 }
 
-/** Covers whichever screen is open, so a call neither interrupts a sale nor loses a form. */
-export function CallLayer(): ReactElement | null {
+/** A call covers `children` without unmounting them, so it neither interrupts a sale nor loses a form. */
+export function CallLayer({ children }: { children: ReactNode }): ReactElement {
   useCallEvents();
   const session = useCallSession();
-  return session && <SessionLayer session={session} />;
+  const insets = useSafeAreaInsets();
+  const isMinimized = session?.isMinimized;
+  return (
+    <Column isFlexible>
+      {isMinimized && <ReturnToCallBar session={session} />}
+      <Column isFlexible aria-hidden={session !== null && !isMinimized}>
+        <SafeAreaInsetsContext value={isMinimized ? { ...insets, top: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
+      </Column>
+      {session && <SessionLayer session={session} />}
+    </Column>
+  );
 }

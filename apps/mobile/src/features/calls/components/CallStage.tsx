@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Row } from "../../../components/ui";
 import { useAccount } from "../../../services/account";
-import { spacing } from "../../../styles/theme";
+import { darkTheme, spacing } from "../../../styles/theme";
 import type { CallSession } from "../callStore";
 import { INITIAL_PEER_STATE } from "../peerMesh";
 import { ParticipantTile, type Tile } from "./ParticipantTile";
@@ -58,5 +58,13 @@ export function CallStage({ session }: { session: CallSession }): ReactElement {
 const styles = StyleSheet.create({
   stage: { margin: spacing.sm },
   tile: { flex: 1 },
-  inset: { position: "absolute", right: spacing.md, bottom: spacing.md, width: 104, height: 148 }
+  inset: {
+    position: "absolute",
+    right: spacing.md,
+    bottom: spacing.md,
+    borderWidth: 2,
+    borderColor: darkTheme.colors.background,
+    width: 104,
+    height: 148
+  }
 });

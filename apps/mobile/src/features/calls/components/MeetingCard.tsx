@@ -18,6 +18,7 @@ import type { Message } from "../../chat/types";
 import { describeMeetingTime } from "../callDisplay";
 import { useCancelMeeting, useMeeting, type Meeting } from "../queries";
 import { useStartCall } from "../useStartCall";
+import { CardFrame } from "../../chat/components/CardFrame";
 
 const CLOCK_INTERVAL_MS = 15_000;
 
@@ -61,7 +62,7 @@ function MeetingAction({ meeting }: { meeting: Meeting }): ReactElement | null {
       {meeting.organizerUserId === userId && (
         <Button
           label={t("calls.meeting.cancel")}
-          variant="danger"
+          variant="plain"
           requiresConnection
           isLoading={cancelMeeting.isPending}
           onPress={confirmCancellation}
@@ -82,7 +83,7 @@ export function MeetingCard({
   const formatters = useFormatters();
   const { data: meeting } = useMeeting(cardId);
   return (
-    <Column gap="sm">
+    <CardFrame>
       <Row gap="md">
         <IconTile icon="calendar-clock-outline" tone="violet" />
         <Column isFlexible>
@@ -93,6 +94,6 @@ export function MeetingCard({
         </Column>
       </Row>
       {meeting && <MeetingAction meeting={meeting} />}
-    </Column>
+    </CardFrame>
   );
 }
