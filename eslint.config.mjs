@@ -15,6 +15,7 @@ const SERVER_MODULES = [
   "numbering",
   "notifications",
   "activity",
+  "webhooks",
   // Records
   "contacts",
   "products",
@@ -41,7 +42,14 @@ const SERVER_MODULES = [
   "crm",
   "marketplace",
   "orders",
+  "sourcing",
   "campaigns",
+  "projects",
+  "agreements",
+  "forms",
+  "website",
+  "calendar",
+  "integrations",
   "moderation",
   // Compositions
   "reports",

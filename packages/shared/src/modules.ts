@@ -56,7 +56,12 @@ export const AVAILABLE_MODULES = [
   "recruitment",
   "marketplace",
   "crm",
-  "campaigns"
+  "campaigns",
+  "projects",
+  "calendar",
+  "forms",
+  "website",
+  "integrations"
 ] as const satisfies OptionalModule[];
 export type AvailableModule = (typeof AVAILABLE_MODULES)[number];
 

@@ -32,7 +32,12 @@ export const PERMISSIONS = [
   "recruitment.manage",
   "marketplace.sell",
   "crm.manage",
-  "campaigns.manage"
+  "campaigns.manage",
+  "projects.manage",
+  "calendar.manage",
+  "forms.manage",
+  "website.manage",
+  "integrations.manage"
 ] as const satisfies readonly `${BusinessModule}.${string}`[];
 export type Permission = (typeof PERMISSIONS)[number];
 
@@ -81,7 +86,9 @@ export function addPrerequisites(permissions: readonly Permission[]): Permission
 // Built-in roles are defined in code, so that a new permission needs no data migration.
 const BUILT_IN_ROLE_PERMISSIONS: Record<BuiltInRoleKind, readonly Permission[]> = {
   owner: PERMISSIONS,
-  manager: CUSTOM_ROLE_PERMISSIONS.filter(permission => permission !== "payroll.manage"),
+  manager: CUSTOM_ROLE_PERMISSIONS.filter(
+    permission => permission !== "payroll.manage" && permission !== "integrations.manage"
+  ),
   cashier: ["pos.sell", "products.view", "contacts.view", "contacts.create"],
   staff: ["products.view", "inventory.count"]
 };

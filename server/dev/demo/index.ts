@@ -18,6 +18,11 @@ import { createDemoHr } from "./hr";
 import { createDemoJobs } from "./jobs";
 import { createDemoCrm } from "./crm";
 import { createDemoMarketplace } from "./marketplace";
+import { createDemoProjects } from "./projects";
+import { createDemoForms } from "./forms";
+import { createDemoCalendar } from "./calendar";
+import { createDemoIntegrations } from "./integrations";
+import { createDemoSourcing } from "./sourcing";
 
 /** Fills a database that has no users, through the services that the routes call. */
 export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
@@ -48,4 +53,9 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoJobs(context, demo);
   await createDemoCrm(context, demo);
   await createDemoMarketplace(context, demo);
+  await createDemoProjects(context, demo);
+  await createDemoForms(context, demo);
+  await createDemoCalendar(context, demo);
+  await createDemoIntegrations(context, demo);
+  await createDemoSourcing(context, demo);
 }

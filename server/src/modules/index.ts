@@ -33,6 +33,14 @@ import { crmModule } from "./crm/crm_module";
 import { marketplaceModule } from "./marketplace/marketplace_module";
 import { ordersModule } from "./orders/orders_module";
 import { campaignsModule } from "./campaigns/campaigns_module";
+import { webhooksModule } from "./webhooks/webhooks_module";
+import { projectsModule } from "./projects/projects_module";
+import { agreementsModule } from "./agreements/agreements_module";
+import { formsModule } from "./forms/forms_module";
+import { websiteModule } from "./website/website_module";
+import { calendarModule } from "./calendar/calendar_module";
+import { integrationsModule } from "./integrations/integrations_module";
+import { sourcingModule } from "./sourcing/sourcing_module";
 
 const MODULES: ServerModule[] = [
   uploadsModule,
@@ -64,6 +72,14 @@ const MODULES: ServerModule[] = [
   marketplaceModule,
   ordersModule,
   campaignsModule,
+  webhooksModule,
+  projectsModule,
+  agreementsModule,
+  formsModule,
+  websiteModule,
+  calendarModule,
+  integrationsModule,
+  sourcingModule,
   reportsModule,
   workspaceModule,
   accountModule,

@@ -7,6 +7,7 @@ import { buildCallsDefaultHandlers } from "../calls/defaultHandlers";
 import { buildJobsDefaultHandlers } from "../jobs/defaultHandlers";
 import { buildCrmDefaultHandlers } from "../crm/defaultHandlers";
 import { buildMarketplaceDefaultHandlers } from "../marketplace/defaultHandlers";
+import { buildProjectsDefaultHandlers } from "../projects/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
 export function buildDefaultHandlers() {
@@ -18,6 +19,7 @@ export function buildDefaultHandlers() {
     ...buildJobsDefaultHandlers(),
     ...buildCrmDefaultHandlers(),
     ...buildMarketplaceDefaultHandlers(),
+    ...buildProjectsDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],
     "GET /me/notifications/unread-count": { unreadCount: 0 },

@@ -27,6 +27,13 @@ import { crmRoutes } from "../features/crm/routes";
 import { marketplaceRoutes } from "../features/marketplace/routes";
 import { ordersRoutes } from "../features/orders/routes";
 import { campaignsRoutes } from "../features/campaigns/routes";
+import { projectsRoutes } from "../features/projects/routes";
+import { agreementsRoutes } from "../features/agreements/routes";
+import { formsRoutes } from "../features/forms/routes";
+import { websiteRoutes } from "../features/website/routes";
+import { calendarRoutes } from "../features/calendar/routes";
+import { integrationsRoutes } from "../features/integrations/routes";
+import { sourcingRoutes } from "../features/sourcing/routes";
 
 export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Name> } = {
   ...businessRoutes,
@@ -56,5 +63,12 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...marketplaceRoutes,
   ...ordersRoutes,
   ...campaignsRoutes,
+  ...projectsRoutes,
+  ...agreementsRoutes,
+  ...formsRoutes,
+  ...websiteRoutes,
+  ...calendarRoutes,
+  ...integrationsRoutes,
+  ...sourcingRoutes,
   NotFound: { path: "*", component: NotFoundScreen }
 };

@@ -17,6 +17,11 @@ import { HR_ERRORS } from "./hr";
 import { JOBS_ERRORS } from "./jobs";
 import { CRM_ERRORS } from "./crm";
 import { MARKETPLACE_ERRORS } from "./marketplace";
+import { PROJECTS_ERRORS } from "./projects";
+import { FORMS_ERRORS } from "./forms";
+import { CALENDAR_ERRORS } from "./calendar";
+import { INTEGRATIONS_ERRORS } from "./integrations";
+import { SOURCING_ERRORS } from "./sourcing";
 
 /** Every error code of the API, with its HTTP status. The app translates each code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
@@ -36,6 +41,11 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...JOBS_ERRORS,
   ...CRM_ERRORS,
   ...MARKETPLACE_ERRORS,
+  ...PROJECTS_ERRORS,
+  ...FORMS_ERRORS,
+  ...CALENDAR_ERRORS,
+  ...INTEGRATIONS_ERRORS,
+  ...SOURCING_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,
   ...PRODUCT_ERRORS

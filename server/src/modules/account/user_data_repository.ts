@@ -6,6 +6,11 @@ import { HR_DATA_RULES } from "./hr_data_repository";
 import { JOBS_DATA_RULES } from "./jobs_data_repository";
 import { CRM_DATA_RULES } from "./crm_data_repository";
 import { MARKETPLACE_DATA_RULES } from "./marketplace_data_repository";
+import { PROJECTS_DATA_RULES } from "./projects_data_repository";
+import { FORMS_DATA_RULES } from "./forms_data_repository";
+import { CALENDAR_DATA_RULES } from "./calendar_data_repository";
+import { INTEGRATIONS_DATA_RULES } from "./integrations_data_repository";
+import { SOURCING_DATA_RULES } from "./sourcing_data_repository";
 
 /** A test compares this list with the database's foreign keys. The statements run in this order. */
 export const USER_DATA_RULES: UserDataRule[] = [
@@ -16,6 +21,11 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...JOBS_DATA_RULES,
   ...CRM_DATA_RULES,
   ...MARKETPLACE_DATA_RULES,
+  ...PROJECTS_DATA_RULES,
+  ...FORMS_DATA_RULES,
+  ...CALENDAR_DATA_RULES,
+  ...INTEGRATIONS_DATA_RULES,
+  ...SOURCING_DATA_RULES,
   {
     reference: "media.owner_id",
     // The hourly media job deletes unattached files. Those attached to business records stay.

@@ -2,6 +2,7 @@ import {
   getPermissionModule,
   hasPermission,
   isModuleActive,
+  type OptionalModule,
   type Permission
 } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
@@ -101,4 +102,13 @@ export function assertPermission(member: Member, permission: Permission): void {
 export function assertLocationAccess(member: Member, locationId: string): void {
   const error = findLocationError(member, locationId);
   if (error) throw error;
+}
+
+/** For the routes that every member may call, which have no permission to carry this check. */
+export function assertModuleActive({ business }: Member, module: OptionalModule): void {
+  if (isModuleActive(business.activeModules, module)) return;
+  throw new ApiError(
+    "MODULE_INACTIVE",
+    `module ${module} is inactive in businessId ${business.id}`
+  );
 }

@@ -1,6 +1,7 @@
 import type { ClockInInput } from "@tradehall/shared";
 import { differenceInMinutes, startOfMinute } from "date-fns";
 import type { ServerContext } from "../../context";
+import { assertModuleActive } from "../businesses/access_service";
 import type { Transaction } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import type { Member } from "../businesses/business_schemas";
@@ -12,7 +13,7 @@ import {
 } from "./attendance_repository";
 import { runWithHoursLock } from "./hours_service";
 import type { AttendanceRow, TimeClock } from "./hr_schemas";
-import { addAvatarUrl, assertModuleActive } from "./staff_service";
+import { addAvatarUrl } from "./staff_service";
 import { toBusinessDate } from "./work_time";
 
 export async function getTimeClock(context: ServerContext, member: Member): Promise<TimeClock> {

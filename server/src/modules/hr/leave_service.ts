@@ -4,7 +4,11 @@ import type { ServerContext } from "../../context";
 import { isConstraintViolation, type Database, type Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { loadPage, type Page } from "../../http/pagination";
-import { assertPermission, listPermittedUserIds } from "../businesses/access_service";
+import {
+  assertModuleActive,
+  assertPermission,
+  listPermittedUserIds
+} from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { runWithHoursLock } from "./hours_service";
@@ -20,7 +24,7 @@ import {
   updateLeaveStatus
 } from "./leave_repository";
 import { selectShiftsOfMember } from "./rota_repository";
-import { addAvatarUrl, assertModuleActive, assertRecordAccess, notifyStaff } from "./staff_service";
+import { addAvatarUrl, assertRecordAccess, notifyStaff } from "./staff_service";
 import { assertDateRange, toBusinessDate, toTimeRange } from "./work_time";
 
 async function loadLeave(database: Database, member: Member, leaveId: string): Promise<LeaveRow> {

@@ -7,7 +7,7 @@ import {
 import type { ServerContext } from "../../context";
 import { isConstraintViolation, type Database, type Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { assertLocationAccess } from "../businesses/access_service";
+import { assertModuleActive, assertLocationAccess } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
 import { runWithHoursLock } from "./hours_service";
 import type { MemberSchedule, Rota, RotaShift, RotaWeek } from "./hr_schemas";
@@ -22,14 +22,7 @@ import {
   selectShiftsOfMember,
   upsertShift
 } from "./rota_repository";
-import {
-  addAvatarUrl,
-  assertModuleActive,
-  getStaffMember,
-  isActiveAt,
-  listStaff,
-  notifyStaff
-} from "./staff_service";
+import { addAvatarUrl, getStaffMember, isActiveAt, listStaff, notifyStaff } from "./staff_service";
 import { assertDateRange, resolveWorkTimes, toTimeRange } from "./work_time";
 
 const MAX_SCHEDULE_DAYS = 366;

@@ -1,22 +1,17 @@
-import { isModuleActive, type NotificationKind, type OptionalModule } from "@tradehall/shared";
+import type { NotificationKind } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { assertLocationAccess, assertPermission } from "../businesses/access_service";
+import {
+  assertLocationAccess,
+  assertModuleActive,
+  assertPermission
+} from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { notifyUsers } from "../notifications/notification_service";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import type { StaffMember } from "./hr_schemas";
 import { selectStaff, selectStaffMember } from "./staff_repository";
-
-/** For the routes that every member may call, which have no permission to carry this check. */
-export function assertModuleActive({ business }: Member, module: OptionalModule): void {
-  if (isModuleActive(business.activeModules, module)) return;
-  throw new ApiError(
-    "MODULE_INACTIVE",
-    `module ${module} is inactive in businessId ${business.id}`
-  );
-}
 
 /** Admits the record's own member, and managers of its location. */
 export function assertRecordAccess(

@@ -5,6 +5,7 @@ import { isConstraintViolation, type Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { recordActivity } from "../activity/activity_service";
 import {
+  assertModuleActive,
   assertLocationAccess,
   assertPermission,
   getLocationIds
@@ -32,7 +33,6 @@ import type {
 } from "./hr_schemas";
 import {
   addAvatarUrl,
-  assertModuleActive,
   assertRecordAccess,
   getStaffMember,
   isActiveAt,

@@ -1,7 +1,6 @@
 import { ApiError } from "../../http/api_error";
-import { assertPermission } from "../businesses/access_service";
+import { assertModuleActive, assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import { assertModuleActive } from "../hr/staff_service";
 
 /** A run covers the entire business, so payroll also needs access to every location. */
 export function assertPayrollAccess(member: Member): void {

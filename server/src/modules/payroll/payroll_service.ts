@@ -7,12 +7,13 @@ import {
 } from "@tradehall/shared";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
+import { assertModuleActive } from "../businesses/access_service";
 import type { Database } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { loadPage, type Page, type PageQuery } from "../../http/pagination";
 import type { Business, Member } from "../businesses/business_schemas";
 import { runWithHoursLock } from "../hr/hours_service";
-import { addAvatarUrl, assertModuleActive, listStaff } from "../hr/staff_service";
+import { addAvatarUrl, listStaff } from "../hr/staff_service";
 import { listUnclosedRecords } from "../hr/timesheet_service";
 import { assertDateRange } from "../hr/work_time";
 import { buildPayrollLines, priceHours, sumCarriedMinutes, sumPay } from "./pay_calculation";

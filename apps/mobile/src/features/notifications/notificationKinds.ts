@@ -7,6 +7,10 @@ import { HR_NOTIFICATIONS } from "../hr/notificationKinds";
 import { JOBS_NOTIFICATIONS } from "../jobs/notificationKinds";
 import { CRM_NOTIFICATIONS } from "../crm/notificationKinds";
 import { MARKETPLACE_NOTIFICATIONS } from "../marketplace/notificationKinds";
+import { PROJECTS_NOTIFICATIONS } from "../projects/notificationKinds";
+import { FORMS_NOTIFICATIONS } from "../forms/notificationKinds";
+import { CALENDAR_NOTIFICATIONS } from "../calendar/notificationKinds";
+import { SOURCING_NOTIFICATIONS } from "../sourcing/notificationKinds";
 
 function openWorkspace(navigation: Navigation): void {
   navigation.popTo("Tabs", { screen: "Workspace" });
@@ -28,6 +32,10 @@ export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, Notificatio
   ...JOBS_NOTIFICATIONS,
   ...CRM_NOTIFICATIONS,
   ...MARKETPLACE_NOTIFICATIONS,
+  ...PROJECTS_NOTIFICATIONS,
+  ...FORMS_NOTIFICATIONS,
+  ...CALENDAR_NOTIFICATIONS,
+  ...SOURCING_NOTIFICATIONS,
   invitationReceived: {
     icon: "email-open-outline",
     tone: "violet",

@@ -9,6 +9,11 @@ import { HR_TOOLS } from "../hr/workspaceEntries";
 import { JOBS_TOOLS } from "../jobs/workspaceEntries";
 import { CRM_TOOLS } from "../crm/workspaceEntries";
 import { MARKETPLACE_TOOLS } from "../marketplace/workspaceEntries";
+import { PROJECTS_TOOLS } from "../projects/workspaceEntries";
+import { FORMS_TOOLS } from "../forms/workspaceEntries";
+import { CALENDAR_TOOLS } from "../calendar/workspaceEntries";
+import { INTEGRATIONS_TOOLS } from "../integrations/workspaceEntries";
+import { SOURCING_TOOLS } from "../sourcing/workspaceEntries";
 
 export const TOOLS: Tool[] = [
   ...POS_TOOLS,
@@ -20,5 +25,10 @@ export const TOOLS: Tool[] = [
   ...JOBS_TOOLS,
   ...CRM_TOOLS,
   ...MARKETPLACE_TOOLS,
+  ...PROJECTS_TOOLS,
+  ...FORMS_TOOLS,
+  ...CALENDAR_TOOLS,
+  ...INTEGRATIONS_TOOLS,
+  ...SOURCING_TOOLS,
   ...TEAM_TOOLS
 ];

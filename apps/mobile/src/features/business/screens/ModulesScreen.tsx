@@ -29,6 +29,11 @@ const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
   marketplace: { icon: "storefront-outline", tone: "green" },
   crm: { icon: "filter-variant", tone: "violet" },
   campaigns: { icon: "bullhorn-outline", tone: "violet" },
+  projects: { icon: "clipboard-check-outline", tone: "blue" },
+  calendar: { icon: "calendar-month-outline", tone: "amber" },
+  forms: { icon: "form-select", tone: "violet" },
+  website: { icon: "web", tone: "violet" },
+  integrations: { icon: "connection", tone: "blue" },
   payroll: { icon: "cash-multiple", tone: "amber" }
 };
 

@@ -9,8 +9,10 @@ import { PeopleSearchSection } from "../../social/components/PeopleSearchSection
 import { useReloadOnTabPress } from "../../social/socialCache";
 import type { DiscoverSectionName, DiscoverSectionProps } from "../sectionProps";
 import { getSectionStore } from "../sectionStore";
+import { JobSearchSection } from "../../jobs/components/JobSearchSection";
 
 const SECTIONS = [
+  { name: "jobs", component: JobSearchSection },
   { name: "people", component: PeopleSearchSection },
   { name: "businesses", component: BusinessSearchSection }
 ] as const satisfies {

@@ -10,6 +10,7 @@ import { useReloadOnTabPress } from "../../social/socialCache";
 import { IdentityCard } from "../../team/components/IdentityCard";
 import { useCurrentUserQuery } from "../queries";
 import { useSignOut } from "../useSignOut";
+import { JobSeekerLinks } from "../../jobs/components/JobSeekerLinks";
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function ProfileScreen(): ReactElement {
             <SyncLink />
             <IdentityCard name={user.name} headline={user.headline} avatarUrl={user.avatarUrl} />
             <NetworkLinks />
+            <JobSeekerLinks />
             <Section title={t("profile.account")}>
               <RowGroup>
                 <SettingsRow

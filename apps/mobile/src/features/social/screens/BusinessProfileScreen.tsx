@@ -14,9 +14,13 @@ import { useFollowButtonProps } from "../components/BusinessRow";
 import { LocationsSection } from "../components/LocationsSection";
 import { MessageButton } from "../components/MessageButton";
 import { ProfileHeader } from "../components/ProfileHeader";
+import { BusinessVacanciesSection } from "../../jobs/components/BusinessVacanciesSection";
 
 /** Shown in this order above the posts. A section with nothing to show returns null. */
-const SECTIONS: ComponentType<{ business: BusinessProfile }>[] = [LocationsSection];
+const SECTIONS: ComponentType<{ business: BusinessProfile }>[] = [
+  BusinessVacanciesSection,
+  LocationsSection
+];
 
 function BusinessActions({ business }: { business: BusinessProfile }): ReactElement | null {
   const { t } = useTranslation();

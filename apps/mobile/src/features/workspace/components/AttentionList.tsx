@@ -8,6 +8,11 @@ import { useHrAttentionItems } from "../../hr/workspaceEntries";
 import { useJobsAttentionItems } from "../../jobs/workspaceEntries";
 import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
+import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
+import { useFormsAttentionItems } from "../../forms/workspaceEntries";
+import { useCalendarAttentionItems } from "../../calendar/workspaceEntries";
+import { useIntegrationsAttentionItems } from "../../integrations/workspaceEntries";
+import { useSourcingAttentionItems } from "../../sourcing/workspaceEntries";
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
@@ -18,6 +23,11 @@ export function AttentionList(): ReactElement | null {
     ...useJobsAttentionItems(),
     ...useCrmAttentionItems(),
     ...useMarketplaceAttentionItems(),
+    ...useProjectsAttentionItems(),
+    ...useFormsAttentionItems(),
+    ...useCalendarAttentionItems(),
+    ...useIntegrationsAttentionItems(),
+    ...useSourcingAttentionItems(),
     ...useProductAttentionItems()
   ].filter(item => item.count > 0);
   if (items.length === 0) return null;

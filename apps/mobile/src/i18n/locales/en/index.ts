@@ -33,6 +33,13 @@ import crm from "./crm.json";
 import marketplace from "./marketplace.json";
 import orders from "./orders.json";
 import campaigns from "./campaigns.json";
+import projects from "./projects.json";
+import agreements from "./agreements.json";
+import forms from "./forms.json";
+import website from "./website.json";
+import calendar from "./calendar.json";
+import integrations from "./integrations.json";
+import sourcing from "./sourcing.json";
 
 // Each feature translates its own error codes. A code without a translation does not compile.
 const errors = {
@@ -52,6 +59,11 @@ const errors = {
   ...jobs.errors,
   ...crm.errors,
   ...marketplace.errors,
+  ...projects.errors,
+  ...forms.errors,
+  ...calendar.errors,
+  ...integrations.errors,
+  ...sourcing.errors,
   ...media.errors,
   ...pos.errors,
   ...products.errors
@@ -65,10 +77,21 @@ const notificationKinds = {
   ...hr.notificationKinds,
   ...jobs.notificationKinds,
   ...crm.notificationKinds,
-  ...marketplace.notificationKinds
+  ...marketplace.notificationKinds,
+  ...projects.notificationKinds,
+  ...forms.notificationKinds,
+  ...calendar.notificationKinds,
+  ...sourcing.notificationKinds
 } satisfies Record<NotificationKind, { text: string; label: string }>;
 
 export const en = {
+  sourcing,
+  integrations,
+  calendar,
+  website,
+  forms,
+  agreements,
+  projects,
   campaigns,
   orders,
   marketplace,

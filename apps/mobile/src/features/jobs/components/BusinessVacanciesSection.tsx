@@ -1,0 +1,3 @@
+export function BusinessVacanciesSection(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { DiscoverSectionProps } from "../../discover/sectionProps";
+
+export function JobSearchSection(_props: DiscoverSectionProps): null {
+  return null;
+}

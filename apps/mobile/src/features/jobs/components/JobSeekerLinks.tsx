@@ -1,0 +1,3 @@
+export function JobSeekerLinks(): null {
+  return null;
+}

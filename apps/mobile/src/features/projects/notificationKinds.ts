@@ -1,0 +1,3 @@
+import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
+
+export const PROJECTS_NOTIFICATIONS = {} satisfies NotificationKindTable;

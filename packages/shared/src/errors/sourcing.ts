@@ -1,0 +1,1 @@
+export const SOURCING_ERRORS = {} as const;

@@ -1,0 +1,1 @@
+export const FORMS_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,1 @@
+export const PROJECTS_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,1 @@
+export const SOURCING_NOTIFICATION_KINDS = [] as const;
