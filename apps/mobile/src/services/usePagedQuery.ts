@@ -9,6 +9,8 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   /** While it is not empty, the previous rows stay on screen and the result is not persisted. */
   search?: string;
+  /** While false, invalidating the query does not reload it. */
+  subscribed?: boolean;
   fetchPage(
     cursor: string | undefined,
     signal: AbortSignal
@@ -25,11 +27,13 @@ function flattenPages<Item>({ pages }: { pages: { items: Item[] }[] }): Item[] {
 export function usePagedQuery<Item>({
   queryKey,
   search = "",
+  subscribed,
   fetchPage
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey: [...queryKey, search],
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam || undefined, signal),
+    subscribed,
     initialPageParam: "",
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,

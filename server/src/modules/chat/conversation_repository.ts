@@ -1,5 +1,11 @@
 import { MAX_PAGE_SIZE, MAX_UNREAD_COUNT, type MessageMarks } from "@tradehall/shared";
-import { queryRow, queryRows, toContainsPattern, type Database } from "../../db/query";
+import {
+  prepareStatement,
+  queryRow,
+  queryRows,
+  toContainsPattern,
+  type Database
+} from "../../db/query";
 import type {
   ConversationListQuery,
   ConversationMember,
@@ -22,13 +28,20 @@ export interface ConversationRecord extends Omit<
 
 export type ConversationKey = [isPinned: boolean, lastMessageAt: string, id: string];
 
+/** Only this many of the latest messages can count as unread, which bounds the cost of any plan. */
+const UNREAD_WINDOW_SIZE = 500;
+
 const UNREAD_MESSAGES = `
   SELECT mentioned_user_ids FROM messages
-  WHERE conversation_id = conversation.id AND number > member.read_number
+  WHERE conversation_id = conversation.id AND number <= conversation.last_number
+    AND number > greatest(member.read_number, conversation.last_number - ${UNREAD_WINDOW_SIZE})
     AND party_id <> member.party_id AND NOT is_silent
-  ORDER BY number LIMIT ${MAX_UNREAD_COUNT}`;
+  ORDER BY number DESC LIMIT ${MAX_UNREAD_COUNT}`;
 
-const HAS_UNREAD = `(member.read_number < conversation.last_number AND EXISTS (${UNREAD_MESSAGES}))`;
+const UNREAD_COUNT = `(SELECT count(*)::integer FROM (${UNREAD_MESSAGES}) unread)`;
+
+// Not EXISTS: that drops the ORDER BY, and the planner may then scan the whole table for a match.
+const HAS_UNREAD = `(member.read_number < conversation.last_number AND ${UNREAD_COUNT} > 0)`;
 
 const TITLE = `coalesce(conversation.title,
   (SELECT name FROM users WHERE id = other.user_id),
@@ -46,7 +59,7 @@ const CONVERSATION_COLUMNS = `
   (SELECT name FROM businesses WHERE id = member.business_id) AS inbox_name,
   (conversation.kind = 'direct' AND ${SHARES_PRESENCE}) AS shares_presence,
   (SELECT last_seen_at FROM user_presence WHERE user_id = other.user_id) AS last_seen_at,
-  (SELECT count(*)::integer FROM (${UNREAD_MESSAGES}) unread) AS unread_count,
+  ${UNREAD_COUNT} AS unread_count,
   EXISTS (SELECT 1 FROM (${UNREAD_MESSAGES}) unread WHERE $1 = ANY(mentioned_user_ids)) AS has_unread_mention,
   (SELECT json_build_object('deliveredNumber', min(delivered_number), 'readNumber', min(read_number))
    FROM conversation_members WHERE conversation_id = conversation.id AND party_id <> member.party_id
@@ -112,15 +125,14 @@ export function selectMembers(
   );
 }
 
-export function selectInbox(database: Database, userId: string): Promise<Inbox> {
-  return queryRow(
-    database,
-    `SELECT count(*) FILTER (WHERE NOT member.is_muted AND NOT member.is_archived AND ${HAS_UNREAD})::integer
+const SELECT_INBOX =
+  prepareStatement(`SELECT count(*) FILTER (WHERE NOT member.is_muted AND NOT member.is_archived AND ${HAS_UNREAD})::integer
          AS unread_conversation_count,
        count(*) FILTER (WHERE member.is_archived)::integer AS archived_conversation_count,
        coalesce(to_json((array_agg(json_build_object('conversationId', conversation.id, 'number', last_number))
          FILTER (WHERE member.delivered_number < last_number))[1:${MAX_PAGE_SIZE}]), '[]') AS undelivered
-     FROM ${CONVERSATIONS_OF_USER} AND last_number > 0`,
-    [userId]
-  );
+     FROM ${CONVERSATIONS_OF_USER} AND last_number > 0`);
+
+export function selectInbox(database: Database, userId: string): Promise<Inbox> {
+  return queryRow(database, SELECT_INBOX, [userId]);
 }

@@ -3,7 +3,6 @@ import {
   executeStatement,
   prepareStatement,
   queryOptionalRow,
-  queryRows,
   type Database,
   type Transaction
 } from "../../db/query";
@@ -41,15 +40,30 @@ export const IS_CLOSED = `(
   EXISTS (SELECT 1 FROM users WHERE id = other.user_id AND purged_at IS NOT NULL)
   OR EXISTS (SELECT 1 FROM businesses WHERE id = other.business_id AND closed_at IS NOT NULL))`;
 
+interface Participant {
+  partyId: string;
+  userId: string;
+}
+
+/** The participants of `conversation`, as a JSON array. */
+const PARTICIPANTS = `(
+  SELECT coalesce(json_agg(json_build_object('partyId', party_id, 'userId', user_id)), '[]') FROM (
+    SELECT party_id, user_id FROM conversation_members WHERE conversation_id = conversation.id AND user_id IS NOT NULL
+    UNION ALL
+    SELECT party_id, agent.user_id FROM conversation_members JOIN ${BUSINESS_AGENTS} agent USING (business_id)
+    WHERE conversation.kind = 'business' AND conversation_id = conversation.id) participant)`;
+
 interface AccessRow {
   kind: ConversationKind;
   partyId: string;
   isAdmin: boolean;
   isClosed: boolean;
+  participants: Participant[];
 }
 
 const SELECT_ACCESS = prepareStatement(
-  `SELECT conversation.kind, member.party_id, member.is_admin, ${IS_CLOSED} AS is_closed
+  `SELECT conversation.kind, member.party_id, member.is_admin, ${IS_CLOSED} AS is_closed,
+     ${PARTICIPANTS} AS participants
    FROM ${CONVERSATIONS_OF_USER} AND conversation.id = $2`
 );
 
@@ -62,18 +76,19 @@ export function selectAccess(
 }
 
 const SELECT_PARTICIPANTS = prepareStatement(
-  `SELECT party_id, user_id FROM conversation_members WHERE conversation_id = $1 AND user_id IS NOT NULL
-   UNION ALL
-   SELECT member.party_id, agent.user_id
-   FROM conversation_members member JOIN ${BUSINESS_AGENTS} agent USING (business_id)
-   WHERE member.conversation_id = $1`
+  `SELECT ${PARTICIPANTS} AS participants FROM conversations conversation WHERE id = $1`
 );
 
-export function selectParticipants(
+export async function selectParticipants(
   database: Database,
   conversationId: string
-): Promise<{ partyId: string; userId: string }[]> {
-  return queryRows(database, SELECT_PARTICIPANTS, [conversationId]);
+): Promise<Participant[]> {
+  const row = await queryOptionalRow<Pick<AccessRow, "participants">>(
+    database,
+    SELECT_PARTICIPANTS,
+    [conversationId]
+  );
+  return row?.participants ?? [];
 }
 
 const LOCK_CONVERSATION = prepareStatement(

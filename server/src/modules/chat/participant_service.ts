@@ -26,11 +26,10 @@ export async function getParticipation(
   conversationId: string,
   userId: string
 ): Promise<Participation> {
-  const access = requireRecord(
+  const { participants, ...access } = requireRecord(
     await selectAccess(database, userId, conversationId),
     `conversationId ${conversationId}`
   );
-  const participants = await selectParticipants(database, conversationId);
   return {
     ...access,
     conversationId,

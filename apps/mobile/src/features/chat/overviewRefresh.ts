@@ -1,10 +1,12 @@
 import { memoizePerAccount, type Account } from "../../services/account";
-import { OVERVIEW_KEY } from "./queries";
+import { OVERVIEW_KEYS } from "./queries";
 import { refreshQueries } from "./timelineCache";
 
 const MIN_REFRESH_INTERVAL_MS = 500;
 
-const getRefresher = memoizePerAccount(account => {
+type OverviewPart = keyof typeof OVERVIEW_KEYS;
+
+const getRefresher = memoizePerAccount((account, part: OverviewPart) => {
   let isRunning = false;
   let isOutdated = false;
   return async () => {
@@ -13,14 +15,14 @@ const getRefresher = memoizePerAccount(account => {
     isRunning = true;
     while (isOutdated) {
       isOutdated = false;
-      await refreshQueries(account, OVERVIEW_KEY);
+      await refreshQueries(account, OVERVIEW_KEYS[part]);
       await new Promise<void>(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
     }
     isRunning = false;
   };
 });
 
-/** Reloads the chats list and the unread count now, and once more after a burst of calls. */
-export function refreshOverview(account: Account): void {
-  void getRefresher(account)();
+/** Reloads each part that is on screen now, and once more after a burst of calls. */
+export function refreshOverview(account: Account, ...parts: OverviewPart[]): void {
+  for (const part of parts) void getRefresher(account, part)();
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   useMutation,
   useQuery,
@@ -15,8 +16,7 @@ import type { Conversation, ConversationSummary, Message } from "./types";
 
 export const CHAT_KEY = ["chat"];
 /** The lists and counts that span conversations. */
-export const OVERVIEW_KEY = [...CHAT_KEY, "overview"];
-export const INBOX_KEY = [...OVERVIEW_KEY, "inbox"];
+export const OVERVIEW_KEYS = { lists: [...CHAT_KEY, "list"], inbox: [...CHAT_KEY, "inbox"] };
 
 type QueryOf<Operation extends keyof operations> = Required<
   NonNullable<operations[Operation]["parameters"]["query"]>
@@ -33,7 +33,9 @@ export function useConversations(
 ): PagedQuery<ConversationSummary> {
   const api = useApi();
   return usePagedQuery({
-    queryKey: [...OVERVIEW_KEY, "list", filter],
+    queryKey: [...OVERVIEW_KEYS.lists, filter],
+    // A covered list ignores events, and reloads when it is shown again.
+    subscribed: useIsFocused(),
     search,
     fetchPage: (cursor, signal) =>
       api.get("/conversations", { query: { filter, search, cursor }, signal })
@@ -45,7 +47,7 @@ export function useInboxQuery(): UseQueryResult<
 > {
   const api = useApi();
   return useQuery({
-    queryKey: INBOX_KEY,
+    queryKey: OVERVIEW_KEYS.inbox,
     queryFn: ({ signal }) => api.get("/me/inbox", { signal })
   });
 }

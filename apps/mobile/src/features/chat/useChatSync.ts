@@ -1,5 +1,7 @@
 import { useEffect } from "react";
 import { useAccount, type Account } from "../../services/account";
+import type { Schemas } from "../../services/api/types";
+import { MEMBERSHIPS_QUERY_KEY } from "../../services/queryCache";
 import { useIsRealtimeConnected } from "../../services/realtime/hooks";
 import { getOutbox } from "./outbox";
 import { refreshOverview } from "./overviewRefresh";
@@ -8,6 +10,11 @@ import { mergeMarks } from "./timeline";
 import { refreshQueries, storeMessage, TIMELINES_KEY, updateTimelines } from "./timelineCache";
 import type { Conversation } from "./types";
 import { addTypist, clearTypist } from "./typingStore";
+
+function isOwnParty({ userId, queryClient }: Account, partyId: string): boolean {
+  const memberships = queryClient.getQueryData<Schemas["Member"][]>(MEMBERSHIPS_QUERY_KEY) ?? [];
+  return partyId === userId || memberships.some(member => member.business.id === partyId);
+}
 
 function subscribeToChatEvents(account: Account): (() => void)[] {
   const { realtime, queryClient } = account;
@@ -20,27 +27,29 @@ function subscribeToChatEvents(account: Account): (() => void)[] {
       ...timeline,
       conversation: update(timeline.conversation)
     }));
-    refreshOverview(account);
+    refreshOverview(account, "lists");
   }
 
   return [
     realtime.subscribeToConnect(() => {
       void getOutbox(account).flushItems();
       void refreshQueries(account, TIMELINES_KEY);
-      refreshOverview(account);
+      refreshOverview(account, "lists", "inbox");
     }),
     realtime.subscribe("message.new", message => {
       clearTypist(account, message.conversationId, message.senderId);
       storeMessage(account, message);
-      refreshOverview(account);
+      refreshOverview(account, "lists");
+      if (message.senderId !== account.userId) refreshOverview(account, "inbox");
     }),
     realtime.subscribe("message.changed", message => {
       storeMessage(account, message);
-      refreshOverview(account);
+      refreshOverview(account, "lists", "inbox");
     }),
-    realtime.subscribe("message.status", marks =>
-      updateConversation(marks.conversationId, conversation => mergeMarks(conversation, [marks]))
-    ),
+    realtime.subscribe("message.status", marks => {
+      updateConversation(marks.conversationId, conversation => mergeMarks(conversation, [marks]));
+      if (isOwnParty(account, marks.partyId)) refreshOverview(account, "inbox");
+    }),
     realtime.subscribe("presence.changed", ({ conversationId, presence }) =>
       updateConversation(conversationId, conversation => ({ ...conversation, presence }))
     ),
@@ -50,7 +59,7 @@ function subscribeToChatEvents(account: Account): (() => void)[] {
         queryKey: [...TIMELINES_KEY, conversationId],
         refetchType: "all"
       });
-      refreshOverview(account);
+      refreshOverview(account, "lists", "inbox");
     }),
     realtime.subscribe("conversation.typing", typist => addTypist(account, typist))
   ];

@@ -1,6 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { MIN_MESSAGE_SEARCH_LENGTH } from "@tradehall/shared";
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Chips,
@@ -15,18 +14,15 @@ import {
   Text
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
-import { useAccount } from "../../../services/account";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
 import { ChatListCallButton } from "../components/ChatListCallButton";
 import { ConversationRow } from "../components/ConversationRow";
-import { refreshOverview } from "../overviewRefresh";
 import { useConversations, useInboxQuery } from "../queries";
 
 const FILTERS = ["all", "unread", "groups", "business"] as const;
 
 export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
   const navigation = useStackNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   const [searchText, setSearchText] = useState("");
@@ -34,9 +30,6 @@ export function ChatListScreen(): ReactElement {
   const query = useConversations(filter, search);
   const archivedCount = useInboxQuery().data?.archivedConversationCount ?? 0;
   const newChat = { label: t("chat.newChat.title"), onPress: () => navigation.navigate("NewChat") };
-
-  // A block or a changed role alters the list without an event.
-  useFocusEffect(useCallback(() => refreshOverview(account), [account]));
 
   function renderHeader(): ReactElement | undefined {
     if (search.length >= MIN_MESSAGE_SEARCH_LENGTH) {
