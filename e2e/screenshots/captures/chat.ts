@@ -21,7 +21,7 @@ async function openTeamMessageMenu(page) {
 /** The capture has already opened the app signed out, which the session must replace. */
 async function reopenAppAs(page, user, path) {
   await page.waitForFunction(() => document.title === "SignIn");
-  await page.evaluate(() => localStorage.clear());
+  await page.evaluate(() => localStorage.removeItem("device:installationId"));
   await openAppAs(page, user, path);
 }
 

@@ -20,7 +20,7 @@ export async function connectSocket(user, options = {}) {
     vi.waitUntil(() => frames.find(isMatch), { timeout: 5000, interval: 5 });
 
   /** Resolves with the acknowledgement, which has a `payload` or a `problem`. */
-  function request(type, payload) {
+  function sendRequest(type, payload) {
     const requestId = ++lastRequestId;
     socket.send(JSON.stringify({ type, requestId, payload }));
     return waitForFrame(frame => frame.type === "ack" && frame.requestId === requestId);
@@ -30,14 +30,14 @@ export async function connectSocket(user, options = {}) {
     socket,
     /** Resolves with the close code. */
     closed,
-    request,
+    request: sendRequest,
     /** Resolves with the payload of the first matching event, even one that has already arrived. */
     async waitForEvent(type, isMatch = _payload => true) {
       return (await waitForFrame(frame => frame.type === type && isMatch(frame.payload))).payload;
     },
     /** Returns the payloads of all the events of `type` that the server has published so far. */
     async listEvents(type) {
-      await request("ping", null);
+      await sendRequest("ping", null);
       return frames.filter(frame => frame.type === type).map(frame => frame.payload);
     }
   };

@@ -66,7 +66,7 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
     timer = setTimeout(callback, delayMs);
   }
 
-  function request(type: string, payload: unknown): Promise<unknown> {
+  function sendRequest(type: string, payload: unknown): Promise<unknown> {
     if (!store.getState().isConnected) return Promise.reject(createConnectionError());
     const { requestId, response } = pendingRequests.addRequest();
     socket?.send(JSON.stringify({ type, requestId, payload }));
@@ -75,7 +75,7 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
 
   function sendHeartbeat(): void {
     setTimer(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
-    request("ping", null).catch(() => undefined);
+    sendRequest("ping", null).catch(() => undefined);
   }
 
   function dispatchFrame(frame: ServerFrame): void {
@@ -84,7 +84,7 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
       if (type === frame.type) listener(frame.payload);
   }
 
-  function connect(): void {
+  function openConnection(): void {
     if (!isStarted || socket) return;
     setTimer(handleFailure, HANDSHAKE_TIMEOUT_MS);
     socket = options.openSocket();
@@ -97,7 +97,7 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
     };
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     clearTimeout(timer);
     if (socket) {
       socket.onopen = socket.onmessage = socket.onclose = null;
@@ -109,28 +109,28 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
     pendingRequests.rejectAll(createConnectionError());
   }
 
-  function reconnect(): void {
+  function reopenConnection(): void {
     options
       .renewAccessToken()
-      .then(connect)
+      .then(openConnection)
       .catch(() => !socket && handleFailure());
   }
 
   function handleFailure(): void {
     if (Date.now() - openedAtMs > STABLE_CONNECTION_MS) failureCount = 0;
-    disconnect();
-    if (isStarted) setTimer(reconnect, getReconnectDelayMs(failureCount++));
+    closeConnection();
+    if (isStarted) setTimer(reopenConnection, getReconnectDelayMs(failureCount++));
   }
 
   function checkConnection(): void {
     failureCount = 0;
     if (store.getState().isConnected) sendHeartbeat();
-    else if (!socket) reconnect();
+    else if (!socket) reopenConnection();
   }
 
   return {
     store,
-    request: request as RealtimeClient["request"],
+    request: sendRequest as RealtimeClient["request"],
     send(type, payload) {
       if (store.getState().isConnected) socket?.send(JSON.stringify({ type, payload }));
     },
@@ -149,11 +149,11 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
         onlineManager.subscribe(isOnline => (isOnline ? checkConnection() : handleFailure())),
         focusManager.subscribe(isFocused => isFocused && checkConnection())
       ];
-      connect();
+      openConnection();
       return () => {
         isStarted = false;
         for (const unsubscribe of unsubscribers) unsubscribe();
-        disconnect();
+        closeConnection();
       };
     }
   };
