@@ -49,10 +49,10 @@ const SERVER_MODULES = [
   "forms",
   "website",
   "calendar",
-  "integrations",
   "moderation",
   // Compositions
   "reports",
+  "integrations",
   "workspace",
   "audit",
   "account",

@@ -13,6 +13,7 @@ const PREVIEW_DIRECTORY = path.resolve("../apps/mobile/dist/preview");
 
 const config = createDevConfig({
   PORT: process.env.PORT,
+  WEBHOOK_ALLOWED_ADDRESSES: "127.0.0.1",
   DATABASE_URL: await createTemporaryDatabase(),
   STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), "tradehall-storage-"))
 });

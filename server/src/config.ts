@@ -1,6 +1,10 @@
 import { z } from "zod";
 
 const countSchema = z.coerce.number().int().positive();
+const listSchema = z
+  .string()
+  .default("")
+  .transform(text => text.split(/[\s,]+/).filter(Boolean));
 
 export const configSchema = z
   .object({
@@ -12,12 +16,9 @@ export const configSchema = z
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, "")),
     UPGRADE_CONTACT: z.string().max(200).default(""),
     STORAGE_DIRECTORY: z.string().min(1).default("storage"),
-    ICE_SERVER_URLS: z
-      .string()
-      .default("")
-      .transform(text => text.split(/[\s,]+/).filter(Boolean))
-      .pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),
+    ICE_SERVER_URLS: listSchema.pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),
     TURN_SECRET: z.string().default(""),
+    WEBHOOK_ALLOWED_ADDRESSES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6()]))),
     HOST: z.string().default("127.0.0.1"),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -26,6 +27,7 @@ export const configSchema = z
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(120),
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10),
     DOCUMENT_LINK_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(60),
+    CONNECTOR_TESTS_PER_IP_PER_HOUR: countSchema.default(30),
     DOCUMENT_EMAILS_PER_BUSINESS_PER_DAY: countSchema.default(200)
   })
   .refine(

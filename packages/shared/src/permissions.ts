@@ -83,6 +83,19 @@ export function addPrerequisites(permissions: readonly Permission[]): Permission
   );
 }
 
+/** Granting a permission adds its prerequisite, and withdrawing one removes those that need it. */
+export function togglePermission(
+  permissions: readonly Permission[],
+  permission: Permission,
+  isGranted: boolean
+): Permission[] {
+  return isGranted
+    ? addPrerequisites([...permissions, permission])
+    : permissions.filter(
+        other => other !== permission && PERMISSION_PREREQUISITES[other] !== permission
+      );
+}
+
 // Built-in roles are defined in code, so that a new permission needs no data migration.
 const BUILT_IN_ROLE_PERMISSIONS: Record<BuiltInRoleKind, readonly Permission[]> = {
   owner: PERMISSIONS,

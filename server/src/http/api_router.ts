@@ -8,12 +8,18 @@ import {
   getActiveMember
 } from "../modules/businesses/access_service";
 import type { Member } from "../modules/businesses/business_schemas";
-import { parseInput } from "./api_error";
+import { authenticateApiKey, extractApiKey } from "../modules/integrations/api_key_service";
+import { ApiError, parseInput } from "./api_error";
 import { createRateLimiter } from "./rate_limit";
-import { getParamsSchema, isMemberAccess, type Caller, type Route } from "./route";
+import { acceptsApiKey, getParamsSchema, isMemberAccess, type Caller, type Route } from "./route";
 
 /** Matches the top-level inputs that name a location, such as `locationId` or `toLocationId`. */
 export const LOCATION_INPUT_PATTERN = /(^l|L)ocationId$/;
+
+interface Principal {
+  caller?: Caller;
+  member?: Member;
+}
 
 function findLocationIds(request: Request): string[] {
   return [request.params, request.query, request.body ?? {}]
@@ -22,20 +28,46 @@ function findLocationIds(request: Request): string[] {
     .flatMap(([, value]) => idSchema.safeParse(value).data ?? []);
 }
 
+async function authenticateKeyHolder(
+  context: ServerContext,
+  route: Route,
+  request: Request,
+  apiKey: string
+): Promise<Member> {
+  const member = await authenticateApiKey(context, apiKey);
+  if (acceptsApiKey(route) && request.params.businessId === member.business.id) return member;
+  throw new ApiError(
+    "API_KEY_NOT_ACCEPTED",
+    `${route.operationId} takes no API key, or the key is another business's`
+  );
+}
+
+async function authenticateRequest(
+  context: ServerContext,
+  route: Route,
+  request: Request
+): Promise<Principal> {
+  const apiKey = extractApiKey(request.headers.authorization);
+  if (apiKey) return { member: await authenticateKeyHolder(context, route, request, apiKey) };
+  const caller = await authenticateCaller(context, request.headers.authorization);
+  if (!isMemberAccess(route.access)) return { caller };
+  const businessId = parseInput(idSchema, request.params.businessId);
+  return { caller, member: await getActiveMember(context.pool, businessId, caller.userId) };
+}
+
 async function authorizeRequest(
   context: ServerContext,
-  { access }: Route,
+  route: Route,
   request: Request
-): Promise<{ caller?: Caller; member?: Member }> {
+): Promise<Principal> {
+  const { access } = route;
   if (access === "public" || access === "linkToken") return {};
-  const caller = await authenticateCaller(context, request.headers.authorization);
-  if (!isMemberAccess(access)) return { caller };
-
-  const businessId = parseInput(idSchema, request.params.businessId);
-  const member = await getActiveMember(context.pool, businessId, caller.userId);
+  const principal = await authenticateRequest(context, route, request);
+  const { member } = principal;
+  if (!member || access === "signedIn") return principal;
   if (access !== "member") assertPermission(member, access);
   for (const locationId of findLocationIds(request)) assertLocationAccess(member, locationId);
-  return { caller, member };
+  return principal;
 }
 
 function createRouteHandler(context: ServerContext, route: Route): RequestHandler {

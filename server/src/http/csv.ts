@@ -7,3 +7,11 @@ const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 export function formatCsv(fields: string[], data: (string | null | undefined)[][]): string {
   return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN });
 }
+
+/** Turns "costOfGoodsSold" into "Cost of goods sold", and "expense:bankFees" into "Bank fees". */
+export function formatTerm(term: string): string {
+  return term
+    .replace(/^\w+:/, "")
+    .replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
+    .replace(/^./, letter => letter.toUpperCase());
+}

@@ -7,7 +7,7 @@ import { z } from "zod";
 import type { SocketContract } from "../websocket/events";
 import { describeSocketContract } from "../websocket/socket_contract";
 import { problemSchema } from "./api_error";
-import { getParamsSchema, type RouteContract } from "./route";
+import { acceptsApiKey, getParamsSchema, type RouteContract } from "./route";
 
 const binarySchema = z.string().meta({ format: "binary" });
 
@@ -41,6 +41,7 @@ export function createOpenApiDocument(
 ): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent("securitySchemes", "accessToken", { type: "http", scheme: "bearer" });
+  registry.registerComponent("securitySchemes", "apiKey", { type: "http", scheme: "bearer" });
   registry.registerComponent("responses", "Problem", {
     description: "A refusal or failure",
     content: { "application/problem+json": { schema: { $ref: "#/components/schemas/Problem" } } }
@@ -54,7 +55,9 @@ export function createOpenApiDocument(
       operationId: route.operationId,
       summary: route.summary,
       "x-access": route.access,
-      security: isAnonymous ? [] : [{ accessToken: [] }],
+      security: isAnonymous
+        ? []
+        : [{ accessToken: [] }, ...(acceptsApiKey(route) ? [{ apiKey: [] }] : [])],
       request: {
         params: getParamsSchema(route),
         query: route.query,

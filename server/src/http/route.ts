@@ -1,4 +1,4 @@
-import { idSchema, type Permission } from "@tradehall/shared";
+import { API_KEY_PERMISSIONS, idSchema, type Permission } from "@tradehall/shared";
 import type { Request, Response } from "express";
 import { z } from "zod";
 import type { Config } from "../config";
@@ -17,7 +17,7 @@ export interface Caller {
  * - "linkToken": anyone with the unguessable token in the address, which the handler verifies.
  * - "signedIn": any user; the handler checks access to private resources.
  * - "member": any active member of the business in the path.
- * - A permission: a member who holds it, while its module is active.
+ * - A permission: a member or an API key that holds it, while its module is active.
  */
 export type Access = "public" | "linkToken" | "signedIn" | "member" | Permission;
 
@@ -25,11 +25,16 @@ export function isMemberAccess(access: Access): access is "member" | Permission 
   return access !== "public" && access !== "linkToken" && access !== "signedIn";
 }
 
-type Principal<RouteAccess extends Access> = RouteAccess extends "public" | "linkToken"
+export function acceptsApiKey({ access, requiresDevice }: RouteContract): boolean {
+  return !requiresDevice && API_KEY_PERMISSIONS.some(permission => permission === access);
+}
+
+type Principal<RouteAccess extends Access, RequiresDevice> = RouteAccess extends
+  "public" | "linkToken"
   ? unknown
   : RouteAccess extends "signedIn"
     ? { caller: Caller }
-    : { caller: Caller; member: Member };
+    : { member: Member } & (RequiresDevice extends true ? { caller: Caller } : unknown);
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
@@ -49,6 +54,8 @@ export interface RouteContract {
   isUpload?: boolean;
   /** The media type of a response that the handler writes itself. */
   downloadType?: string;
+  /** The handler uses `caller` on a member route. An API key has no device, so it is refused. */
+  requiresDevice?: boolean;
   /** An additional limit by IP address for this route. */
   getRateLimit?: (config: Config) => RateLimit;
 }
@@ -63,7 +70,16 @@ interface BaseHandlerInput {
   response: Response;
 }
 
-interface RouteDefinition<Path, RouteAccess extends Access, Params, Query, Body, Result> {
+interface RouteDefinition<
+  Path,
+  RouteAccess extends Access,
+  Params,
+  Query,
+  Body,
+  Result,
+  RequiresDevice
+> {
+  requiresDevice?: RequiresDevice;
   path: Path;
   access: RouteAccess;
   params?: Params;
@@ -72,7 +88,7 @@ interface RouteDefinition<Path, RouteAccess extends Access, Params, Query, Body,
   response?: Result;
   handle(
     input: BaseHandlerInput &
-      Principal<RouteAccess> & {
+      Principal<RouteAccess, RequiresDevice> & {
         params: PathParameters<Path> & (Params extends z.ZodType ? z.output<Params> : unknown);
         query: Parsed<Query>;
         body: Parsed<Body>;
@@ -91,10 +107,14 @@ export function defineRoute<
   Params extends z.ZodObject | undefined = undefined,
   Query extends z.ZodObject | undefined = undefined,
   Body extends z.ZodType | undefined = undefined,
-  Result extends z.ZodType | undefined = undefined
+  Result extends z.ZodType | undefined = undefined,
+  RequiresDevice extends boolean = false
 >(
-  route: Omit<RouteContract, "path" | "access" | "params" | "query" | "body" | "response"> &
-    RouteDefinition<Path, RouteAccess, Params, Query, Body, Result>
+  route: Omit<
+    RouteContract,
+    "path" | "access" | "params" | "query" | "body" | "response" | "requiresDevice"
+  > &
+    RouteDefinition<Path, RouteAccess, Params, Query, Body, Result, RequiresDevice>
 ): Route {
   if (isMemberAccess(route.access) !== route.path.startsWith("/businesses/{businessId}")) {
     throw new Error(

@@ -8,6 +8,8 @@ export interface JobType<Payload> {
   payloadSchema: z.ZodType<Payload>;
   /** Defaults to graphile-worker's 25 attempts, with exponential backoff. */
   maxAttempts?: number;
+  /** Of the jobs that are due, those with the lowest number run first. The default is 0. */
+  priority?: number;
 }
 
 export interface JobHandler {
@@ -37,7 +39,14 @@ export async function addJob<Payload>(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    "SELECT 1 FROM graphile_worker.add_job($1, $2, run_at => $3, max_attempts => $4, job_key => $5)",
-    [type.name, JSON.stringify(payload), options.runAt, type.maxAttempts, options.jobKey]
+    "SELECT 1 FROM graphile_worker.add_job($1, $2, run_at => $3, max_attempts => $4, job_key => $5, priority => $6)",
+    [
+      type.name,
+      JSON.stringify(payload),
+      options.runAt,
+      type.maxAttempts,
+      options.jobKey,
+      type.priority
+    ]
   );
 }

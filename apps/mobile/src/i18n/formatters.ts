@@ -17,6 +17,8 @@ export interface Formatters {
   formatWeekday: FormatTime;
   /** Formats a calendar day, "YYYY-MM-DD", which belongs to no time zone. */
   formatDay: FormatTime;
+  /** Formats the month and year of a calendar day. */
+  formatMonth: FormatTime;
   /** Returns the calendar day of an instant in this time zone, as "YYYY-MM-DD". */
   toCalendarDay: FormatTime;
 }
@@ -56,6 +58,7 @@ export function createFormatters(locale: string, timeZone: string): Formatters {
     formatDate: createTimeFormatter(dateOptions),
     formatDateTime: createTimeFormatter({ ...dateOptions, ...timeOptions }),
     formatDay: createTimeFormatter({ ...dateOptions, timeZone: "UTC" }),
+    formatMonth: createTimeFormatter({ month: "long", year: "numeric", timeZone: "UTC" }),
     // Hermes on iOS has no formatToParts, so the fixed en-US order is rearranged instead.
     toCalendarDay: time =>
       numericDateFormat.format(new Date(time)).replace(/(\d+)\/(\d+)\/(\d+)/, "$3-$1-$2"),

@@ -1,1 +1,4 @@
-export const CALENDAR_ERRORS = {} as const;
+export const CALENDAR_ERRORS = {
+  EVENT_ATTENDEE_UNKNOWN: 422,
+  EVENT_OVERLAPS_REPEAT: 422
+} as const;

@@ -9,7 +9,7 @@ export const dateRangeInputSchema = z.object({
   endDate: workDateSchema.describe("The last day, included.")
 });
 
-const clockTimeSchema = z.iso.time({ precision: -1 });
+export const clockTimeSchema = z.iso.time({ precision: -1 });
 
 /** Wall-clock times in the business's time zone. */
 const workTimesSchema = z.object({

@@ -1,1 +1,6 @@
-export const CALENDAR_NOTIFICATION_KINDS = [] as const;
+export const CALENDAR_NOTIFICATION_KINDS = [
+  "eventInvited",
+  "eventMoved",
+  "eventCancelled",
+  "eventReminder"
+] as const;

@@ -8,7 +8,6 @@ import { CRM_DATA_RULES } from "./crm_data_repository";
 import { MARKETPLACE_DATA_RULES } from "./marketplace_data_repository";
 import { PROJECTS_DATA_RULES } from "./projects_data_repository";
 import { FORMS_DATA_RULES } from "./forms_data_repository";
-import { CALENDAR_DATA_RULES } from "./calendar_data_repository";
 import { INTEGRATIONS_DATA_RULES } from "./integrations_data_repository";
 import { SOURCING_DATA_RULES } from "./sourcing_data_repository";
 
@@ -23,7 +22,6 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...MARKETPLACE_DATA_RULES,
   ...PROJECTS_DATA_RULES,
   ...FORMS_DATA_RULES,
-  ...CALENDAR_DATA_RULES,
   ...INTEGRATIONS_DATA_RULES,
   ...SOURCING_DATA_RULES,
   {

@@ -30,6 +30,7 @@ import {
 import type { Shift } from "./shift_schemas";
 import { assertShiftOpen, findOrCreateShift } from "./shift_service";
 import { buildTenderLine } from "./tender_accounts";
+import { emitWebhookEvent } from "../webhooks/delivery_service";
 
 function buildJournalLines(
   sale: SaleInput,
@@ -144,6 +145,36 @@ export async function recordSale(
     occurredAt: createdAt,
     lines: buildJournalLines(sale, shift, totals, stockValueChange)
   });
+  // Most businesses have no webhooks, and this check spares their sales a statement.
+  if (business.activeModules.includes("integrations")) {
+    const { id, number, contactId, tenders } = sale;
+    const { subtotal, tax, total } = totals;
+    const saleLines = lines.map(({ productId, description, qty, unitPrice, total }) => ({
+      productId,
+      description,
+      qty,
+      unitPrice,
+      total
+    }));
+    await emitWebhookEvent(transaction, {
+      businessId: business.id,
+      type: "sale.created",
+      occurredAt: now,
+      data: {
+        id,
+        number,
+        locationId,
+        contactId,
+        createdAt,
+        currency: business.currency,
+        subtotal,
+        tax,
+        total,
+        tenders,
+        lines: saleLines
+      }
+    });
+  }
   return errors.map(error => error.problem.code);
 }
 

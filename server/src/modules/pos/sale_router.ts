@@ -54,6 +54,7 @@ export const saleRoutes = [
     summary: "Refund some or all of a POS sale, idempotently on the refund's id",
     access: "pos.refund",
     body: refundInputSchema,
+    requiresDevice: true,
     handle: ({ context, member, caller, params, body }) =>
       refundSale(context, member, caller, params.saleId, body)
   }),

@@ -22,6 +22,7 @@ export const shiftRoutes = [
     access: "pos.sell",
     body: shiftInputSchema,
     response: shiftSchema,
+    requiresDevice: true,
     handle: ({ context, member, caller, body }) => openShift(context, member, caller, body)
   }),
   defineRoute({

@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { deliveryJobHandlers } from "./delivery_service";
 
-export const webhooksModule: ServerModule = { routes: [] };
+export const webhooksModule: ServerModule = { routes: [], jobHandlers: deliveryJobHandlers };

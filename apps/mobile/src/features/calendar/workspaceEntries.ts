@@ -1,7 +1,12 @@
-import type { AttentionItem, Tool } from "../business/workspaceEntries";
+import type { Tool } from "../business/workspaceEntries";
 
-export const CALENDAR_TOOLS: Tool[] = [];
-
-export function useCalendarAttentionItems(): AttentionItem[] {
-  return [];
-}
+export const CALENDAR_TOOLS: Tool[] = [
+  {
+    labelKey: "calendar.title",
+    icon: "calendar-month-outline",
+    tone: "amber",
+    route: "Calendar",
+    permission: null,
+    module: "calendar"
+  }
+];

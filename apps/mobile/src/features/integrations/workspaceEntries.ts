@@ -1,7 +1,11 @@
-import type { AttentionItem, Tool } from "../business/workspaceEntries";
+import type { Tool } from "../business/workspaceEntries";
 
-export const INTEGRATIONS_TOOLS: Tool[] = [];
-
-export function useIntegrationsAttentionItems(): AttentionItem[] {
-  return [];
-}
+export const INTEGRATIONS_TOOLS: Tool[] = [
+  {
+    labelKey: "integrations.title",
+    icon: "connection",
+    tone: "blue",
+    route: "Integrations",
+    permission: "integrations.manage"
+  }
+];

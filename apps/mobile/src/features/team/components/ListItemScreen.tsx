@@ -5,7 +5,9 @@ import { QueryScreen } from "../../settings/components/QueryScreen";
 
 interface ListItemScreenProps<Item> {
   title: string;
-  query: UseQueryResult<Item[]>;
+  query: Pick<UseQueryResult, "error" | "isPaused" | "isFetching" | "refetch"> & {
+    data: Item[] | undefined;
+  };
   id: string;
   children(item: Item): ReactNode;
 }

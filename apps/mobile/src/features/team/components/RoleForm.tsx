@@ -1,10 +1,9 @@
 import {
-  addPrerequisites,
   CUSTOM_ROLE_PERMISSIONS,
   getPermissionModule,
   isModuleActive,
-  PERMISSION_PREREQUISITES,
   roleInputSchema,
+  togglePermission,
   type Permission,
   type RoleInput
 } from "@tradehall/shared";
@@ -38,16 +37,6 @@ export function RoleForm({ title, role, onSave, children }: RoleFormProps): Reac
   const { member, business } = useWorkspace();
   const form = useSchemaForm(roleInputSchema, role);
   const { field, fieldState } = useController({ control: form.control, name: "permissions" });
-
-  function setPermission(permission: Permission, isChecked: boolean): void {
-    field.onChange(
-      isChecked
-        ? addPrerequisites([...field.value, permission])
-        : field.value.filter(
-            other => other !== permission && PERMISSION_PREREQUISITES[other] !== permission
-          )
-    );
-  }
 
   function describeRestriction(permission: Permission): string | undefined {
     if (!member.permissions.includes(permission)) return t("team.roles.notHeld");
@@ -84,7 +73,9 @@ export function RoleForm({ title, role, onSave, children }: RoleFormProps): Reac
                 subtitle={describeRestriction(permission)}
                 isChecked={field.value.includes(permission)}
                 isDisabled={!member.permissions.includes(permission)}
-                onChange={isChecked => setPermission(permission, isChecked)}
+                onChange={isChecked =>
+                  field.onChange(togglePermission(field.value, permission, isChecked))
+                }
               />
             ))}
           </RowGroup>

@@ -10,8 +10,6 @@ import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
 import { useFormsAttentionItems } from "../../forms/workspaceEntries";
-import { useCalendarAttentionItems } from "../../calendar/workspaceEntries";
-import { useIntegrationsAttentionItems } from "../../integrations/workspaceEntries";
 import { useSourcingAttentionItems } from "../../sourcing/workspaceEntries";
 
 export function AttentionList(): ReactElement | null {
@@ -25,8 +23,6 @@ export function AttentionList(): ReactElement | null {
     ...useMarketplaceAttentionItems(),
     ...useProjectsAttentionItems(),
     ...useFormsAttentionItems(),
-    ...useCalendarAttentionItems(),
-    ...useIntegrationsAttentionItems(),
     ...useSourcingAttentionItems(),
     ...useProductAttentionItems()
   ].filter(item => item.count > 0);
