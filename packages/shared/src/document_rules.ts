@@ -64,6 +64,14 @@ export function isActiveStatus(status: DocumentStatus): boolean {
   return status !== "draft" && status !== "cancelled";
 }
 
+/** Returns what the next document may still take of a line. A closed order ends at what has moved. */
+export function getUnconvertedQty(
+  document: { isClosed: boolean },
+  line: { qty: string; movedQty: string; convertedQty: string }
+): Big {
+  return new Big(document.isClosed ? line.movedQty : line.qty).minus(line.convertedQty);
+}
+
 // spreadDiscount caps each share at its weight, so the weights are scaled above any stated tax.
 const WEIGHT_SCALE = "1e18";
 

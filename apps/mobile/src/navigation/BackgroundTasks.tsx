@@ -3,6 +3,7 @@ import { useChatSync } from "../features/chat/useChatSync";
 import { useMessagePush } from "../features/chat/useMessagePush";
 import { useStockCountSync } from "../features/inventory/useStockCountSync";
 import { usePushRegistration } from "../features/notifications/usePushRegistration";
+import { useTradeSync } from "../features/orders/useTradeSync";
 import { usePosBackgroundSync } from "../features/pos/usePosBackgroundSync";
 import { useRealtimeConnection } from "../services/realtime/hooks";
 
@@ -11,6 +12,7 @@ export function BackgroundTasks(): null {
   useRealtimeConnection();
   useChatSync();
   useMessagePush();
+  useTradeSync();
   useLostMembershipCleanup();
   usePosBackgroundSync();
   useStockCountSync();

@@ -1,1 +1,12 @@
-export const MARKETPLACE_NOTIFICATION_KINDS = [] as const;
+export const MARKETPLACE_NOTIFICATION_KINDS = [
+  "orderPlaced",
+  "orderConfirmed",
+  "orderReduced",
+  "orderShipped",
+  "orderReady",
+  "orderDelivered",
+  "orderCancelled",
+  "orderRated",
+  "quotationReceived",
+  "invoiceReceived"
+] as const;

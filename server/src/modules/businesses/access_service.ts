@@ -59,17 +59,19 @@ export function getLocationIds(member: Member): string[] {
   return member.locations.map(location => location.id);
 }
 
-/** Returns the ids of the users who hold `permission` at `locationId`. */
+/** Returns the ids of the users who hold `permission` at `locationId`, or anywhere if it is null. */
 export async function listPermittedUserIds(
   database: Database,
   businessId: string,
   permission: Permission,
-  locationId: string
+  locationId: string | null
 ): Promise<string[]> {
   const members = await selectActiveMembersOfBusiness(database, businessId);
   return members
     .filter(
-      member => member.permissions.includes(permission) && hasLocationAccess(member, locationId)
+      member =>
+        member.permissions.includes(permission) &&
+        (!locationId || hasLocationAccess(member, locationId))
     )
     .map(member => member.userId);
 }

@@ -1,16 +1,17 @@
 import { randomBytes } from "node:crypto";
 import type { ServerContext } from "../../context";
-import type { Database } from "../../db/query";
+import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import { lockDocument } from "../documents/document_access";
+import { lockDocument, type DocumentOwner } from "../documents/document_access";
 import { toBusinessDate } from "../documents/document_dates";
+import type { StoredDocument } from "../documents/document_schemas";
 import { markAccepted } from "../documents/issue_service";
 import { notifyUsers } from "../notifications/notification_service";
 import { insertAcceptance, selectLinkOrigin, upsertLink } from "./sending_repository";
 import type { DocumentOrigin } from "./sending_schemas";
-import { loadOwnedDocument, type OwnedDocument } from "./view_service";
+import { loadOwnedDocument } from "./view_service";
 
 export const LINK_PATH = "/shared/document";
 const TOKEN_BYTE_COUNT = 24;
@@ -43,7 +44,7 @@ export async function findLinkOrigin(
 
 /** Returns null for any document but an active quotation. */
 export function getQuotationState(
-  { business, document }: OwnedDocument,
+  { business, document }: { business: DocumentOwner; document: StoredDocument },
   now: Date
 ): "open" | "accepted" | "expired" | null {
   if (document.kind !== "quote" || document.status === "cancelled") return null;
@@ -52,29 +53,37 @@ export function getQuotationState(
 }
 
 /** Accepts an open quotation for its customer. In any other state it changes nothing. */
+export async function acceptQuotation(
+  transaction: Transaction,
+  business: DocumentOwner,
+  documentId: string,
+  now: Date
+): Promise<void> {
+  const document = await lockDocument(transaction, business, documentId, now);
+  if (getQuotationState({ business, document }, now) !== "open") return;
+  await markAccepted(transaction, document);
+  await insertAcceptance(transaction, { businessId: business.id, documentId }, now);
+  const userIds = await listPermittedUserIds(
+    transaction,
+    business.id,
+    "sales.manage",
+    document.locationId
+  );
+  await notifyUsers(transaction, userIds, {
+    kind: "quotationAccepted",
+    businessId: business.id,
+    subjectId: document.id,
+    parameters: { number: document.number ?? "", contactName: document.contactName },
+    createdAt: now
+  });
+}
+
 export async function acceptLinkedQuotation(
   context: ServerContext,
   origin: DocumentOrigin
 ): Promise<void> {
   const { business } = await loadOwnedDocument(context, origin);
-  const now = context.clock.getNow();
-  await runInTransaction(context.pool, async transaction => {
-    const document = await lockDocument(transaction, business, origin.documentId, now);
-    if (getQuotationState({ business, document }, now) !== "open") return;
-    await markAccepted(transaction, document);
-    await insertAcceptance(transaction, origin, now);
-    const userIds = await listPermittedUserIds(
-      transaction,
-      business.id,
-      "sales.manage",
-      document.locationId
-    );
-    await notifyUsers(transaction, userIds, {
-      kind: "quotationAccepted",
-      businessId: business.id,
-      subjectId: document.id,
-      parameters: { number: document.number ?? "", contactName: document.contactName },
-      createdAt: now
-    });
-  });
+  await runInTransaction(context.pool, transaction =>
+    acceptQuotation(transaction, business, origin.documentId, context.clock.getNow())
+  );
 }

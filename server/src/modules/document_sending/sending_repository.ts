@@ -81,7 +81,7 @@ export async function insertEmail(
 
 export async function insertAcceptance(
   transaction: Transaction,
-  { businessId, documentId }: DocumentOrigin,
+  { businessId, documentId }: Omit<DocumentOrigin, "userId">,
   now: Date
 ): Promise<void> {
   await executeStatement(

@@ -3,7 +3,7 @@ import Big from "big.js";
 import type { ServerContext } from "../../context";
 import { ApiError } from "../../http/api_error";
 import type { Member } from "../businesses/business_schemas";
-import { lockMemberDocument, runOperation } from "./document_access";
+import { lockMemberDocument, runOperation, type Operation } from "./document_access";
 import type { StoredDocument } from "./document_schemas";
 import { updateLineProgress } from "./document_write_repository";
 import { markAccepted } from "./issue_service";
@@ -41,7 +41,28 @@ function buildMoves(order: StoredDocument, input: DeliveryInput): LineMove[] {
   });
 }
 
-/** Takes goods of a sales order out of stock, once for each `input.id`. */
+/** Takes goods of the locked sales order out of stock, once for each `input.id`. */
+export async function recordDelivery(
+  operation: Operation,
+  order: StoredDocument,
+  input: DeliveryInput
+): Promise<void> {
+  const { transaction, now } = operation;
+  const moves = await recordFulfilment(operation, order, input, buildMoves);
+  if (!moves) return;
+  const stock = await lockDocumentStock(operation, order);
+  await moveSoldStock(operation, stock, order, {
+    direction: "out",
+    sourceKind: "delivery",
+    sourceId: input.id,
+    occurredAt: now,
+    moves
+  });
+  const progress = moves.map(move => advanceOrderLine(move, getCurrentCost(stock, move.line)));
+  await updateLineProgress(transaction, order.id, progress);
+  await markAccepted(transaction, order);
+}
+
 export function deliverOrder(
   context: ServerContext,
   member: Member,
@@ -49,20 +70,7 @@ export function deliverOrder(
   input: DeliveryInput
 ): Promise<void> {
   return runOperation(context, member, async operation => {
-    const { transaction, now } = operation;
     const order = await lockMemberDocument(operation, { side: "sales", id: orderId });
-    const moves = await recordFulfilment(operation, order, input, buildMoves);
-    if (!moves) return;
-    const stock = await lockDocumentStock(operation, order);
-    await moveSoldStock(operation, stock, order, {
-      direction: "out",
-      sourceKind: "delivery",
-      sourceId: input.id,
-      occurredAt: now,
-      moves
-    });
-    const progress = moves.map(move => advanceOrderLine(move, getCurrentCost(stock, move.line)));
-    await updateLineProgress(transaction, orderId, progress);
-    await markAccepted(transaction, order);
+    await recordDelivery(operation, order, input);
   });
 }

@@ -18,6 +18,8 @@ export interface Operation {
   now: Date;
 }
 
+export type DocumentOwner = Pick<Business, "id" | "timeZone">;
+
 export interface DocumentReference {
   side: DocumentSide;
   id: string;
@@ -32,14 +34,14 @@ export function runOperation<Result>(
   return runInTransaction(context.pool, transaction => run({ transaction, member, now }));
 }
 
-export function createReadScope(business: Business, now: Date): ReadScope {
+export function createReadScope(business: DocumentOwner, now: Date): ReadScope {
   return { businessId: business.id, today: toBusinessDate(business, now) };
 }
 
 /** Loads a document of either side, without checking access. */
 export async function loadDocument(
   database: Database,
-  business: Business,
+  business: DocumentOwner,
   documentId: string,
   now: Date
 ): Promise<StoredDocument> {
@@ -58,7 +60,7 @@ export function lockContactAccount(transaction: Transaction, contactId: string):
 /** Locks the document with its whole chain, without checking access. Call it before `lockStock`. */
 export async function lockDocument(
   transaction: Transaction,
-  business: Business,
+  business: DocumentOwner,
   documentId: string,
   now: Date
 ): Promise<StoredDocument> {

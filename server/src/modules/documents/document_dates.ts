@@ -5,7 +5,7 @@ import type { Business } from "../businesses/business_schemas";
 const DATE_FORMAT = "yyyy-MM-dd";
 
 /** Returns the calendar date of `time` in the business's time zone. */
-export function toBusinessDate(business: Business, time: Date): string {
+export function toBusinessDate(business: Pick<Business, "timeZone">, time: Date): string {
   return format(new TZDate(time, business.timeZone), DATE_FORMAT);
 }
 

@@ -27,6 +27,10 @@ const IS_OVERDUE = `${IS_UNPAID} AND document.due_date < $2::date`;
 const SUMMARY_COLUMNS = `
   document.id, side, document.kind, status, number, location_id, contact_id, contact.name AS contact_name,
   source_document_id, issue_date, due_date, subtotal, tax, total, is_opening_balance, document.created_at,
+  is_closed, contact.linked_party_id IS NOT NULL AS is_contact_linked,
+  CASE WHEN document.kind IN ('order', 'purchaseOrder') THEN (
+    SELECT CASE WHEN bool_and(moved_qty = qty) THEN 'complete' WHEN bool_or(moved_qty > 0) THEN 'partial' END
+    FROM document_lines WHERE document_id = document.id) END AS fulfilment,
   round(paid_amount, scale(total)) AS paid_amount,
   round(CASE WHEN ${IS_UNPAID} THEN total - paid_amount ELSE 0 END, scale(total)) AS open_amount,
   CASE WHEN ${IS_OVERDUE} THEN $2::date - due_date ELSE 0 END AS overdue_day_count,

@@ -25,6 +25,7 @@ import {
   issueDraft
 } from "./draft_service";
 import { acceptDocument, cancelDocument } from "./issue_service";
+import { setOrderClosed } from "./order_closing_service";
 
 export const OPERATION_NAMES = { sales: "Sales", purchases: "Purchase" } as const;
 
@@ -146,6 +147,19 @@ export function createDocumentRoutes(side: DocumentSide): Route[] {
       async handle({ context, member, params, body }) {
         await convertDocument(context, member, { side, id: params.documentId }, body);
         return getDocumentDetail(context, member, { side, id: body.id });
+      }
+    }),
+    defineRoute({
+      ...write,
+      method: "put",
+      path: `${path}/closed`,
+      operationId: `set${name}OrderClosed`,
+      summary: "Stop expecting the rest of a partly fulfilled order, or expect it again",
+      body: z.object({ isClosed: z.boolean() }),
+      async handle({ context, member, params, body }) {
+        const reference = { side, id: params.documentId };
+        await setOrderClosed(context, member, reference, body.isClosed);
+        return getDocumentDetail(context, member, reference);
       }
     }),
     defineRoute({

@@ -30,6 +30,12 @@ export const documentSummarySchema = z
     paidAmount: z.string(),
     openAmount: z.string().describe("What is left to pay on an invoice or bill."),
     isOpeningBalance: z.boolean(),
+    fulfilment: z
+      .enum(["partial", "complete"])
+      .nullable()
+      .describe("On an order, how much has been delivered or received. Null while nothing has."),
+    isClosed: z.boolean().describe("The rest of the order is no longer expected."),
+    isContactLinked: z.boolean().describe("The contact is a user or a business on Tradehall."),
     recurrence: z
       .object({ frequency: z.enum(RECURRENCE_FREQUENCIES), nextDate: z.iso.date() })
       .nullable(),

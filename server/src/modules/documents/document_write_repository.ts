@@ -101,6 +101,17 @@ export async function updateDocumentStatus(
   ]);
 }
 
+export async function updateDocumentClosed(
+  transaction: Transaction,
+  documentId: string,
+  isClosed: boolean
+): Promise<void> {
+  await executeStatement(transaction, "UPDATE documents SET is_closed = $2 WHERE id = $1", [
+    documentId,
+    isClosed
+  ]);
+}
+
 /** Recalculates the paid amount and status of the documents that the payment is allocated to. */
 export async function updatePaidAmounts(
   transaction: Transaction,

@@ -1,5 +1,6 @@
 import {
   getDocumentSide,
+  getUnconvertedQty,
   NEXT_DOCUMENT_KINDS,
   PAYABLE_KIND_BY_SIDE,
   type DocumentEdit,
@@ -7,7 +8,6 @@ import {
   type NewDocumentInput,
   type OpeningBalanceInput
 } from "@tradehall/shared";
-import Big from "big.js";
 import type { ServerContext } from "../../context";
 import { ApiError } from "../../http/api_error";
 import { toBookingAmount } from "../accounts/booking";
@@ -27,7 +27,7 @@ import { deleteDraftRow } from "./document_write_repository";
 import { saveDraft, type DraftInput } from "./draft_builder";
 import { issueSavedDraft } from "./issue_service";
 
-const EMPTY_FIELDS = {
+export const EMPTY_FIELDS = {
   notes: "",
   supplierReference: "",
   statedTax: null,
@@ -102,38 +102,44 @@ export function buildCopyInput(original: StoredDocument, id: string): DraftInput
 }
 
 /** Creates the next document of the chain, dated today, from what is left of each line. */
+export async function createNextDocument(
+  operation: Operation,
+  reference: DocumentReference,
+  { id, shouldIssue }: { id: string; shouldIssue: boolean }
+): Promise<void> {
+  const source = await lockMemberDocument(operation, reference);
+  if (await isDocumentIdClaimed(operation, id)) return;
+  assertActive(source);
+  const kind = NEXT_DOCUMENT_KINDS[source.kind];
+  const lines = source.lines.flatMap(line => {
+    const qty = getUnconvertedQty(source, line);
+    return qty.gt(0) ? { ...line, qty: qty.toFixed(), sourceLineNumber: line.lineNumber } : [];
+  });
+  if (!kind || lines.length === 0) {
+    throw new ApiError(
+      "DOCUMENT_ALREADY_CONVERTED",
+      `documentId ${source.id} has no quantity left to convert`,
+      { parameters: { number: source.number } }
+    );
+  }
+  await createDocument(operation, {
+    ...buildCopyInput(source, id),
+    kind,
+    sourceDocumentId: source.id,
+    lines,
+    shouldIssue
+  });
+}
+
 export function convertDocument(
   context: ServerContext,
   member: Member,
   reference: DocumentReference,
-  { id, shouldIssue }: { id: string; shouldIssue: boolean }
+  input: { id: string; shouldIssue: boolean }
 ): Promise<void> {
-  return runOperation(context, member, async operation => {
-    const source = await lockMemberDocument(operation, reference);
-    if (await isDocumentIdClaimed(operation, id)) return;
-    assertActive(source);
-    const kind = NEXT_DOCUMENT_KINDS[source.kind];
-    const lines = source.lines.flatMap(line => {
-      const qty = new Big(line.qty).minus(line.convertedQty);
-      return qty.gt(0) ? { ...line, qty: qty.toFixed(), sourceLineNumber: line.lineNumber } : [];
-    });
-    if (!kind || lines.length === 0) {
-      throw new ApiError(
-        "DOCUMENT_ALREADY_CONVERTED",
-        `documentId ${source.id} has no quantity left to convert`,
-        {
-          parameters: { number: source.number }
-        }
-      );
-    }
-    await createDocument(operation, {
-      ...buildCopyInput(source, id),
-      kind,
-      sourceDocumentId: source.id,
-      lines,
-      shouldIssue
-    });
-  });
+  return runOperation(context, member, operation =>
+    createNextDocument(operation, reference, input)
+  );
 }
 
 function assertDraft({ id, number, status }: StoredDocument): void {

@@ -17,6 +17,7 @@ import {
   type DocumentReference,
   type Operation
 } from "./document_access";
+import { announceDocumentChange } from "./document_jobs";
 import { postOpeningBalance } from "./document_journal";
 import { listSuccessors } from "./document_query_service";
 import type { IssuedDocument, StoredDocument } from "./document_schemas";
@@ -91,6 +92,7 @@ export async function issueSavedDraft(
   if (source && isCreditNoteKind(document.kind))
     await applyCreditNote(operation, { ...document, number }, source);
   else if (source) await markAccepted(transaction, source);
+  await announceDocumentChange(transaction, member, document);
   await recordActivity(transaction, member, {
     kind: "documentIssued",
     subjectId: documentId,
@@ -148,6 +150,7 @@ export function cancelDocument(
     else await POSTING_BY_SIDE[document.side].postCancellation(operation, document);
     await updateDocumentStatus(transaction, document.id, "cancelled");
     await deleteRecurrence(transaction, document.id);
+    await announceDocumentChange(transaction, member, document);
     await assertCreditNotOverdrawn(transaction, document);
     await recordActivity(transaction, member, {
       kind: "documentCancelled",

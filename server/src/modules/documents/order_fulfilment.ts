@@ -1,6 +1,7 @@
 import type { DeliveryInput } from "@tradehall/shared";
 import { ApiError } from "../../http/api_error";
 import { assertActive, type Operation } from "./document_access";
+import { announceDocumentChange } from "./document_jobs";
 import { selectDeliveries } from "./document_read_repository";
 import type { StoredDocument } from "./document_schemas";
 import { insertDelivery } from "./document_write_repository";
@@ -19,9 +20,11 @@ export async function recordFulfilment(
   const deliveries = await selectDeliveries(transaction, order.id);
   if (deliveries.some(({ id }) => id === input.id)) return null;
   assertActive(order);
+  if (order.isClosed) throw new ApiError("ORDER_CLOSED", `documentId ${order.id} is closed`);
   const moves = buildMoves(order, input);
   if (!(await insertDelivery(transaction, member.business.id, order.id, input, now))) {
     throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another order's delivery`);
   }
+  await announceDocumentChange(transaction, member, order);
   return moves;
 }

@@ -24,6 +24,7 @@ import {
   type Operation
 } from "./document_access";
 import { toBusinessDate } from "./document_dates";
+import { announcePayment } from "./document_jobs";
 import { buildDebtLine, negateLines } from "./document_journal";
 import { updatePaidAmounts } from "./document_write_repository";
 import {
@@ -130,6 +131,7 @@ async function postPayment(
   payment: Payment
 ): Promise<void> {
   await updatePaidAmounts(transaction, payment.id);
+  await announcePayment(transaction, member, payment);
   if (payment.accountKey === null) return;
   const isReversal = payment.reversedAt !== null;
   const debtLine = buildDebtLine(payment, payment.amount);

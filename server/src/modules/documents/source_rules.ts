@@ -1,5 +1,6 @@
 import {
   calculateRefundShare,
+  getUnconvertedQty,
   isCreditNoteKind,
   NEXT_DOCUMENT_KINDS,
   sumDecimals,
@@ -43,7 +44,7 @@ function assertLineFits(
   ) {
     throw createMismatchError(`lines.${index}.sourceLineNumber`, source);
   }
-  const remainingQty = new Big(sourceLine.qty).minus(sourceLine.convertedQty).toFixed();
+  const remainingQty = getUnconvertedQty(source, sourceLine).toFixed();
   if (new Big(line.qty).lte(remainingQty)) return;
   throw new ApiError(
     "QUANTITY_EXCEEDS_SOURCE",

@@ -4,6 +4,7 @@ import { requireRecord } from "../../http/api_error";
 import { findMember, hasLocationAccess } from "../businesses/access_service";
 import { canReadChatFile } from "../chat/chat_file_access";
 import { canReadPostFile } from "../feed/post_file_access";
+import { isProductVisible } from "../marketplace/listing_service";
 import type { AttachedMedia, AttachmentKind, MediaRecord } from "../uploads/media_schemas";
 import { getMediaRecord } from "../uploads/media_service";
 import { selectExpenseScope, selectProductBusinessId } from "./download_repository";
@@ -18,7 +19,8 @@ async function canReadProduct(
 ): Promise<boolean> {
   const businessId = await selectProductBusinessId(pool, productId);
   const member = businessId ? await findMember(pool, businessId, userId) : null;
-  return member?.status === "active" && hasPermission(member, "products.view");
+  if (member?.status === "active" && hasPermission(member, "products.view")) return true;
+  return isProductVisible(pool, userId, productId);
 }
 
 async function canReadExpense(

@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { buyerRoutes, sellerRoutes } from "./listing_router";
 
-export const marketplaceModule: ServerModule = { routes: [] };
+export const marketplaceModule: ServerModule = { routes: [...buyerRoutes, ...sellerRoutes] };

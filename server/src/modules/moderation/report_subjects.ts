@@ -4,6 +4,7 @@ import { getReadableComment, removeComment } from "../feed/comment_service";
 import type { Viewer } from "../feed/feed_schemas";
 import { getReadablePost } from "../feed/post_access";
 import { removePost } from "../feed/post_service";
+import { getVisibleListingRecord, removeListing } from "../marketplace/listing_service";
 import { clearProfileDetails, getListedUser } from "../users/user_service";
 
 export interface SubjectSnapshot {
@@ -45,5 +46,16 @@ export const REPORT_SUBJECTS: Record<ReportSubjectKind, ReportSubject> = {
       return { ...(await getReadableComment(database, reporter, commentId)), mediaIds: [] };
     },
     removeContent: removeComment
+  },
+  listing: {
+    async loadSnapshot(database, reporter, listingId) {
+      const listing = await getVisibleListingRecord(database, reporter.userId, listingId);
+      return {
+        authorId: listing.publisherUserId,
+        text: `${listing.title}\n${listing.description}`,
+        mediaIds: listing.photoIds
+      };
+    },
+    removeContent: removeListing
   }
 };

@@ -105,3 +105,15 @@ export async function updateProductCosts(
     toColumns(costs, ["id", "cost"])
   );
 }
+
+export async function updateMissingSupplier(
+  transaction: Transaction,
+  productId: string,
+  contactId: string
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE products SET preferred_supplier_id = $2 WHERE id = $1 AND preferred_supplier_id IS NULL",
+    [productId, contactId]
+  );
+}

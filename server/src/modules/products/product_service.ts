@@ -13,6 +13,7 @@ import {
   selectProductsForUpdate,
   SKU_CONSTRAINT,
   SUPPLIER_CONSTRAINT,
+  updateMissingSupplier,
   updateProductArchived,
   updateProductCosts,
   updateProductFields
@@ -162,4 +163,13 @@ export async function setProductCosts(
   costs: { id: string; cost: string }[]
 ): Promise<void> {
   if (costs.length > 0) await updateProductCosts(transaction, costs);
+}
+
+/** Makes `contactId` the preferred supplier of a locked product that has none. */
+export function setDefaultSupplier(
+  transaction: Transaction,
+  productId: string,
+  contactId: string
+): Promise<void> {
+  return updateMissingSupplier(transaction, productId, contactId);
 }

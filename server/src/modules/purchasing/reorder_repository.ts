@@ -23,7 +23,7 @@ export function selectLowStockRows(
        SELECT line.product_id, sum((line.qty - line.moved_qty) * line.units_per_pack) AS qty
        FROM documents document JOIN document_lines line ON line.document_id = document.id
        WHERE document.business_id = $1 AND side = 'purchases' AND kind = 'purchaseOrder'
-         AND location_id = $2 AND status <> 'cancelled' AND issue_date >= $3
+         AND location_id = $2 AND status <> 'cancelled' AND NOT is_closed AND issue_date >= $3
        GROUP BY line.product_id
      )
      SELECT product.id AS product_id, product.name, product.icon, product.unit, product.reorder_level,

@@ -6,10 +6,17 @@ import type { Message } from "./types";
 import { describeCallEntry } from "../calls/callDisplay";
 import { CallEntryCard } from "../calls/components/CallEntryCard";
 import { MeetingCard } from "../calls/components/MeetingCard";
+import { ListingChatCard } from "../marketplace/components/ListingChatCard";
+import { OrderChatCard, TradeDocumentChatCard } from "../orders/components/ChatCards";
+
+export interface CardProps {
+  cardId: string;
+  message: Message;
+}
 
 export interface CardDefinition {
   /** Fills the bubble. `message.sequence` grows whenever the card's record changes. */
-  Component: ComponentType<{ cardId: string; message: Message }>;
+  Component: ComponentType<CardProps>;
   /** Returns the line that stands for the card in the chats list. */
   describePreview(
     parameters: Record<string, string>,
@@ -24,6 +31,22 @@ export const CARDS: Record<CardKind, CardDefinition> = {
       const { title, tone } = describeCallEntry(parameters, isOwn);
       return { text: title, tone };
     }
+  },
+  listing: {
+    Component: ListingChatCard,
+    describePreview: ({ title, isEnquiry }) => ({
+      text: i18next.t(`marketplace.listing.${isEnquiry ? "enquiryPreview" : "preview"}`, { title })
+    })
+  },
+  order: {
+    Component: OrderChatCard,
+    describePreview: ({ number }) => ({ text: i18next.t("orders.title", { number }) })
+  },
+  tradeDocument: {
+    Component: TradeDocumentChatCard,
+    describePreview: ({ kind, number }) => ({
+      text: `${i18next.t(`documents.kinds.${kind === "quote" ? kind : "invoice"}.name`)} ${number}`
+    })
   },
   meeting: {
     Component: MeetingCard,

@@ -7,7 +7,19 @@ import type { Conversation } from "./types";
 export function useExtraAttachmentActions(conversation: Conversation): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const inboxId = conversation.inboxName ? conversation.partyId : undefined;
   return [
+    {
+      label: t("marketplace.share"),
+      icon: "tag-outline",
+      tone: "green",
+      requiresConnection: true,
+      onPress: () =>
+        navigation.navigate("ShareListing", {
+          conversationId: conversation.id,
+          sellerId: conversation.otherBusinessId ?? inboxId
+        })
+    },
     {
       label: t("calls.meeting.schedule"),
       icon: "calendar-clock-outline",

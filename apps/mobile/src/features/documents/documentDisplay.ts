@@ -23,18 +23,27 @@ const STATUS_TONES = {
   unpaid: "blue",
   issued: "green",
   accepted: "green",
+  partlyReceived: "amber",
+  received: "green",
+  partlyDelivered: "amber",
+  delivered: "green",
+  closed: "green",
   paid: "green",
   partlyPaid: "amber",
   overdue: "red",
   cancelled: "orange"
 } satisfies Record<string, Tone>;
 
-function getShownStatus({
-  kind,
-  status,
-  overdueDayCount
-}: DocumentSummary): keyof typeof STATUS_TONES {
-  if (overdueDayCount > 0) return "overdue";
+const FULFILMENT_STATUSES = {
+  sales: { partial: "partlyDelivered", complete: "delivered" },
+  purchases: { partial: "partlyReceived", complete: "received" }
+} as const;
+
+function getShownStatus(document: DocumentSummary): keyof typeof STATUS_TONES {
+  const { side, kind, status, fulfilment } = document;
+  if (document.overdueDayCount > 0) return "overdue";
+  if (document.isClosed) return "closed";
+  if (fulfilment) return FULFILMENT_STATUSES[side][fulfilment];
   if (status !== "sent") return status;
   if (isPayableKind(kind)) return "unpaid";
   return isCreditNoteKind(kind) ? "issued" : "sent";

@@ -1,4 +1,5 @@
 import {
+  getUnconvertedQty,
   documentLineInputSchema,
   MAX_DOCUMENT_LINE_COUNT,
   newDocumentInputSchema,
@@ -40,7 +41,7 @@ export function deriveValues(
     locationId,
     sourceDocumentId: id,
     lines: lines.flatMap(line => {
-      const qty = new Big(billsReceipts ? line.movedQty : line.qty).minus(line.convertedQty);
+      const qty = getUnconvertedQty({ isClosed: billsReceipts || original.isClosed }, line);
       return qty.gt(0) ? { ...line, qty: qty.toFixed(), sourceLineNumber: line.lineNumber } : [];
     })
   };

@@ -1,4 +1,5 @@
 import {
+  getUnconvertedQty,
   isActiveStatus,
   isPayableKind,
   NEXT_DOCUMENT_KINDS,
@@ -55,7 +56,7 @@ export function useDocumentSteps(
   const isUnpaid = Number(document.openAmount) > 0;
   const hasCredit = isActive && Number(document.contactCredit) > 0;
   const nextKind =
-    isActive && lines.some(line => Number(line.convertedQty) < Number(line.qty))
+    isActive && lines.some(line => getUnconvertedQty(document, line).gt(0))
       ? NEXT_DOCUMENT_KINDS[kind]
       : undefined;
   const paymentParams = { side, contactId, locationId, itemId: documentId };
@@ -111,6 +112,7 @@ export function useDocumentSteps(
     },
     isActive &&
       kind === "order" &&
+      !document.isClosed &&
       lines.some(line => Number(line.movedQty) < Number(line.qty)) && {
         label: t("documents.actions.deliver"),
         icon: "truck-outline",
@@ -133,6 +135,27 @@ export function useDocumentSteps(
         DOCUMENT_ICON_STYLES[nextKind].icon,
         nextKind
       ),
+    document.isClosed
+      ? {
+          label: t("documents.close.reopen"),
+          icon: "lock-open-outline",
+          onPress: () =>
+            runRequest(api => api.put(`${url}/closed`, { path, body: { isClosed: false } }))
+        }
+      : document.fulfilment === "partial" && {
+          label: t("documents.close.action"),
+          hint: t("documents.close.hint"),
+          icon: "lock-check-outline",
+          onPress: () =>
+            runConfirmed({
+              title: t("documents.close.title", { number: document.number }),
+              message: t("documents.close.message"),
+              confirmLabel: t("documents.close.confirmLabel"),
+              isDestructive: false,
+              run: () =>
+                mutateAsync(api => api.put(`${url}/closed`, { path, body: { isClosed: true } }))
+            })
+        },
     hasCredit && {
       label: t("documents.payment.modes.refund"),
       hint: t("documents.payment.creditAvailable", { amount: formatMoney(document.contactCredit) }),

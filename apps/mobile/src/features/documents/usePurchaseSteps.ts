@@ -1,4 +1,4 @@
-import { isActiveStatus } from "@tradehall/shared";
+import { getUnconvertedQty, isActiveStatus } from "@tradehall/shared";
 import { useTranslation } from "react-i18next";
 import { useStackNavigation } from "../../navigation/hooks";
 import { DOCUMENT_ICON_STYLES } from "./documentDisplay";
@@ -10,18 +10,20 @@ export function usePurchaseSteps({
   side,
   kind,
   status,
-  lines
+  lines,
+  isClosed
 }: DocumentDetail): DocumentStep[] {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   if (kind !== "purchaseOrder" || !isActiveStatus(status)) return [];
   const steps: (DocumentStep | false)[] = [
-    lines.some(line => Number(line.movedQty) < Number(line.qty)) && {
-      label: t("purchases.receipt.title"),
-      icon: "truck-outline",
-      onPress: () => navigation.push("ReceiveGoods", { documentId: id })
-    },
-    lines.some(line => Number(line.convertedQty) < Number(line.qty)) && {
+    !isClosed &&
+      lines.some(line => Number(line.movedQty) < Number(line.qty)) && {
+        label: t("purchases.receipt.title"),
+        icon: "truck-outline",
+        onPress: () => navigation.push("ReceiveGoods", { documentId: id })
+      },
+    lines.some(line => getUnconvertedQty({ isClosed }, line).gt(0)) && {
       label: t("purchases.enterBill"),
       icon: DOCUMENT_ICON_STYLES.bill.icon,
       onPress: () => navigation.push("NewDocument", { side, kind: "bill", originalId: id })

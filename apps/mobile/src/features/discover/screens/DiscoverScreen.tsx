@@ -4,6 +4,10 @@ import { useStore } from "zustand";
 import { Chips, Screen, SearchField } from "../../../components/ui";
 import { useAccount } from "../../../services/account";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
+import { CartButton } from "../../marketplace/components/CartButton";
+import { ListingSearchSection } from "../../marketplace/components/ListingSearchSection";
+import { SupplierSearchSection } from "../../marketplace/components/SupplierSearchSection";
+import { useReloadListingsOnTabPress } from "../../marketplace/useReloadListingsOnTabPress";
 import { BusinessSearchSection } from "../../social/components/BusinessSearchSection";
 import { PeopleSearchSection } from "../../social/components/PeopleSearchSection";
 import { useReloadOnTabPress } from "../../social/socialCache";
@@ -12,6 +16,8 @@ import { getSectionStore } from "../sectionStore";
 import { JobSearchSection } from "../../jobs/components/JobSearchSection";
 
 const SECTIONS = [
+  { name: "products", component: ListingSearchSection },
+  { name: "suppliers", component: SupplierSearchSection },
   { name: "jobs", component: JobSearchSection },
   { name: "people", component: PeopleSearchSection },
   { name: "businesses", component: BusinessSearchSection }
@@ -28,9 +34,10 @@ export function DiscoverScreen(): ReactElement {
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
   useReloadOnTabPress();
+  useReloadListingsOnTabPress();
 
   return (
-    <Screen kind="tab" title={t("common.tabs.discover")}>
+    <Screen kind="tab" title={t("common.tabs.discover")} actions={<CartButton />}>
       <SearchField
         placeholder={t(`discover.sections.${section.name}.placeholder`)}
         value={searchText}

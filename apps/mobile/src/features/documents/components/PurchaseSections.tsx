@@ -36,7 +36,7 @@ export function PurchaseSections({ document }: { document: DocumentDetail }): Re
             </Column>
           );
         })}
-        {lines.some(line => Number(line.movedQty) < Number(line.qty)) && (
+        {!document.isClosed && lines.some(line => Number(line.movedQty) < Number(line.qty)) && (
           <Text variant="secondary">{t("purchases.progress.billHint")}</Text>
         )}
       </Card>

@@ -10,6 +10,7 @@ import {
   ScrollContent
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
+import { DocumentTradeSection } from "../../orders/components/DocumentTradeSection";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { ContactLinkCard } from "../components/ContactLinkCard";
 import {
@@ -60,6 +61,7 @@ function DocumentView({
     >
       <ScrollContent onRefresh={onRefresh}>
         <DocumentSummaryCard document={document} />
+        <DocumentTradeSection document={document} />
         <DocumentSending document={document} />
         <ContactLinkCard record={document} />
         <ItemsSection document={document} />

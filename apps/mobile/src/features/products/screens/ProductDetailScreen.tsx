@@ -13,6 +13,7 @@ import type { ScreenProps } from "../../../navigation/types";
 import { useWorkspace } from "../../business/workspace";
 import { RecentStockMoves } from "../../inventory/components/RecentStockMoves";
 import { StockActionButtons } from "../../inventory/components/StockActionButtons";
+import { ProductListingLink } from "../../marketplace/components/ProductListingLink";
 import { ProductFacts } from "../components/ProductFacts";
 import { ProductHeaderCard } from "../components/ProductHeaderCard";
 import { ProductStockSection } from "../components/ProductStockSection";
@@ -57,6 +58,7 @@ export function ProductDetailScreen({
               <ProductHeaderCard product={product} />
               {product.tracksInventory && <ProductStockSection product={product} />}
               <ProductFacts product={product} />
+              {hasPermission("marketplace.sell") && <ProductListingLink productId={product.id} />}
               {product.tracksInventory && <RecentStockMoves product={product} />}
               {canEdit && (
                 <Button

@@ -5,6 +5,7 @@ import { useStackNavigation } from "../../../navigation/hooks";
 import { NotificationButton } from "../../notifications/components/NotificationButton";
 import { SyncLink } from "../../pos/components/SyncLink";
 import { SettingsRow } from "../../settings/components/SettingsRow";
+import { BuyerLinks } from "../../marketplace/components/BuyerLinks";
 import { NetworkLinks } from "../../social/components/NetworkLinks";
 import { useReloadOnTabPress } from "../../social/socialCache";
 import { IdentityCard } from "../../team/components/IdentityCard";
@@ -27,6 +28,7 @@ export function ProfileScreen(): ReactElement {
             <SyncLink />
             <IdentityCard name={user.name} headline={user.headline} avatarUrl={user.avatarUrl} />
             <NetworkLinks />
+            <BuyerLinks />
             <JobSeekerLinks />
             <Section title={t("profile.account")}>
               <RowGroup>

@@ -1,4 +1,4 @@
-import { isActiveStatus, quantitySchema } from "@tradehall/shared";
+import { isActiveStatus, quantitySchema, type LineQuantity } from "@tradehall/shared";
 import Big from "big.js";
 import i18next from "i18next";
 import { useState, type ReactElement } from "react";
@@ -17,6 +17,7 @@ import {
   useDocumentQuery,
   type DocumentDetail
 } from "../../documents/queries";
+import { useTradeLinkQuery } from "../../orders/queries";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 
 const receiptFormSchema = z.object({
@@ -36,7 +37,13 @@ const receiptFormSchema = z.object({
   )
 });
 
-function ReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
+interface ReceiptFormProps {
+  order: DocumentDetail;
+  /** What a supplier on Tradehall has shipped, which the quantities start from. */
+  shippedLines?: LineQuantity[] | null;
+}
+
+function ReceiptForm({ order, shippedLines }: ReceiptFormProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { showToast } = useFeedback();
@@ -45,8 +52,11 @@ function ReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
   const { mutateAsync } = useDocumentMutation();
   const [items] = useState(() =>
     order.lines.flatMap(({ lineNumber, description: name, unitsPerPack, ...line }) => {
-      const qty = new Big(line.qty).minus(line.movedQty).toFixed();
-      return qty === "0" ? [] : { lineNumber, name, unitsPerPack, remainingQty: qty, qty };
+      const remainingQty = new Big(line.qty).minus(line.movedQty).toFixed();
+      const shippedQty = shippedLines?.find(other => other.lineNumber === lineNumber)?.qty ?? 0;
+      const expectedQty = new Big(shippedLines ? shippedQty : line.qty).minus(line.movedQty);
+      const qty = expectedQty.gt(0) ? expectedQty.toFixed() : "0";
+      return remainingQty === "0" ? [] : { lineNumber, name, unitsPerPack, remainingQty, qty };
     })
   );
   const form = useSchemaForm(receiptFormSchema, { items });
@@ -70,7 +80,12 @@ function ReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
     goBack();
   }
 
-  if (items.length === 0 || order.kind !== "purchaseOrder" || !isActiveStatus(order.status)) {
+  if (
+    items.length === 0 ||
+    order.isClosed ||
+    order.kind !== "purchaseOrder" ||
+    !isActiveStatus(order.status)
+  ) {
     return (
       <Screen title={title} subtitle={subtitle}>
         <EmptyState
@@ -91,7 +106,13 @@ function ReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
       isSubmitDisabled={isEmpty}
       onSubmit={saveReceipt}
     >
-      <Banner tone="blue" icon="truck-outline" message={t("purchases.receipt.notice")} />
+      <Banner
+        tone="blue"
+        icon="truck-outline"
+        message={t(shippedLines ? "purchases.receipt.shippedNotice" : "purchases.receipt.notice", {
+          name: order.contactName
+        })}
+      />
       <Card>
         {items.map((item, index) => (
           <FormDecimalField
@@ -112,6 +133,18 @@ function ReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
   );
 }
 
+/** Waits for a fresh shipment, because the form takes its quantities only once. */
+function LinkedReceiptForm({ order }: { order: DocumentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const query = useTradeLinkQuery(order);
+  const data = query.isFetchedAfterMount ? query.data : undefined;
+  return (
+    <QueryScreen title={t("purchases.receipt.title")} query={{ ...query, data }}>
+      {link => <ReceiptForm order={order} shippedLines={link.shippedLines} />}
+    </QueryScreen>
+  );
+}
+
 export function ReceiveGoodsScreen({ route }: ScreenProps<"ReceiveGoods">): ReactElement {
   const { t } = useTranslation();
   return (
@@ -119,7 +152,9 @@ export function ReceiveGoodsScreen({ route }: ScreenProps<"ReceiveGoods">): Reac
       title={t("purchases.receipt.title")}
       query={useDocumentQuery("purchases", route.params.documentId)}
     >
-      {order => <ReceiptForm order={order} />}
+      {order =>
+        order.isContactLinked ? <LinkedReceiptForm order={order} /> : <ReceiptForm order={order} />
+      }
     </QueryScreen>
   );
 }

@@ -14,10 +14,12 @@ import { useFollowButtonProps } from "../components/BusinessRow";
 import { LocationsSection } from "../components/LocationsSection";
 import { MessageButton } from "../components/MessageButton";
 import { ProfileHeader } from "../components/ProfileHeader";
+import { BusinessListingsSection } from "../../marketplace/components/BusinessListingsSection";
 import { BusinessVacanciesSection } from "../../jobs/components/BusinessVacanciesSection";
 
 /** Shown in this order above the posts. A section with nothing to show returns null. */
 const SECTIONS: ComponentType<{ business: BusinessProfile }>[] = [
+  BusinessListingsSection,
   BusinessVacanciesSection,
   LocationsSection
 ];
