@@ -8,7 +8,14 @@ export const MAX_UNREAD_COUNT = 100;
 export const REACTION_EMOJIS = ["👍", "❤️", "😂", "😮", "😢", "🙏"] as const;
 
 /** The records that a message can show as a card. The record's module authorizes the read. */
-export const CARD_KINDS = ["call", "meeting", "listing", "order", "tradeDocument"] as const;
+export const CARD_KINDS = [
+  "call",
+  "meeting",
+  "campaign",
+  "listing",
+  "order",
+  "tradeDocument"
+] as const;
 export type CardKind = (typeof CARD_KINDS)[number];
 
 export type MessageStatus = "queued" | "sent" | "delivered" | "read";

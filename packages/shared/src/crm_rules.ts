@@ -24,9 +24,18 @@ export const CAMPAIGN_CHANNELS = ["inApp", "post"] as const;
 export type CampaignChannel = (typeof CAMPAIGN_CHANNELS)[number];
 
 export const MAX_CAMPAIGN_MESSAGE_LENGTH = 2000;
+export const MAX_CAMPAIGN_RECIPIENT_COUNT = 50_000;
 /** A message to the business counts as a reply to a campaign for this many days. */
 export const CAMPAIGN_REPLY_DAYS = 14;
 
 export function isOpenLeadStage(stage: LeadStage): boolean {
   return stage !== "won" && stage !== "lost";
+}
+
+/** Returns the first line of `text`, shortened to `maxLength` UTF-16 units with an ellipsis. */
+export function createExcerpt(text: string, maxLength = MAX_LEAD_TITLE_LENGTH): string {
+  const [firstLine = ""] = text.split("\n");
+  if (firstLine.length <= maxLength) return firstLine;
+  // The cut can split a surrogate pair, whose first half PostgreSQL cannot store.
+  return `${firstLine.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "")}…`;
 }

@@ -1,3 +1,7 @@
+import { BUSINESS_PATH } from "../support/fixtures";
+
 export function buildCrmDefaultHandlers() {
-  return {};
+  return {
+    [`GET ${BUSINESS_PATH}/lead-summary`]: { stages: [], openValue: "0.00", dueFollowUpCount: 0 }
+  };
 }

@@ -13,6 +13,8 @@ export type ContactKind = (typeof CONTACT_KINDS)[number];
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 export const MAX_CONTACT_TAG_COUNT = 20;
 export const MAX_CONTACT_TAG_LENGTH = 40;
+/** The tag of the contacts who follow the business. */
+export const FOLLOWER_TAG = "Follower";
 export const contactTagSchema = createTextSchema(MAX_CONTACT_TAG_LENGTH).min(1);
 
 const optionalEmailSchema = createTextSchema(254)

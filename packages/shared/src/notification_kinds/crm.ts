@@ -1,1 +1,1 @@
-export const CRM_NOTIFICATION_KINDS = [] as const;
+export const CRM_NOTIFICATION_KINDS = ["leadReceived", "followUpDue"] as const;

@@ -20,5 +20,30 @@ export const CRM_DATA_RULES: UserDataRule[] = [
         JOIN businesses business ON business.id = business_id WHERE linked_user_id = $1`
     }
   },
-  { reference: "contact_activities.user_id", purgeStatement: null, export: null }
+  { reference: "contact_activities.user_id", purgeStatement: null, export: null },
+  { reference: "campaigns.sender_user_id", purgeStatement: null, export: null },
+  {
+    reference: "campaign_recipients.user_id",
+    // The rows stay for the campaign's counts, and no longer say which contact the user was.
+    purgeStatement: "UPDATE campaign_recipients SET contact_id = NULL WHERE user_id = $1",
+    export: {
+      name: "campaignsReceived",
+      query: `
+        SELECT business_id, message, recipient.sent_at FROM campaign_recipients recipient
+        JOIN campaigns ON id = campaign_id WHERE user_id = $1 AND state = 'sent'`
+    }
+  },
+  {
+    reference: "campaign_opt_outs.user_id",
+    purgeStatement: "DELETE FROM campaign_opt_outs WHERE user_id = $1",
+    export: {
+      name: "campaignOptOuts",
+      query: "SELECT business_id, created_at FROM campaign_opt_outs WHERE user_id = $1"
+    }
+  },
+  {
+    reference: "promoted_feed_entries.user_id",
+    purgeStatement: "DELETE FROM promoted_feed_entries WHERE user_id = $1",
+    export: null
+  }
 ];

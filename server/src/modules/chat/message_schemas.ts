@@ -75,6 +75,20 @@ export interface MessageContent {
   isSilent?: boolean;
 }
 
+/** One message that a business sends to many users. */
+export interface Broadcast {
+  businessId: string;
+  senderUserId: string;
+  text: string;
+  card: MessageCard;
+}
+
+export interface BroadcastDelivery {
+  userId: string;
+  conversationId: string;
+  messageNumber: number;
+}
+
 export const historyQuerySchema = z.object({
   before: counterParameterSchema.optional().describe("Returns only messages with a lower number."),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50)

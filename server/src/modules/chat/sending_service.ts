@@ -3,9 +3,11 @@ import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
 import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
+import { addJob } from "../../jobs/job";
 import { notifyUsers } from "../notifications/notification_service";
 import { mediaSchema } from "../uploads/media_schemas";
 import { getMediaRecord, setAttachedFiles } from "../uploads/media_service";
+import { CUSTOMER_MESSAGE_JOB } from "./chat_jobs";
 import type { Participation } from "./conversation_schemas";
 import { selectMessage } from "./message_read_repository";
 import type { Message, MessageContent, MessageFiles, MessageRecord } from "./message_schemas";
@@ -122,6 +124,11 @@ export function sendMessage(
     const isRepeat = (await selectMessage(transaction, input.id)) !== null;
     const content = isRepeat ? {} : await buildContent(transaction, sender, input);
     await notifyMentionedUsers(transaction, context, sender, content.mentionedUserIds ?? []);
-    return appendMessage(transaction, context, sender, { ...content, id: input.id });
+    const message = await appendMessage(transaction, context, sender, { ...content, id: input.id });
+    if (!isRepeat && sender.kind === "business" && sender.partyId === userId) {
+      const { conversationId, sentAt } = message;
+      await addJob(transaction, CUSTOMER_MESSAGE_JOB, { conversationId, userId, sentAt });
+    }
+    return message;
   });
 }

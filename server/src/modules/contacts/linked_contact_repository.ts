@@ -1,4 +1,4 @@
-import type { ContactKind } from "@tradehall/shared";
+import { FOLLOWER_TAG, MAX_CONTACT_TAG_COUNT, type ContactKind } from "@tradehall/shared";
 import { executeStatement, queryOptionalRow, type Database } from "../../db/query";
 import { CONTACT_COLUMNS } from "./contact_repository";
 import type { Contact } from "./contact_schemas";
@@ -59,4 +59,35 @@ export async function insertLinkedContact(
   contact: NewLinkedContact
 ): Promise<void> {
   await executeStatement(database, `${INSERT_LINKED_CONTACT} DO NOTHING`, toValues(contact));
+}
+
+export async function updateFollowerTag(
+  database: Database,
+  businessId: string,
+  userId: string,
+  isFollower: boolean
+): Promise<void> {
+  await executeStatement(
+    database,
+    `UPDATE contacts
+     SET tags = CASE WHEN $3 THEN (array_append(array_remove(tags, $4), $4))[:$5] ELSE array_remove(tags, $4) END
+     WHERE business_id = $1 AND linked_party_id = $2`,
+    [businessId, userId, isFollower, FOLLOWER_TAG, MAX_CONTACT_TAG_COUNT]
+  );
+}
+
+/** Returns null if the contact is missing, or linked to another party. */
+export function updateLinkedUser(
+  database: Database,
+  businessId: string,
+  contactId: string,
+  userId: string
+): Promise<Contact | null> {
+  return queryOptionalRow(
+    database,
+    `UPDATE contacts SET linked_user_id = $3
+     WHERE business_id = $1 AND id = $2 AND coalesce(linked_party_id, $3) = $3
+     RETURNING ${CONTACT_COLUMNS}`,
+    [businessId, contactId, userId]
+  );
 }

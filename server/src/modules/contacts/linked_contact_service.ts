@@ -1,7 +1,13 @@
-import type { Database, Transaction } from "../../db/query";
-import { requireRecord } from "../../http/api_error";
+import { isConstraintViolation, type Database, type Transaction } from "../../db/query";
+import { ApiError, requireRecord } from "../../http/api_error";
 import type { Contact, LinkedParty } from "./contact_schemas";
-import { selectLinkedContact, upsertLinkedContact } from "./linked_contact_repository";
+import {
+  insertLinkedContact,
+  selectLinkedContact,
+  updateFollowerTag,
+  updateLinkedUser,
+  upsertLinkedContact
+} from "./linked_contact_repository";
 
 /**
  * Returns the one contact that `businessId` has for `party`, locked and no longer archived. A
@@ -32,4 +38,45 @@ export function findLinkedContact(
   partyId: string
 ): Promise<Contact | null> {
   return selectLinkedContact(database, businessId, partyId);
+}
+
+/** Tags the user's contact, which is added if missing. An archived one stays archived. */
+export async function addFollowerContact(
+  transaction: Transaction,
+  businessId: string,
+  userId: string,
+  now: Date
+): Promise<void> {
+  await insertLinkedContact(transaction, {
+    businessId,
+    linkedUserId: userId,
+    linkedBusinessId: null,
+    kind: "customer",
+    createdAt: now
+  });
+  await updateFollowerTag(transaction, businessId, userId, true);
+}
+
+export function removeFollowerTag(
+  transaction: Transaction,
+  businessId: string,
+  userId: string
+): Promise<void> {
+  return updateFollowerTag(transaction, businessId, userId, false);
+}
+
+/** The caller checks that the user's own act allows the link. */
+export async function linkContactToUser(
+  database: Database,
+  businessId: string,
+  contactId: string,
+  userId: string
+): Promise<Contact> {
+  const contact = await updateLinkedUser(database, businessId, contactId, userId).catch(error => {
+    if (isConstraintViolation(error, "contacts_business_id_linked_party_id_idx")) return null;
+    throw error;
+  });
+  if (contact) return contact;
+  const detail = `contactId ${contactId} or userId ${userId} has another link`;
+  throw new ApiError("CONTACT_ALREADY_LINKED", detail);
 }

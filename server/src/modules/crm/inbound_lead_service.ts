@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { MAX_LEAD_TITLE_LENGTH, type LeadSource } from "@tradehall/shared";
+import { createExcerpt, toAmountString, type LeadSource } from "@tradehall/shared";
 import type { Transaction } from "../../db/query";
 import { acquireTransactionLock } from "../../db/transaction";
+import { listPermittedUserIds } from "../businesses/access_service";
+import { notifyUsers } from "../notifications/notification_service";
 import { insertActivity } from "./activity_repository";
+import { selectLeadSettings } from "./lead_read_repository";
 import { insertLead, updateOpenLeadOfContact } from "./lead_write_repository";
 
 export interface InboundLead {
@@ -26,13 +29,26 @@ export async function openOrAddToLead(
   inbound: InboundLead,
   now: Date
 ): Promise<{ leadId: string; isNew: boolean }> {
-  const { businessId, contactId, source, value = "0", activityId = randomUUID() } = inbound;
-  const title = [...inbound.title].slice(0, MAX_LEAD_TITLE_LENGTH).join("");
+  const { businessId, contactId, source, activityId = randomUUID() } = inbound;
+  const title = createExcerpt(inbound.title);
+  const { currency, isCrmActive } = await selectLeadSettings(transaction, businessId);
+  const value = toAmountString(inbound.value ?? 0, currency);
   await acquireTransactionLock(transaction, `openLead:${contactId}`);
   const openLeadId = await updateOpenLeadOfContact(transaction, contactId, value, now);
   const leadId = openLeadId ?? randomUUID();
-  if (!openLeadId)
+  if (!openLeadId) {
     await insertLead(transaction, businessId, { id: leadId, contactId, title, value, source }, now);
+    const userIds = isCrmActive
+      ? await listPermittedUserIds(transaction, businessId, "crm.manage", null)
+      : [];
+    await notifyUsers(transaction, userIds, {
+      kind: "leadReceived",
+      businessId,
+      subjectId: leadId,
+      parameters: { title },
+      createdAt: now
+    });
+  }
   await insertActivity(transaction, {
     id: activityId,
     businessId,

@@ -1,15 +1,20 @@
-import type { LeadSource } from "@tradehall/shared";
-import { executeStatement, queryOptionalRow, type Transaction } from "../../db/query";
+import type { LeadSource, LeadStageInput } from "@tradehall/shared";
+import {
+  executeStatement,
+  queryOptionalRow,
+  type Database,
+  type Transaction
+} from "../../db/query";
 
 /** Does nothing if a lead with `lead.id` exists. */
 export async function insertLead(
-  transaction: Transaction,
+  database: Database,
   businessId: string,
   lead: { id: string; contactId: string; title: string; value: string; source: LeadSource },
   now: Date
 ): Promise<void> {
   await executeStatement(
-    transaction,
+    database,
     `INSERT INTO leads (business_id, id, contact_id, title, value, source, created_at, updated_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $7) ON CONFLICT DO NOTHING`,
     [businessId, lead.id, lead.contactId, lead.title, lead.value, lead.source, now]
@@ -33,4 +38,52 @@ export async function updateOpenLeadOfContact(
     [contactId, value, now]
   );
   return lead?.id ?? null;
+}
+
+export async function lockLead(
+  transaction: Transaction,
+  businessId: string,
+  leadId: string
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "SELECT 1 FROM leads WHERE business_id = $1 AND id = $2 FOR NO KEY UPDATE",
+    [businessId, leadId]
+  );
+}
+
+/** Omitted fields keep their values. The lead moves to the top of its stage. */
+export async function updateLead(
+  transaction: Transaction,
+  leadId: string,
+  fields: { title?: string; value?: string; quotationId?: string },
+  now: Date
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE leads SET title = coalesce($2, title), value = coalesce($3, value),
+       quotation_id = coalesce($4, quotation_id), updated_at = $5
+     WHERE id = $1`,
+    [leadId, fields.title, fields.value, fields.quotationId, now]
+  );
+}
+
+export async function updateLeadStage(
+  transaction: Transaction,
+  leadId: string,
+  { stage, lostReason }: LeadStageInput,
+  now: Date
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE leads SET stage = $2, updated_at = $4,
+       lost_reason = CASE WHEN $2 = 'lost' THEN $3 ELSE '' END,
+       closed_at = CASE WHEN $2 IN ('won', 'lost') THEN $4::timestamptz END
+     WHERE id = $1`,
+    [leadId, stage, lostReason, now]
+  );
+}
+
+export async function deleteLeadRow(transaction: Transaction, leadId: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM leads WHERE id = $1", [leadId]);
 }

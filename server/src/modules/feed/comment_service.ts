@@ -4,6 +4,7 @@ import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
 import type { Page, PageQuery } from "../../http/pagination";
+import { addJob } from "../../jobs/job";
 import { withdrawNotifications } from "../notifications/notification_service";
 import { toUserSummary } from "../users/user_service";
 import {
@@ -17,6 +18,7 @@ import {
 import type { Comment, PostRecord, Viewer } from "./feed_schemas";
 import { assertManagesPost, createViewer, getReadablePost, lockReadablePost } from "./post_access";
 import { notifyPostAuthor } from "./post_service";
+import { PROMOTED_POST_COMMENT_JOB } from "./promotion_service";
 import { loadTimePage } from "./time_page";
 
 export async function getReadableComment(
@@ -58,8 +60,10 @@ export function addComment(
   const author = createViewer(context, userId);
   return runInTransaction(context.pool, async transaction => {
     const post = await lockReadablePost(transaction, author, postId);
-    if (await insertComment(transaction, author, postId, input))
+    if (await insertComment(transaction, author, postId, input)) {
+      if (post.isPromoted) await addJob(transaction, PROMOTED_POST_COMMENT_JOB, { postId, userId });
       return notifyPostAuthor(transaction, author, post, "postCommented");
+    }
     const existing = await selectComment(transaction, userId, input.id);
     if (existing?.authorId !== userId || existing.postId !== postId)
       throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another comment`);

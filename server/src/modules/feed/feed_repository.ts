@@ -16,13 +16,21 @@ const FIRST_PAGE_KEY: TimeKey = ["infinity", "00000000-0000-0000-0000-0000000000
 
 const PUBLISHER_POST_SELECT = `
   SELECT id, created_at FROM posts
-  WHERE publisher_id = publisher.id AND NOT is_story AND (created_at, id) < ($2, $3)
+  WHERE publisher_id = publisher.id AND NOT is_story AND NOT is_promoted AND (created_at, id) < ($2, $3)
     AND author_id NOT IN (SELECT id FROM hidden_user_ids($1))
   ORDER BY created_at DESC, id DESC`;
+
+const PROMOTED_POST_SELECT = `
+  SELECT post_id, post_created_at FROM promoted_feed_entries JOIN posts post ON post.id = post_id
+  WHERE user_id = $1 AND (post_created_at, post_id) < ($2, $3)
+    AND author_id NOT IN (SELECT id FROM hidden_user_ids($1))
+    AND EXISTS (SELECT 1 FROM businesses WHERE id = post.business_id AND closed_at IS NULL)
+  ORDER BY post_created_at DESC, post_id DESC`;
 
 /**
  * A page of N posts can come only from the N publishers whose newest post is newest. The statement
  * therefore reads one index entry for each publisher, and at most N more for each of those N.
+ * Promoted posts come from the viewer's own entries instead, of which it reads N.
  */
 export function selectFeedPosts(
   database: Database,
@@ -38,9 +46,11 @@ export function selectFeedPosts(
        ORDER BY newest.created_at DESC, newest.id DESC
        LIMIT $4
      ), page AS (
-       SELECT candidate.id
+       SELECT candidate.id, candidate.created_at
        FROM recent_publisher publisher, LATERAL (${PUBLISHER_POST_SELECT} LIMIT $4) candidate
-       ORDER BY candidate.created_at DESC, candidate.id DESC
+       UNION ALL
+       (${PROMOTED_POST_SELECT} LIMIT $4)
+       ORDER BY created_at DESC, id DESC
        LIMIT $4
      )
      SELECT ${FEED_POST_COLUMNS} FROM page JOIN posts post USING (id) ${PUBLISHER_JOINS}

@@ -22,6 +22,8 @@ export const postSchema = likeStateSchema
     text: z.string(),
     media: z.array(mediaSchema),
     commentCount: z.int(),
+    isPromoted: z.boolean().describe("Whether a campaign published it."),
+    promotedListingId: z.uuid().nullable(),
     canManage: canManageSchema,
     createdAt: z.iso.datetime(),
     editedAt: z.iso.datetime().nullable()
@@ -77,6 +79,8 @@ export interface PostRecord {
   text: string;
   mediaIds: string[];
   isStory: boolean;
+  isPromoted: boolean;
+  promotedListingId: string | null;
   createdAt: string;
 }
 
@@ -94,3 +98,11 @@ export type StoryRecord = PublishedRecord & {
   viewCount: number;
   expiresAt: string;
 };
+
+export interface PromotedPost {
+  id: string;
+  authorId: string;
+  businessId: string;
+  text: string;
+  listingId: string | null;
+}

@@ -10,7 +10,7 @@ import {
 import type { PostRecord, Viewer } from "./feed_schemas";
 
 const POST_COLUMNS = `post.id, post.author_id, post.business_id, post.publisher_id, post.text,
-  post.media_ids, post.is_story, post.created_at`;
+  post.media_ids, post.is_story, post.is_promoted, post.promoted_listing_id, post.created_at`;
 
 /** Needs `PUBLISHER_JOINS`. */
 export const PUBLISHED_COLUMNS = `${POST_COLUMNS}, coalesce(business.name, person.name) AS name,

@@ -9,6 +9,7 @@ import {
 import { differenceInCalendarDays, parseISO } from "date-fns";
 import { z } from "zod";
 import { pageQuerySchema } from "../../http/pagination";
+import { leadSummarySchema } from "../crm/crm_schemas";
 
 const daySchema = z.iso.date().regex(/^(19|20)/, "must be between the years 1900 and 2099");
 const periodSchema = z.object({
@@ -143,6 +144,18 @@ export const reportSchema = contentSchema
   .meta({ id: "Report" });
 export type Report = z.infer<typeof reportSchema>;
 
+const fulfilmentSchema = z
+  .object({
+    placedCount: z.int().describe("Now, as are the next two."),
+    confirmedCount: z.int(),
+    shippedCount: z.int(),
+    deliveredCount: z.int().describe("In the period, as are the next two."),
+    cancelledCount: z.int(),
+    averageHoursToShip: z.int().nullable()
+  })
+  .meta({ id: "Fulfilment" });
+export type Fulfilment = z.infer<typeof fulfilmentSchema>;
+
 export const dashboardSchema = z
   .object({
     previousPeriod: periodSchema,
@@ -152,7 +165,12 @@ export const dashboardSchema = z
     expenses: figureSchema,
     receivables: figureSchema,
     stockValue: z.string().nullable().describe("Today's. Null without products.viewCost."),
-    bestSellers: z.array(rowSchema)
+    bestSellers: z.array(rowSchema),
+    pipeline: leadSummarySchema
+      .omit({ dueFollowUpCount: true })
+      .nullable()
+      .describe("Open leads now, and those closed in the period. Null without crm.manage."),
+    fulfilment: fulfilmentSchema.nullable().describe("Null without marketplace.sell.")
   })
   .meta({ id: "ReportDashboard" });
 export type Dashboard = z.infer<typeof dashboardSchema>;

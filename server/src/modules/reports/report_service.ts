@@ -9,6 +9,7 @@ import type { ServerContext } from "../../context";
 import { runInSnapshot } from "../../db/transaction";
 import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
+import { getPipeline } from "../crm/lead_service";
 import { disableJit, selectAccountTotals, selectDailyAmounts } from "./account_figures_repository";
 import { buildAgedReport, buildPurchaseReport } from "./document_reports";
 import {
@@ -22,6 +23,7 @@ import {
   matchKeys,
   sumAccounts
 } from "./financial_reports";
+import { selectFulfilment } from "./fulfilment_repository";
 import { buildInventoryReport } from "./inventory_report";
 import { buildLabourReport } from "./labour_report";
 import { formatReportCsv } from "./report_csv";
@@ -137,7 +139,11 @@ export function getDashboard(
         : null,
       bestSellers: products
         .filter(total => new Big(total.amount).gt(0))
-        .map(total => ({ ...createProductRow(scope, total), previousAmount: null }))
+        .map(total => ({ ...createProductRow(scope, total), previousAmount: null })),
+      pipeline: hasPermission(member, "crm.manage")
+        ? await getPipeline(scope.database, scope.business, { closedIn: scope.period })
+        : null,
+      fulfilment: hasPermission(member, "marketplace.sell") ? await selectFulfilment(scope) : null
     };
   });
 }

@@ -1,6 +1,8 @@
 import type { ServerContext } from "../../context";
+import { runInTransaction } from "../../db/transaction";
 import { requireRecord } from "../../http/api_error";
 import type { Page } from "../../http/pagination";
+import { addFollowerContact, removeFollowerTag } from "../contacts/linked_contact_service";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import {
   deleteFollow,
@@ -41,13 +43,18 @@ export async function getBusinessProfile(
   return { ...profile, logoUrl: createThumbnailUrl(context, profile.logoMediaId) };
 }
 
+/** A follower who is not a member becomes a contact of the business, whom campaigns can reach. */
 export async function followBusiness(
   context: ServerContext,
   userId: string,
   businessId: string
 ): Promise<void> {
-  await getBusinessProfile(context, userId, businessId);
-  await insertFollow(context.pool, userId, businessId, context.clock.getNow());
+  const { isMember } = await getBusinessProfile(context, userId, businessId);
+  const now = context.clock.getNow();
+  await runInTransaction(context.pool, async transaction => {
+    await insertFollow(transaction, userId, businessId, now);
+    if (!isMember) await addFollowerContact(transaction, businessId, userId, now);
+  });
 }
 
 export function unfollowBusiness(
@@ -55,5 +62,8 @@ export function unfollowBusiness(
   userId: string,
   businessId: string
 ): Promise<void> {
-  return deleteFollow(context.pool, userId, businessId);
+  return runInTransaction(context.pool, async transaction => {
+    await deleteFollow(transaction, userId, businessId);
+    await removeFollowerTag(transaction, businessId, userId);
+  });
 }

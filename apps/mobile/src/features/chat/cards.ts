@@ -6,6 +6,7 @@ import type { Message } from "./types";
 import { describeCallEntry } from "../calls/callDisplay";
 import { CallEntryCard } from "../calls/components/CallEntryCard";
 import { MeetingCard } from "../calls/components/MeetingCard";
+import { CampaignMessageCard } from "../campaigns/components/CampaignMessageCard";
 import { ListingChatCard } from "../marketplace/components/ListingChatCard";
 import { OrderChatCard, TradeDocumentChatCard } from "../orders/components/ChatCards";
 
@@ -47,6 +48,10 @@ export const CARDS: Record<CardKind, CardDefinition> = {
     describePreview: ({ kind, number }) => ({
       text: `${i18next.t(`documents.kinds.${kind === "quote" ? kind : "invoice"}.name`)} ${number}`
     })
+  },
+  campaign: {
+    Component: CampaignMessageCard,
+    describePreview: ({ excerpt = "" }) => ({ text: excerpt })
   },
   meeting: {
     Component: MeetingCard,

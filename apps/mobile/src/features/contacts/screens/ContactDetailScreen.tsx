@@ -12,8 +12,12 @@ import {
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
 import { useWorkspace } from "../../business/workspace";
+import { ActivityShortcuts } from "../../crm/components/ActivityShortcuts";
+import { ContactLinkSection } from "../../crm/components/ContactLinkSection";
+import { TimelineSection } from "../../crm/components/TimelineSection";
 import { ContactDocumentsSection } from "../../documents/components/ContactDocumentsSection";
 import { ContactAccountCard } from "../../pos/components/ContactAccountCard";
+import { ContactBalanceCard } from "../components/ContactBalanceCard";
 import { ContactDetailsSection, ContactHeaderCard } from "../components/ContactCards";
 import { useContactQuery, useSetContactArchived, type Contact } from "../queries";
 
@@ -66,6 +70,11 @@ export function ContactDetailScreen({
       onPress={() => navigation.navigate("EditContact", route.params)}
     />
   );
+
+  function listVisibleSides({ kind }: Contact): DocumentSide[] {
+    return SIDES_BY_CONTACT_KIND[kind].filter(side => hasPermission(`${side}.view`));
+  }
+
   return (
     <Screen
       title={t("contacts.detailTitle")}
@@ -79,13 +88,20 @@ export function ContactDetailScreen({
               <Banner tone="amber" icon="archive-outline" message={t("contacts.archivedNotice")} />
             )}
             <ContactHeaderCard contact={contact} />
+            {hasPermission("crm.manage") && <ActivityShortcuts contactId={contact.id} />}
             {contact.kind !== "supplier" && <ContactAccountCard contactId={contact.id} />}
-            {SIDES_BY_CONTACT_KIND[contact.kind]
-              .filter(side => hasPermission(`${side}.view`))
+            {/* The point of sale's card already shows a customer's balance. */}
+            {listVisibleSides(contact)
+              .filter(side => side === "purchases" || !hasPermission("pos.sell"))
               .map(side => (
-                <ContactDocumentsSection key={side} side={side} contactId={contact.id} />
+                <ContactBalanceCard key={side} side={side} contactId={contact.id} />
               ))}
+            <TimelineSection contactId={contact.id} />
+            {listVisibleSides(contact).map(side => (
+              <ContactDocumentsSection key={side} side={side} contactId={contact.id} />
+            ))}
             <ContactDetailsSection contact={contact} />
+            <ContactLinkSection contact={contact} />
             {canManage && <ArchiveButton contact={contact} />}
           </ScrollContent>
         )}

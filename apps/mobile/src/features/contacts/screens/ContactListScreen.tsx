@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
 import { useWorkspace } from "../../business/workspace";
+import { ConnectionPickerSheet } from "../../crm/components/ConnectionPickerSheet";
 import { ImportMenuButton } from "../../imports/components/ImportMenuButton";
 import { ContactKindBadge } from "../components/ContactKindBadge";
 import { ContactRow } from "../components/ContactRow";
@@ -28,6 +29,7 @@ export function ContactListScreen({ navigation }: ScreenProps<"ContactList">): R
   const [group, setGroup] = useState<(typeof GROUPS)[number]>("all");
   const [tag, setTag] = useState<string | null>(null);
   const [isTagSheetOpen, setIsTagSheetOpen] = useState(false);
+  const [isConnectionSheetOpen, setIsConnectionSheetOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
   const kind = CONTACT_KINDS.find(value => value === group);
@@ -52,6 +54,14 @@ export function ContactListScreen({ navigation }: ScreenProps<"ContactList">): R
       actions={
         <>
           <ImportMenuButton kind="contacts" />
+          {hasPermission("contacts.manage") && (
+            <IconButton
+              icon="account-multiple-plus-outline"
+              label={t("crm.link.add")}
+              requiresConnection
+              onPress={() => setIsConnectionSheetOpen(true)}
+            />
+          )}
           {addAction && <IconButton icon="plus" {...addAction} />}
         </>
       }
@@ -100,6 +110,12 @@ export function ContactListScreen({ navigation }: ScreenProps<"ContactList">): R
           )
         }
       />
+      {isConnectionSheetOpen && (
+        <ConnectionPickerSheet
+          onLinked={contactId => navigation.navigate("ContactDetail", { contactId })}
+          onClose={() => setIsConnectionSheetOpen(false)}
+        />
+      )}
       {isTagSheetOpen && (
         <SelectSheet
           title={t("contacts.filterByTag")}

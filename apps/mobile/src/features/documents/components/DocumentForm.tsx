@@ -36,6 +36,7 @@ interface DocumentFormProps {
   kind: DocumentKind;
   initialValues: Partial<DocumentValues>;
   initialContact?: ContactTerms;
+  isContactFixed?: boolean;
   /** Defaults to the business's setting on the sales side. */
   pricesIncludeTax?: boolean;
   onSubmit(values: DocumentValues): Promise<unknown>;
@@ -45,6 +46,7 @@ export function DocumentForm({
   kind,
   initialValues,
   initialContact,
+  isContactFixed = false,
   pricesIncludeTax,
   ...screenProps
 }: DocumentFormProps): ReactElement {
@@ -104,7 +106,7 @@ export function DocumentForm({
       submitLabel={t(shouldIssue ? `documents.kinds.${kind}.issue` : "documents.saveDraft")}
     >
       <Card>
-        {hasSource ? (
+        {hasSource || isContactFixed ? (
           <ValueRow
             label={t(`contacts.kinds.${CONTACT_KIND_BY_SIDE[side]}`)}
             value={contact?.name ?? ""}

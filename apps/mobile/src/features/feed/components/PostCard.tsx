@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Column, Row, Text, Touchable } from "../../../components/ui";
+import { Column, Row, StatusBadge, Text, Touchable } from "../../../components/ui";
 import { spacing } from "../../../styles/theme";
+import { OfferedListing } from "../../campaigns/components/OfferedListing";
 import { MediaGrid } from "../../media/components/MediaGrid";
 import type { Post } from "../queries";
 import { useAgeLabel } from "../useAgeLabel";
@@ -46,12 +47,14 @@ interface PostCardProps {
 }
 
 export function PostCard({ post, onOpen, onComment, onRemoved }: PostCardProps): ReactElement {
-  const { id, publisher, text, media, canManage } = post;
+  const { t } = useTranslation();
+  const { id, publisher, text, media, canManage, isPromoted, promotedListingId } = post;
   const caption = [useAgeLabel(post), publisher.headline].filter(Boolean).join(" · ");
   return (
     <Column role="article" gap="md" style={styles.card}>
       <Row style={styles.header}>
         <PublisherLink publisher={publisher} caption={caption} />
+        {isPromoted && <StatusBadge label={t("campaigns.offers.promoted")} tone="violet" />}
         {/* A recycled row must not keep its menu open for another post. */}
         <PostMenu
           key={id}
@@ -59,6 +62,7 @@ export function PostCard({ post, onOpen, onComment, onRemoved }: PostCardProps):
           postId={id}
           publisher={publisher}
           canManage={canManage}
+          isPromoted={isPromoted}
           onRemoved={onRemoved}
         />
       </Row>
@@ -71,6 +75,7 @@ export function PostCard({ post, onOpen, onComment, onRemoved }: PostCardProps):
           </Text>
         ))}
       {media.length > 0 && <MediaGrid items={media} />}
+      {promotedListingId && <OfferedListing listingId={promotedListingId} />}
       <PostActions post={post} onComment={onComment} />
     </Column>
   );

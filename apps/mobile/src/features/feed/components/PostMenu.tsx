@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFeedback, type SheetAction } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
+import { useSetOptedOut } from "../../campaigns/recipientQueries";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { useSafetyActions } from "../../social/useSafetyActions";
 import { useDeletePost, type Publisher } from "../queries";
@@ -12,6 +13,7 @@ interface PostMenuProps {
   postId: string;
   publisher: Publisher;
   canManage: boolean;
+  isPromoted?: boolean;
   onOpen?(): void;
   /** Called when the post is deleted, or its author blocked. */
   onRemoved?(): void;
@@ -22,6 +24,7 @@ export function PostMenu({
   postId,
   publisher,
   canManage,
+  isPromoted = false,
   onOpen,
   onRemoved
 }: PostMenuProps): ReactElement {
@@ -30,6 +33,7 @@ export function PostMenu({
   const { showToast } = useFeedback();
   const runConfirmed = useConfirmedAction();
   const deletePost = useDeletePost();
+  const setOptedOut = useSetOptedOut(publisher.id);
   const { createReportAction, createBlockAction } = useSafetyActions();
 
   const editAction: SheetAction = {
@@ -55,6 +59,13 @@ export function PostMenu({
         }
       })
   };
+  const optOutAction: SheetAction = {
+    label: t("campaigns.offers.stop"),
+    hint: t("campaigns.offers.stopHint"),
+    icon: "bell-off-outline",
+    requiresConnection: true,
+    onPress: () => setOptedOut.mutate(true)
+  };
   const reportAction = { ...createReportAction("post", postId), label: t(`feed.${kind}.report`) };
 
   return (
@@ -65,7 +76,11 @@ export function PostMenu({
       actions={
         canManage
           ? [kind === "post" && editAction, deleteAction]
-          : [reportAction, publisher.kind === "person" && createBlockAction(publisher, onRemoved)]
+          : [
+              isPromoted && optOutAction,
+              reportAction,
+              publisher.kind === "person" && createBlockAction(publisher, onRemoved)
+            ]
       }
     />
   );

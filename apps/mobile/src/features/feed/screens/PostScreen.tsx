@@ -13,6 +13,7 @@ import {
 import { useGoBack } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { spacing } from "../../../styles/theme";
+import { useRecordPostOpened } from "../../campaigns/recipientQueries";
 import { CommentComposer } from "../components/CommentComposer";
 import { CommentRow } from "../components/CommentRow";
 import { PostCard } from "../components/PostCard";
@@ -25,6 +26,7 @@ export function PostScreen({ route }: ScreenProps<"Post">): ReactElement {
   const { postId } = route.params;
   const postQuery = usePostQuery(postId);
   const commentsQuery = useCommentsQuery(postId);
+  useRecordPostOpened(postQuery.data?.isPromoted ? postId : null);
   const inputRef = useRef<TextInput>(null);
   const [editedComment, setEditedComment] = useState<Comment | null>(null);
 

@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import { FigureTile } from "../components/FigureTile";
 import { HeadlineCard } from "../components/HeadlineCard";
+import { FulfilmentCard, PipelineCard } from "../components/OperationsCards";
 import { ReportFrame } from "../components/ReportFrame";
 import { SectionCard } from "../components/SectionCard";
 import { useDashboardQuery, useExportReport, type Dashboard } from "../queries";
@@ -49,6 +50,8 @@ function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
           section={{ key: "byProduct", rows: dashboard.bestSellers, total: null }}
         />
       </Section>
+      {dashboard.pipeline && <PipelineCard pipeline={dashboard.pipeline} />}
+      {dashboard.fulfilment && <FulfilmentCard fulfilment={dashboard.fulfilment} />}
     </>
   );
 }

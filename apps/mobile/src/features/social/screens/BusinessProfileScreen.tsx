@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, EmptyState, QueryContent, Row, Screen } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
+import { OffersSection } from "../../campaigns/components/OffersSection";
 import { PostList } from "../../feed/components/PostList";
 import { usePublisherPostsQuery } from "../../feed/queries";
 import {
@@ -19,6 +20,7 @@ import { BusinessVacanciesSection } from "../../jobs/components/BusinessVacancie
 
 /** Shown in this order above the posts. A section with nothing to show returns null. */
 const SECTIONS: ComponentType<{ business: BusinessProfile }>[] = [
+  OffersSection,
   BusinessListingsSection,
   BusinessVacanciesSection,
   LocationsSection

@@ -1,0 +1,15 @@
+import type { CampaignChannel } from "@tradehall/shared";
+import type { IconName } from "../../components/ui";
+import type { Tone } from "../../styles/theme";
+import type { Campaign } from "./queries";
+
+export const CHANNEL_ICONS: Record<CampaignChannel, IconName> = {
+  inApp: "message-text-outline",
+  post: "bullhorn-outline"
+};
+
+export const STATUS_TONES: Record<Campaign["status"], Tone> = {
+  draft: "amber",
+  sending: "blue",
+  sent: "green"
+};

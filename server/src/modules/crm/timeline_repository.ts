@@ -1,0 +1,63 @@
+import { queryRows, type Database } from "../../db/query";
+import type { TimeKey, TimelineEntry } from "./crm_schemas";
+import { CONTACT_CONVERSATION_ID } from "./lead_read_repository";
+
+export type TimelineSource = "pos" | "sales" | "purchases" | "crm" | "chat";
+
+export interface TimelineFilter {
+  contactId: string;
+  leadId: string | null;
+  sources: TimelineSource[];
+  locationIds: string[];
+  timeZone: string;
+}
+
+const MESSAGE_PREVIEW_LENGTH = 200;
+
+/** Newest first. A day of chat is one entry, which holds that day's last message. */
+export function selectTimelineEntries(
+  database: Database,
+  filter: TimelineFilter,
+  afterKey: TimeKey | null,
+  rowLimit: number
+): Promise<TimelineEntry[]> {
+  const { contactId, leadId, sources, locationIds, timeZone } = filter;
+  return queryRows(
+    database,
+    `SELECT entry.*, (SELECT name FROM users WHERE id = author_id) AS author_name FROM (
+       SELECT id, kind AS type, created_at AS occurred_at, lead_id AS subject_id, text, NULL::numeric AS amount,
+         NULL AS side, NULL AS document_kind, CASE WHEN kind = 'stageChange' THEN text END AS stage,
+         user_id AS author_id, due_at, completed_at IS NOT NULL AS is_completed
+       FROM contact_activities
+       WHERE contact_id = $1 AND 'crm' = ANY($3) AND ($2::uuid IS NULL OR lead_id = $2)
+       UNION ALL
+       SELECT id, 'lead', created_at, id, title, value, NULL, NULL, stage, NULL, NULL, false
+       FROM leads WHERE contact_id = $1 AND 'crm' = ANY($3) AND $2 IS NULL
+       UNION ALL
+       SELECT id, 'sale', created_at, id, number, total, NULL, NULL, NULL, NULL, NULL, false
+       FROM sales WHERE contact_id = $1 AND 'pos' = ANY($3) AND location_id = ANY($4) AND $2 IS NULL
+       UNION ALL
+       SELECT id, 'document', coalesce(issued_at, created_at), id, coalesce(number, ''), total, side, kind,
+         NULL, NULL, NULL, false
+       FROM documents
+       WHERE contact_id = $1 AND side = ANY($3) AND location_id = ANY($4) AND status <> 'cancelled'
+         AND ($2 IS NULL OR id = (SELECT quotation_id FROM leads WHERE id = $2))
+       UNION ALL
+       SELECT id, CASE WHEN is_refund THEN 'refundPayment' ELSE 'payment' END, occurred_at, id, reference, amount,
+         side, NULL, NULL, NULL, NULL, false
+       FROM payments
+       WHERE contact_id = $1 AND side = ANY($3) AND location_id = ANY($4) AND $2 IS NULL
+         AND reversed_at IS NULL AND method <> 'credit'
+       UNION ALL (
+         SELECT DISTINCT ON ((sent_at AT TIME ZONE $5)::date) id, 'chat', sent_at, conversation_id,
+           left(text, ${MESSAGE_PREVIEW_LENGTH}), NULL, NULL, NULL, NULL, sender_id, NULL, false
+         FROM messages
+         WHERE conversation_id = (SELECT ${CONTACT_CONVERSATION_ID} FROM contacts contact WHERE id = $1)
+           AND 'chat' = ANY($3) AND $2 IS NULL AND NOT is_deleted
+         ORDER BY (sent_at AT TIME ZONE $5)::date, number DESC)
+     ) entry
+     WHERE $6::timestamptz IS NULL OR (occurred_at, id) < ($6, $7::uuid)
+     ORDER BY occurred_at DESC, id DESC LIMIT $8`,
+    [contactId, leadId, sources, locationIds, timeZone, afterKey?.[0], afterKey?.[1], rowLimit]
+  );
+}
