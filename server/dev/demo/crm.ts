@@ -162,7 +162,7 @@ async function createCampaigns(
     text: "Could you put two aside for me?"
   });
   await markMessages(pastContext, userId, { conversationId, status: "read", number });
-  await recordMessageReply(pastContext, { conversationId, userId, sentAt });
+  await recordMessageReply(pastContext, { conversationId, userId, number, sentAt });
 
   await addCampaign(context, owner, {
     id: randomUUID(),

@@ -1,13 +1,16 @@
 import { describe, expect, it } from "vitest";
+import { deliverNextBatch } from "../../src/modules/campaigns/delivery_service";
 import { markMessages } from "../../src/modules/chat/conversation_service";
 import { createTestBusiness } from "../support/businesses";
 import { listConversations, openConversation, sendText } from "../support/chat";
 import {
   addFollower,
   createBusinessWithFollower,
+  createDraftCampaign,
   deliverTestCampaign,
   getTestCampaign,
   listLeads,
+  postSend,
   setOptedOut
 } from "../support/crm";
 import {
@@ -67,6 +70,16 @@ describe("in-app message", () => {
   it("opens no lead for the business's own message", async () => {
     const { business, sendReply } = await deliverToFollower();
     await sendReply(business.owner);
+    expect(await listLeads(business)).toEqual([]);
+  });
+
+  it("opens no lead for a message that preceded the campaign", async () => {
+    const { business, follower } = await createBusinessWithFollower();
+    await sendText(follower, await openConversation(follower, { businessId: business.id }));
+    const { id } = await createDraftCampaign(business);
+    await postSend(business, { id }).expect(200);
+    await deliverNextBatch(context, { campaignId: id });
+    await runPendingJobs();
     expect(await listLeads(business)).toEqual([]);
   });
 

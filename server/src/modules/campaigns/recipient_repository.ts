@@ -7,6 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
+import type { CustomerMessage } from "../chat/chat_jobs";
 import type { CampaignPreference, Reply } from "./campaign_schemas";
 
 export interface Delivery {
@@ -59,17 +60,17 @@ export async function updatePostOpened(
 /** Returns the latest recent campaign of the conversation's business that the user got as a message, or opened. */
 export async function selectAnsweredCampaignId(
   database: Database,
-  message: { conversationId: string; userId: string; sentAt: string }
+  message: CustomerMessage
 ): Promise<string | null> {
   const campaign = await queryOptionalRow<{ id: string }>(
     database,
     `SELECT campaign.id FROM campaign_recipients recipient
      JOIN campaigns campaign ON campaign.id = campaign_id
      JOIN conversation_members member ON member.conversation_id = $1 AND member.party_id = campaign.business_id
-     WHERE recipient.user_id = $2 AND (channel = 'inApp' OR opened_at <= $3)
+     WHERE recipient.user_id = $2 AND CASE channel WHEN 'inApp' THEN message_number < $5 ELSE opened_at <= $3 END
        AND recipient.sent_at BETWEEN $3::timestamptz - make_interval(days => $4) AND $3
      ORDER BY recipient.sent_at DESC, message_number DESC LIMIT 1`,
-    [message.conversationId, message.userId, message.sentAt, CAMPAIGN_REPLY_DAYS]
+    [message.conversationId, message.userId, message.sentAt, CAMPAIGN_REPLY_DAYS, message.number]
   );
   return campaign?.id ?? null;
 }

@@ -1,5 +1,6 @@
 import type { ServerContext } from "../../context";
 import { runInTransaction } from "../../db/transaction";
+import type { CustomerMessage } from "../chat/chat_jobs";
 import { findOrCreateLinkedContact } from "../contacts/linked_contact_service";
 import { openOrAddToLead } from "../crm/inbound_lead_service";
 import { removePromotionsFromFeed } from "../feed/promotion_service";
@@ -39,7 +40,7 @@ function recordReply(context: ServerContext, campaignId: string, userId: string)
 
 export async function recordMessageReply(
   context: ServerContext,
-  message: { conversationId: string; userId: string; sentAt: string }
+  message: CustomerMessage
 ): Promise<void> {
   const campaignId = await selectAnsweredCampaignId(context.pool, message);
   if (campaignId) await recordReply(context, campaignId, message.userId);

@@ -126,8 +126,8 @@ export function sendMessage(
     await notifyMentionedUsers(transaction, context, sender, content.mentionedUserIds ?? []);
     const message = await appendMessage(transaction, context, sender, { ...content, id: input.id });
     if (!isRepeat && sender.kind === "business" && sender.partyId === userId) {
-      const { conversationId, sentAt } = message;
-      await addJob(transaction, CUSTOMER_MESSAGE_JOB, { conversationId, userId, sentAt });
+      const { conversationId, number, sentAt } = message;
+      await addJob(transaction, CUSTOMER_MESSAGE_JOB, { conversationId, userId, number, sentAt });
     }
     return message;
   });

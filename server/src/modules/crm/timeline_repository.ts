@@ -25,7 +25,10 @@ export function selectTimelineEntries(
   return queryRows(
     database,
     `SELECT entry.*, (SELECT name FROM users WHERE id = author_id) AS author_name FROM (
-       SELECT id, kind AS type, created_at AS occurred_at, lead_id AS subject_id, text, NULL::numeric AS amount,
+       SELECT id, kind AS type, created_at AS occurred_at, lead_id AS subject_id,
+         CASE WHEN kind <> 'stageChange' THEN text
+           WHEN $2::uuid IS NULL THEN (SELECT title FROM leads WHERE id = lead_id) ELSE '' END AS text,
+         NULL::numeric AS amount,
          NULL AS side, NULL AS document_kind, CASE WHEN kind = 'stageChange' THEN text END AS stage,
          user_id AS author_id, due_at, completed_at IS NOT NULL AS is_completed
        FROM contact_activities

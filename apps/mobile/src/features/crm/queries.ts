@@ -1,6 +1,8 @@
+import { useFocusEffect } from "@react-navigation/native";
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult
 } from "@tanstack/react-query";
@@ -12,6 +14,7 @@ import type {
   LeadStageInput,
   NewLeadInput
 } from "@tradehall/shared";
+import { useCallback } from "react";
 import { useApi } from "../../services/account";
 import type { Schemas } from "../../services/api/types";
 import { usePagedQuery, type PagedQuery } from "../../services/usePagedQuery";
@@ -59,6 +62,21 @@ export function useLeadSummaryQuery(search = ""): UseQueryResult<LeadSummary> {
     placeholderData: search ? keepPreviousData : undefined,
     meta: { isTransient: search !== "" }
   });
+}
+
+/** Enquiries and replies add leads without any write from this device. */
+export function useReloadBoardOnFocus(): void {
+  const queryClient = useQueryClient();
+  const { businessId } = useWorkspace();
+  useFocusEffect(
+    useCallback(() => {
+      for (const name of ["leads", "leadSummary"])
+        void queryClient.invalidateQueries(
+          { queryKey: [businessId, name] },
+          { cancelRefetch: false }
+        );
+    }, [queryClient, businessId])
+  );
 }
 
 export function useLeadQuery(leadId: string): UseQueryResult<Lead> {

@@ -2,22 +2,25 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, Icon, Text, Touchable } from "../../../components/ui";
-import { createMoneyFormatters } from "../../../i18n/formatters";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { getProblem } from "../../../services/api/requestError";
-import { useServices } from "../../../services/appRuntime";
 import { radius, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
-import { useListingQuery } from "../../marketplace/queries";
+import { useListingQuery, type ListingSummary } from "../../marketplace/queries";
+import { useTradeFormatters } from "../../marketplace/useTradeFormatters";
 import { ProductPicture } from "../../products/components/ProductPicture";
 
 const PICTURE_SIZE = 56;
+
+function ListingPrice({ listing }: { listing: ListingSummary }): ReactElement {
+  const { formatUnitPrice } = useTradeFormatters(listing.currency);
+  return <Text color="textSecondary">{formatUnitPrice(listing)}</Text>;
+}
 
 /** A campaign's listing at its current price, in a message, a post or the campaign's own screen. */
 export function OfferedListing({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { locale } = useServices().device;
   const backgroundColor = useTheme().colors.inputBackground;
   const { data: listing, error } = useListingQuery(listingId);
   if (getProblem(error)?.code === "NOT_FOUND")
@@ -32,11 +35,7 @@ export function OfferedListing({ listingId }: { listingId: string }): ReactEleme
         <Text variant="rowTitle" numberOfLines={2}>
           {listing?.title ?? t("campaigns.listing.label")}
         </Text>
-        {listing && (
-          <Text color="textSecondary">
-            {createMoneyFormatters(locale, listing.currency).formatMoney(listing.price)}
-          </Text>
-        )}
+        {listing && <ListingPrice listing={listing} />}
       </Column>
       <Icon name="chevron-right" color="textSecondary" />
     </Touchable>

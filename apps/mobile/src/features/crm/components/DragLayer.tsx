@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { Column, Icon, Row, Text } from "../../../components/ui";
+import { Column, Row } from "../../../components/ui";
 import { radius, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
-import { STAGE_STYLES } from "../crmDisplay";
 import type { Lead } from "../queries";
 import { DROP_BAR_HEIGHT, type LeadDrag } from "../useLeadDrag";
 import { LeadCard } from "./LeadCard";
+import { StageTile } from "./StageTile";
 
 interface DragLayerProps extends Pick<LeadDrag, "targetStage" | "cardPosition"> {
   lead: Lead;
@@ -24,7 +24,7 @@ export function DragLayer({
   cardPosition
 }: DragLayerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: cardPosition.get().x },
@@ -45,25 +45,11 @@ export function DragLayer({
         align="stretch"
         style={[styles.bar, { backgroundColor: colors.cardBackground }]}
       >
-        {LEAD_STAGES.map(stage => {
-          const { icon, tone } = STAGE_STYLES[stage];
-          const highlight = { backgroundColor: tones[tone].tint, borderColor: tones[tone].text };
-          return (
-            <Column
-              key={stage}
-              isFlexible
-              gap="xs"
-              align="center"
-              justify="center"
-              style={[styles.target, stage === targetStage && highlight]}
-            >
-              <Icon name={icon} tone={tone} />
-              <Text variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-                {t(`crm.stages.${stage}`)}
-              </Text>
-            </Column>
-          );
-        })}
+        {LEAD_STAGES.map(stage => (
+          <Column key={stage} isFlexible>
+            <StageTile stage={stage} isSelected={stage === targetStage} />
+          </Column>
+        ))}
       </Row>
     </View>
   );
@@ -78,6 +64,5 @@ const styles = StyleSheet.create({
     pointerEvents: "none"
   },
   card: { position: "absolute", top: 0, left: 0, borderWidth: 2, borderRadius: radius.card },
-  bar: { height: DROP_BAR_HEIGHT, padding: spacing.xs },
-  target: { borderRadius: radius.field, borderWidth: 2, borderColor: "transparent" }
+  bar: { height: DROP_BAR_HEIGHT, padding: spacing.xs }
 });

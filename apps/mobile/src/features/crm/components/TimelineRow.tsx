@@ -46,10 +46,9 @@ export function TimelineRow({
   const { formatDate, formatDateTime } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSubject = useOpenSubject(entry, isInLead);
-  const { type, stage, amount, dueAt, documentKind, isCompleted } = entry;
+  const { type, text, stage, amount, dueAt, documentKind, isCompleted } = entry;
   const isManual = MANUAL_ACTIVITY_KINDS.some(kind => kind === type);
   const kindLabel = describeKind(entry);
-  const text = type === "stageChange" ? "" : entry.text;
   const iconStyle = documentKind ? DOCUMENT_ICON_STYLES[documentKind] : ENTRY_STYLES[type];
   const when = dueAt
     ? t("crm.followUps.due", { time: formatDateTime(dueAt) })

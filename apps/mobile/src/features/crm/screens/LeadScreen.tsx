@@ -1,11 +1,11 @@
 import { isOpenLeadStage, LEAD_STAGES } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import {
   Avatar,
   Button,
   Card,
-  Chips,
   Column,
   IconTile,
   ListRow,
@@ -16,14 +16,17 @@ import {
   ScreenFooter,
   ScrollContent,
   StatusBadge,
-  Text
+  Text,
+  Touchable
 } from "../../../components/ui";
 import { useGoBack, useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
+import { useIsOnline } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { MenuButton } from "../../social/components/MenuButton";
 import { ActivityShortcuts } from "../components/ActivityShortcuts";
+import { StageTile } from "../components/StageTile";
 import { TimelineSection } from "../components/TimelineSection";
 import { SOURCE_TONES } from "../crmDisplay";
 import { useDeleteLead, useLeadQuery, type Lead } from "../queries";
@@ -101,6 +104,7 @@ function LeadContent({ lead, onRefresh }: { lead: Lead; onRefresh(): unknown }):
   const navigation = useStackNavigation();
   const { hasPermission, formatMoney, formatDate } = useWorkspace();
   const { changeStage, sheet } = useStageChange();
+  const isOnline = useIsOnline();
   const canQuote = hasPermission("sales.manage");
   return (
     <>
@@ -124,12 +128,21 @@ function LeadContent({ lead, onRefresh }: { lead: Lead; onRefresh(): unknown }):
               <Text tone="red">{t("crm.lostBecause", { reason: lead.lostReason })}</Text>
             )}
           </Column>
-          <Chips
-            layout="inline"
-            options={LEAD_STAGES.map(value => ({ value, label: t(`crm.stages.${value}`) }))}
-            value={lead.stage}
-            onChange={stage => changeStage(lead, stage)}
-          />
+          <Row role="radiogroup" align="stretch">
+            {LEAD_STAGES.map(stage => (
+              <Touchable
+                key={stage}
+                role="radio"
+                aria-label={t(`crm.stages.${stage}`)}
+                aria-checked={stage === lead.stage}
+                disabled={!isOnline}
+                style={styles.stage}
+                onPress={() => changeStage(lead, stage)}
+              >
+                <StageTile stage={stage} isSelected={stage === lead.stage} />
+              </Touchable>
+            ))}
+          </Row>
         </Card>
         <LeadLinks lead={lead} />
         <ActivityShortcuts contactId={lead.contactId} leadId={lead.id} />
@@ -179,3 +192,5 @@ export function LeadScreen({ route }: ScreenProps<"Lead">): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stage: { flex: 1 } });

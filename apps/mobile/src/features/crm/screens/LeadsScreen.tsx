@@ -5,7 +5,7 @@ import type { ScreenProps } from "../../../navigation/types";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
 import { useWorkspace } from "../../business/workspace";
 import { LeadBoard } from "../components/LeadBoard";
-import { useLeadSummaryQuery } from "../queries";
+import { useLeadSummaryQuery, useReloadBoardOnFocus } from "../queries";
 
 export function LeadsScreen({ navigation }: ScreenProps<"Leads">): ReactElement {
   const { t } = useTranslation();
@@ -14,6 +14,7 @@ export function LeadsScreen({ navigation }: ScreenProps<"Leads">): ReactElement 
   const [searchText, setSearchText] = useState<string | null>(null);
   const search = useDebouncedValue(searchText?.trim() ?? "");
   const query = useLeadSummaryQuery(search);
+  useReloadBoardOnFocus();
   const addAction = {
     label: t("crm.add"),
     requiresConnection: true,
