@@ -1,3 +1,8 @@
+import { buildPage, BUSINESS_PATH } from "../support/fixtures";
+
 export function buildJobsDefaultHandlers() {
-  return {};
+  return {
+    "GET /vacancies": buildPage([]),
+    [`GET ${BUSINESS_PATH}/recruitment-summary`]: { newApplicationCount: 0 }
+  };
 }

@@ -1,1 +1,6 @@
-export const JOBS_NOTIFICATION_KINDS = [] as const;
+export const JOBS_NOTIFICATION_KINDS = [
+  "applicationReceived",
+  "applicationWithdrawn",
+  "applicationAdvanced",
+  "applicationRejected"
+] as const;

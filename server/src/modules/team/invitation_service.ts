@@ -7,7 +7,13 @@ import { findMember } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { getListedUser } from "../users/user_service";
-import { lockBusinesses, logChange, notifyOfChange, runAdministration } from "./administration";
+import {
+  lockBusinesses,
+  logChange,
+  notifyOfChange,
+  runAdministration,
+  type Administration
+} from "./administration";
 import { resolveGrant } from "./member_service";
 import {
   activateMembership,
@@ -19,31 +25,39 @@ import { assertPlanHasRoom } from "./plan_service";
 import { toRoleParameters } from "./team_rules";
 import type { Invitation, InvitationRecord } from "./team_schemas";
 
+/** Returns the membership's id. The caller checks for the permission `team.manage`. */
+export async function createInvitation(
+  administration: Administration,
+  input: InvitationInput
+): Promise<string> {
+  const { transaction, actor, businessId } = administration;
+  await getListedUser(transaction, actor.userId, input.userId);
+  const grant = await resolveGrant(administration, input);
+  const existingMember = await findMember(transaction, businessId, input.userId);
+  if (existingMember && existingMember.status !== "removed") {
+    throw new ApiError(
+      "ALREADY_A_MEMBER",
+      `userId ${input.userId} is already ${existingMember.status} in businessId ${businessId}`
+    );
+  }
+  await assertPlanHasRoom(administration, "members");
+  const id = await upsertInvitation(transaction, businessId, actor.userId, {
+    ...grant,
+    userId: input.userId
+  });
+  await logChange(administration, "memberInvited", input.userId, toRoleParameters(grant.role));
+  await notifyOfChange(administration, [input.userId], "invitationReceived", id);
+  return id;
+}
+
 export function inviteMember(
   context: ServerContext,
   member: Member,
   input: InvitationInput
 ): Promise<{ id: string }> {
-  return runAdministration(context, member, "team.manage", async administration => {
-    const { transaction, actor, businessId } = administration;
-    await getListedUser(transaction, actor.userId, input.userId);
-    const grant = await resolveGrant(administration, input);
-    const existingMember = await findMember(transaction, businessId, input.userId);
-    if (existingMember && existingMember.status !== "removed") {
-      throw new ApiError(
-        "ALREADY_A_MEMBER",
-        `userId ${input.userId} is already ${existingMember.status} in businessId ${businessId}`
-      );
-    }
-    await assertPlanHasRoom(administration, "members");
-    const id = await upsertInvitation(transaction, businessId, actor.userId, {
-      ...grant,
-      userId: input.userId
-    });
-    await logChange(administration, "memberInvited", input.userId, toRoleParameters(grant.role));
-    await notifyOfChange(administration, [input.userId], "invitationReceived", id);
-    return { id };
-  });
+  return runAdministration(context, member, "team.manage", async administration => ({
+    id: await createInvitation(administration, input)
+  }));
 }
 
 export async function listInvitations(

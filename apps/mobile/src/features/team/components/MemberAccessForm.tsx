@@ -1,6 +1,6 @@
 import { canGrantAccess, memberAccessInputSchema, type MemberAccessInput } from "@tradehall/shared";
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { FormProvider, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormScreen, useSchemaForm } from "../../../components/form";
 import { Banner, Icon, OptionRow, RowGroup, Section } from "../../../components/ui";
@@ -56,18 +56,12 @@ function LocationChoices({
   );
 }
 
-function LoadedForm({
-  roles,
-  person,
-  access,
-  onSave,
-  ...screenProps
-}: MemberAccessFormProps & { roles: Role[] }): ReactElement {
+/** The role and location choices of the surrounding `FormProvider`'s form. */
+export function MemberAccessFields({ roles }: { roles: Role[] }): ReactElement {
   const { t } = useTranslation();
   const { member } = useWorkspace();
-  const form = useSchemaForm(memberAccessInputSchema, access);
-  const role = useController({ control: form.control, name: "roleId" });
-  const locations = useController({ control: form.control, name: "locationIds" });
+  const role = useController<MemberAccessInput, "roleId">({ name: "roleId" });
+  const locations = useController<MemberAccessInput, "locationIds">({ name: "locationIds" });
   const grantableRoles = roles.filter(({ permissions }) =>
     canGrantAccess(member, { permissions, locationIds: [] })
   );
@@ -79,8 +73,7 @@ function LoadedForm({
   }
 
   return (
-    <FormScreen {...screenProps} form={form} onSubmit={onSave}>
-      <IdentityCard name={person.name} headline={person.headline} avatarUrl={person.avatarUrl} />
+    <>
       <Section title={t("team.role")}>
         {role.fieldState.error && <Banner message={t("team.chooseRole")} />}
         <RowGroup>
@@ -110,6 +103,24 @@ function LoadedForm({
           {locations.fieldState.error && <Banner message={t("team.chooseLocation")} />}
         </Section>
       )}
+    </>
+  );
+}
+
+function LoadedForm({
+  roles,
+  person,
+  access,
+  onSave,
+  ...screenProps
+}: MemberAccessFormProps & { roles: Role[] }): ReactElement {
+  const form = useSchemaForm(memberAccessInputSchema, access);
+  return (
+    <FormScreen {...screenProps} form={form} onSubmit={onSave}>
+      <IdentityCard name={person.name} headline={person.headline} avatarUrl={person.avatarUrl} />
+      <FormProvider {...form}>
+        <MemberAccessFields roles={roles} />
+      </FormProvider>
     </FormScreen>
   );
 }
