@@ -49,6 +49,7 @@ test(
     await publishPost(ada, "Sourdough is back");
     await openAppAs(page, ada);
     await openTab(page, "Discover");
+    await page.getByRole("radio", { name: "People" }).click();
     await page.getByRole("searchbox").fill(ben.email);
     await findButton(page, "Connect with Ben Okri").click();
     await expect(findButton(page, /^Pending/)).toBeVisible();
@@ -216,6 +217,7 @@ test("a block hides both users from each other", async ({ page, browser }) => {
   await expect(findText(benPage, "Not found")).toBeVisible();
   await findButton(benPage, "Back").click();
   await openTab(benPage, "Discover");
+  await benPage.getByRole("radio", { name: "People" }).click();
   await benPage.getByRole("searchbox").fill(ada.email);
   await expect(findText(benPage, `Nothing matches “${ada.email}”`)).toBeVisible();
 });

@@ -2,7 +2,12 @@ import { createTestUser } from "../../support/api";
 import { findButton } from "../../support/device";
 import { openAppAsNewUser } from "../../support/social";
 
+function openPeople(page) {
+  return page.getByRole("radio", { name: "People" }).click();
+}
+
 async function openPerson(page, name) {
+  await openPeople(page);
   await page.getByRole("searchbox").fill(name);
   await findButton(page, new RegExp(`^${name}`)).click();
 }
@@ -19,7 +24,7 @@ function openOwnBusiness(page) {
 const inDiscover = { login: "Owner", path: "/discover" };
 
 export const captures = [
-  { name: "social-discover", route: "Discover", ...inDiscover },
+  { name: "social-discover", route: "Discover", ...inDiscover, prepare: openPeople },
   {
     name: "social-discover-businesses",
     route: "Discover",

@@ -46,44 +46,48 @@ export interface TextQueries {
 export type RankedListing = ListingRecord & { isTitleMatch: boolean };
 export type RankKey = [isTitleMatch: boolean, sequence: number];
 
-/**
- * Title matches come first, then the newest. Matches are sorted as narrow rows, and OFFSET 0 keeps
- * the joins outside the sort, so that they run only until the page is full.
- */
+// $1 is the viewer's id, and $7 the row limit.
+const FILTER_CONDITION = `
+  ($2::text IS NULL OR listing.category = $2) AND ($3::text IS NULL OR listing.type = $3)
+  AND ($4::numeric IS NULL OR listing.price >= $4) AND ($5::numeric IS NULL OR listing.price <= $5)
+  AND ($6::uuid IS NULL OR listing.business_id = $6)`;
+
+const SELECT_NEWEST = `
+  SELECT *, false AS is_title_match FROM (
+    ${buildListingSelect("visible_listings($1)")}
+    WHERE ${FILTER_CONDITION} AND ($8::integer IS NULL OR listing.sequence < $8)
+    ORDER BY listing.sequence DESC LIMIT $7) page
+  ORDER BY sequence DESC`;
+
+// Matches are sorted as narrow rows. OFFSET 0 keeps the joins outside that sort, so that they run
+// only until the page is full.
+const SELECT_MATCHES = `
+  SELECT found.*, is_title_match FROM (
+    SELECT id, sequence, search_vector @@ $11::tsquery AS is_title_match FROM listings listing
+    WHERE search_vector @@ $10::tsquery AND ${FILTER_CONDITION}
+      AND ($8::integer IS NULL OR (search_vector @@ $11::tsquery, sequence) < ($9::boolean, $8))
+    ORDER BY is_title_match DESC, sequence DESC OFFSET 0
+  ) match,
+  LATERAL (${buildListingSelect("visible_listings($1)")} WHERE listing.id = match.id OFFSET 0) found
+  ORDER BY is_title_match DESC, match.sequence DESC LIMIT $7`;
+
+/** Title matches come first, then the newest. */
 export function selectMatchingListings(
   database: Database,
   viewerId: string,
-  filter: ListingFilter & { queries: TextQueries | null },
+  { queries, ...filter }: ListingFilter & { queries: TextQueries | null },
   afterKey: RankKey | null,
   rowLimit: number
 ): Promise<RankedListing[]> {
-  return queryRows(
-    database,
-    `SELECT found.*, is_title_match FROM (
-       SELECT * FROM (
-         SELECT id, sequence, $3::tsquery IS NOT NULL AND search_vector @@ $3 AS is_title_match
-         FROM listings
-         WHERE ($2::tsquery IS NULL OR search_vector @@ $2)
-           AND ($4::text IS NULL OR category = $4) AND ($5::text IS NULL OR type = $5)
-           AND ($6::numeric IS NULL OR price >= $6) AND ($7::numeric IS NULL OR price <= $7)
-           AND ($8::uuid IS NULL OR business_id = $8)
-       ) ranked
-       WHERE $10::boolean IS NULL OR is_title_match < $10 OR is_title_match = $10 AND sequence < $11
-       ORDER BY is_title_match DESC, sequence DESC OFFSET 0
-     ) match,
-     LATERAL (${buildListingSelect("visible_listings($1)")} WHERE listing.id = match.id OFFSET 0) found
-     ORDER BY is_title_match DESC, match.sequence DESC LIMIT $9`,
-    [
-      viewerId,
-      filter.queries?.anywhere,
-      filter.queries?.inTitle,
-      filter.category,
-      filter.type,
-      filter.minPrice,
-      filter.maxPrice,
-      filter.sellerId,
-      rowLimit,
-      ...(afterKey ?? [null, null])
-    ]
-  );
+  const { category, type, minPrice, maxPrice, sellerId } = filter;
+  const [isTitleMatch, sequence] = afterKey ?? [];
+  const values = [viewerId, category, type, minPrice, maxPrice, sellerId, rowLimit, sequence];
+  return queries
+    ? queryRows(database, SELECT_MATCHES, [
+        ...values,
+        isTitleMatch,
+        queries.anywhere,
+        queries.inTitle
+      ])
+    : queryRows(database, SELECT_NEWEST, values);
 }

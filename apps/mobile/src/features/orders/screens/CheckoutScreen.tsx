@@ -139,10 +139,10 @@ function CheckoutForm({ sellerId, members, firstPreview }: CheckoutFormProps): R
           </Card>
         </Section>
       )}
-      <FulfilmentSection form={form} preview={preview} />
       {member && isLinked && query.data && !query.isPlaceholderData && (
         <MatchSection form={form} preview={preview} member={member} />
       )}
+      <FulfilmentSection form={form} preview={preview} />
       <Section title={t("orders.items")}>
         <CartLines lines={lines} preview={preview} />
       </Section>

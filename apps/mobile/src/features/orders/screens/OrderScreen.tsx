@@ -134,6 +134,7 @@ function OrderView({ order, onRefresh }: OrderProps & { onRefresh(): unknown }):
   const { steps, menuActions, isPending } = useOrderSteps(order, setSheetName);
   const [primaryStep, ...otherSteps] = steps;
   const { conversationId, rating } = order;
+  const isUnderWay = order.status === "shipped";
   const title = getOrderTitle(order);
   return (
     <Screen
@@ -162,9 +163,10 @@ function OrderView({ order, onRefresh }: OrderProps & { onRefresh(): unknown }):
       <ScrollContent onRefresh={onRefresh}>
         <OrderNotices order={order} />
         <SummaryCard order={order} />
+        {isUnderWay && <OrderTimeline order={order} />}
         <TradeLines record={order} />
         <DocumentsSection order={order} />
-        <OrderTimeline order={order} />
+        {!isUnderWay && <OrderTimeline order={order} />}
         {rating && (
           <Section title={t("orders.rating.section")}>
             <Card>
