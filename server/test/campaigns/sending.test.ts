@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import {
   deliverNextBatch,
@@ -19,6 +18,7 @@ import {
   postSend,
   setOptedOut
 } from "../support/crm";
+import { createTestListing } from "../support/marketplace";
 import { blockUser } from "../support/social";
 import { connectSocket } from "../support/sockets";
 import { describeResponse } from "../support/team";
@@ -141,8 +141,16 @@ describe("sending", () => {
     );
   });
 
-  it("refuses a listing that is not the business's", async () => {
-    const response = await postCampaign(await createTestBusiness(), { listingId: randomUUID() });
+  it("refuses a hidden listing", async () => {
+    const business = await createTestBusiness();
+    const { id } = await createTestListing(business, { visibility: "hidden" });
+    const response = await postCampaign(business, { listingId: id });
+    expect(describeResponse(response)).toBe("422 CAMPAIGN_LISTING_UNAVAILABLE");
+  });
+
+  it("refuses another business's listing", async () => {
+    const { id } = await createTestListing(await createTestBusiness());
+    const response = await postCampaign(await createTestBusiness(), { listingId: id });
     expect(describeResponse(response)).toBe("422 CAMPAIGN_LISTING_UNAVAILABLE");
   });
 
