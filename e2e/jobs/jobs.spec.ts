@@ -95,11 +95,11 @@ test("a person goes from application to payslip", async ({ page, browser }) => {
   await findText(page, "Corner Shop hired you for Baker").click();
   await findButton(page, "View invitation").click();
   await findButton(page, /^(Accept|Join)/).click();
-  await expect(findButton(page, "Payslips")).toBeVisible();
+  await expect(findButton(page, "My payslips")).toBeVisible();
 
   const [{ membershipId }] = await applicant.request("GET", "/me/memberships");
   await finalisePayrollForOneDay(business, membershipId);
-  await findButton(page, "Payslips").click();
+  await findButton(page, "My payslips").click();
   expect(await downloadFile(page, /£120.00/)).toMatch(/^%PDF/);
   await expectCleanLedger(business);
 });

@@ -22,7 +22,7 @@ const RECRUITER_ROWS = [
   ["edit-vacancy", "EditVacancy", "/recruitment", ASSISTANT, "Edit vacancy"],
   ["applicants", "Applicants", "/recruitment/applicants"],
   ["applicant", "Applicant", "/recruitment/applicants", PRIYA],
-  ["hire", "Hire", "/recruitment/applicants", PRIYA, "Move to…", "Hire"],
+  ["hire", "Hire", "/recruitment/applicants", /Callum Reid/, "Move to…", "Hire"],
   ["candidates", "CandidateSearch", "/recruitment/candidates"],
   ["candidate", "Candidate", "/recruitment/candidates", PRIYA]
 ];

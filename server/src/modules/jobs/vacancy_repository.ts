@@ -50,20 +50,25 @@ export function selectVacancy(
   );
 }
 
-export function selectOpenVacancies(
+export async function selectOpenVacancies(
   database: Database,
   viewerId: string,
   query: VacancySearchQuery,
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<VacancyRecord[]> {
-  // The array of business ids lets the planner combine two indexes, which a joined name prevents.
+  const pattern = query.search ? toContainsPattern(query.search) : null;
+  // With the ids as a parameter, the planner can estimate a rare search and use the trigram index.
+  const namedBusinesses = pattern
+    ? await queryRows<{ id: string }>(database, "SELECT id FROM businesses WHERE name ILIKE $1", [
+        pattern
+      ])
+    : [];
   return queryRows(
     database,
     `SELECT ${VACANCY_COLUMNS} FROM ${VACANCY_SOURCE}
      WHERE vacancy.status = 'open' AND 'recruitment' = ANY(business.active_modules)
-       AND ($5::text IS NULL OR vacancy.search_text ILIKE $5
-         OR vacancy.business_id = ANY(ARRAY(SELECT id FROM businesses WHERE name ILIKE $5)))
+       AND ($5::text IS NULL OR vacancy.search_text ILIKE $5 OR vacancy.business_id = ANY($12))
        AND ($6::text IS NULL OR vacancy.type = $6)
        AND ($7::text IS NULL OR vacancy.location ILIKE $7)
        AND (NOT $8 OR vacancy.is_remote)
@@ -75,13 +80,14 @@ export function selectOpenVacancies(
       afterKey?.[0],
       afterKey?.[1],
       rowLimit,
-      query.search ? toContainsPattern(query.search) : null,
+      pattern,
       query.type,
       query.location ? toContainsPattern(query.location) : null,
       query.isRemote,
       query.minPay,
       query.payPeriod,
-      query.employerId
+      query.employerId,
+      namedBusinesses.map(business => business.id)
     ]
   );
 }

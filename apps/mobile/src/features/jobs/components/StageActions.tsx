@@ -41,15 +41,19 @@ export function StageActions({
     else showAlert(t("jobs.hire.deniedTitle"), t("jobs.hire.deniedMessage"));
   }
 
+  async function confirmStage(targetStage: RecruiterStage): Promise<boolean> {
+    if (targetStage !== "hired" && targetStage !== "rejected") return true;
+    return requestConfirmation({
+      title: t(`jobs.applicants.${targetStage}Title`, { name: applicant.name }),
+      message: t(`jobs.applicants.${targetStage}Message`),
+      confirmLabel: t(`jobs.actions.${targetStage}`),
+      isDestructive: targetStage === "rejected"
+    });
+  }
+
   async function moveToStage(targetStage: RecruiterStage): Promise<void> {
     if (targetStage === "hired" && !membership) return startHire();
-    const rejection = {
-      title: t("jobs.applicants.rejectTitle", { name: applicant.name }),
-      message: t("jobs.applicants.rejectMessage"),
-      confirmLabel: t("jobs.actions.rejected"),
-      isDestructive: true
-    };
-    if (targetStage === "rejected" && !(await requestConfirmation(rejection))) return;
+    if (!(await confirmStage(targetStage))) return;
     changeStage.mutate(targetStage, { onError: showErrorToast });
   }
 

@@ -54,7 +54,6 @@ export function SaveVacancyButton({ vacancy }: { vacancy: Vacancy }): ReactEleme
   return (
     <IconButton
       icon={isSaved ? "bookmark" : "bookmark-outline"}
-      tone={isSaved ? "green" : undefined}
       label={t(isSaved ? "jobs.saved.remove" : "jobs.saved.add", { title: vacancy.title })}
       requiresConnection
       onPress={() => setSaved.mutate(!isSaved, { onError: showErrorToast })}

@@ -57,13 +57,13 @@ function ApplicationDetails({ application }: { application: Application }): Reac
             { businessName }
           )}
         </Text>
-        {membership?.status === "invited" && (
+        {stage === "hired" && membership?.status === "invited" && (
           <Button
             label={t("jobs.applications.viewInvitation")}
             onPress={() => navigation.navigate("Invitation", { invitationId: membership.id })}
           />
         )}
-        {!membership && (
+        {stage !== "hired" && membership?.status !== "active" && (
           <Row>
             <MessageButton target={{ businessId }} />
           </Row>
