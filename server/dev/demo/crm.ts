@@ -19,6 +19,7 @@ import { markMessages } from "../../src/modules/chat/conversation_service";
 import { findOrCreateConversation } from "../../src/modules/chat/participant_service";
 import { sendMessage } from "../../src/modules/chat/sending_service";
 import { listAllContacts } from "../../src/modules/contacts/contact_bulk_service";
+import { listContacts } from "../../src/modules/contacts/contact_service";
 import { addActivity } from "../../src/modules/crm/activity_service";
 import { addLead, moveLead } from "../../src/modules/crm/lead_service";
 import type { DemoData } from "./demo_data";
@@ -139,9 +140,11 @@ async function deliverCampaign(
 
 async function createCampaigns(
   context: ServerContext,
-  { grocery: { owner }, people }: DemoData
+  { grocery: { owner } }: DemoData
 ): Promise<void> {
-  const { userId } = people.jobSeeker;
+  const query = { search: "Lena Vogel", status: "active", limit: 1 } as const;
+  const userId = (await listContacts(context, owner, query)).items[0]?.linkedUserId;
+  if (!userId) throw new Error(`no demo follower has the name ${query.search}`);
   const postId = await deliverCampaign(createPastContext(context, 8), owner, {
     channel: "post",
     message: "Veg boxes are back. Order by Wednesday, collect on Friday."
