@@ -15,6 +15,7 @@ export function createDevConfig(overrides: Record<string, string | undefined>): 
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: "1000000",
     DOCUMENT_LINK_REQUESTS_PER_IP_PER_MINUTE: "1000000",
     CONNECTOR_TESTS_PER_IP_PER_HOUR: "1000000",
+    PUBLIC_FORM_RESPONSES_PER_IP_PER_HOUR: "1000000",
     ...overrides
   });
 }

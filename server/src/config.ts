@@ -27,6 +27,7 @@ export const configSchema = z
     SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(120),
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: countSchema.default(10),
     DOCUMENT_LINK_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(60),
+    PUBLIC_FORM_RESPONSES_PER_IP_PER_HOUR: countSchema.default(60),
     CONNECTOR_TESTS_PER_IP_PER_HOUR: countSchema.default(30),
     DOCUMENT_EMAILS_PER_BUSINESS_PER_DAY: countSchema.default(200)
   })

@@ -52,3 +52,5 @@ export * from "./inputs/integrations";
 export * from "./integrations_rules";
 export * from "./inputs/sourcing";
 export * from "./sourcing_rules";
+export * from "./inputs/website";
+export * from "./website_rules";

@@ -70,6 +70,7 @@ export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> =
   "crm.manage": "contacts.view",
   "campaigns.manage": "contacts.view",
   "marketplace.sell": "products.view",
+  "website.manage": "products.view",
   "sales.manage": "sales.view",
   "purchases.manage": "purchases.view"
 };

@@ -1,4 +1,3 @@
-import { MAX_JSON_BODY_BYTES } from "@tradehall/shared";
 import type { ErrorRequestHandler } from "express";
 import { ApiError } from "./api_error";
 
@@ -8,7 +7,10 @@ function toApiError(error: unknown): ApiError | null {
   if (!(error instanceof Error && "status" in error && typeof error.status === "number"))
     return null;
   if (error.status === 413) {
-    return new ApiError("BODY_TOO_LARGE", `request body exceeds ${MAX_JSON_BODY_BYTES} bytes`);
+    return new ApiError(
+      "BODY_TOO_LARGE",
+      `request body exceeds ${"limit" in error ? `${error.limit} bytes` : "its limit"}`
+    );
   }
   return error.status < 500 ? new ApiError("MALFORMED_REQUEST", error.message) : null;
 }

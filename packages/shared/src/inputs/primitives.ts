@@ -12,6 +12,8 @@ export type ValidationRule =
   | "belowAmount"
   | "otherAccount"
   | "printable"
+  | "required"
+  | "slug"
   | "currency"
   | "timeZone";
 

@@ -1,1 +1,1 @@
-export const FORMS_NOTIFICATION_KINDS = [] as const;
+export const FORMS_NOTIFICATION_KINDS = ["formAnswered"] as const;

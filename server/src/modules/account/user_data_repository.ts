@@ -7,7 +7,6 @@ import { JOBS_DATA_RULES } from "./jobs_data_repository";
 import { CRM_DATA_RULES } from "./crm_data_repository";
 import { MARKETPLACE_DATA_RULES } from "./marketplace_data_repository";
 import { PROJECTS_DATA_RULES } from "./projects_data_repository";
-import { FORMS_DATA_RULES } from "./forms_data_repository";
 import { INTEGRATIONS_DATA_RULES } from "./integrations_data_repository";
 import { SOURCING_DATA_RULES } from "./sourcing_data_repository";
 
@@ -21,7 +20,6 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...CRM_DATA_RULES,
   ...MARKETPLACE_DATA_RULES,
   ...PROJECTS_DATA_RULES,
-  ...FORMS_DATA_RULES,
   ...INTEGRATIONS_DATA_RULES,
   ...SOURCING_DATA_RULES,
   {

@@ -4,7 +4,15 @@ export const mediaVariantSchema = z.enum(["original", "thumbnail"]);
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;
 
 export type AttachmentKind =
-  "avatar" | "businessLogo" | "product" | "expense" | "post" | "message" | "conversation" | "cv";
+  | "avatar"
+  | "businessLogo"
+  | "product"
+  | "expense"
+  | "post"
+  | "message"
+  | "conversation"
+  | "cv"
+  | "sitePage";
 
 /** What a file is attached to decides who may read it. */
 export interface Attachment {

@@ -30,3 +30,4 @@ export * from "./TextField";
 export * from "./Touchable";
 export * from "./useRefreshControl";
 export * from "./useBackButton";
+export * from "./ReorderableCard";

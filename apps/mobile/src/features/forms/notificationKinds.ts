@@ -1,3 +1,10 @@
 import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
 
-export const FORMS_NOTIFICATIONS = {} satisfies NotificationKindTable;
+export const FORMS_NOTIFICATIONS = {
+  formAnswered: {
+    icon: "form-select",
+    tone: "violet",
+    requiresMembership: true,
+    openSubject: (navigation, responseId) => navigation.navigate("FormResponse", { responseId })
+  }
+} satisfies NotificationKindTable;

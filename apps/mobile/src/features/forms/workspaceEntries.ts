@@ -1,7 +1,12 @@
-import type { AttentionItem, Tool } from "../business/workspaceEntries";
+import type { Tool } from "../business/workspaceEntries";
 
-export const FORMS_TOOLS: Tool[] = [];
-
-export function useFormsAttentionItems(): AttentionItem[] {
-  return [];
-}
+export const FORMS_TOOLS: Tool[] = [
+  {
+    labelKey: "forms.title",
+    icon: "form-select",
+    tone: "violet",
+    route: "FormList",
+    permission: null,
+    module: "forms"
+  }
+];

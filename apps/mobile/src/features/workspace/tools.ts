@@ -14,6 +14,7 @@ import { FORMS_TOOLS } from "../forms/workspaceEntries";
 import { CALENDAR_TOOLS } from "../calendar/workspaceEntries";
 import { INTEGRATIONS_TOOLS } from "../integrations/workspaceEntries";
 import { SOURCING_TOOLS } from "../sourcing/workspaceEntries";
+import { WEBSITE_TOOLS } from "../website/workspaceEntries";
 
 export const TOOLS: Tool[] = [
   ...POS_TOOLS,
@@ -27,6 +28,7 @@ export const TOOLS: Tool[] = [
   ...MARKETPLACE_TOOLS,
   ...PROJECTS_TOOLS,
   ...FORMS_TOOLS,
+  ...WEBSITE_TOOLS,
   ...CALENDAR_TOOLS,
   ...INTEGRATIONS_TOOLS,
   ...SOURCING_TOOLS,

@@ -9,7 +9,6 @@ import { useJobsAttentionItems } from "../../jobs/workspaceEntries";
 import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
-import { useFormsAttentionItems } from "../../forms/workspaceEntries";
 import { useSourcingAttentionItems } from "../../sourcing/workspaceEntries";
 
 export function AttentionList(): ReactElement | null {
@@ -22,7 +21,6 @@ export function AttentionList(): ReactElement | null {
     ...useCrmAttentionItems(),
     ...useMarketplaceAttentionItems(),
     ...useProjectsAttentionItems(),
-    ...useFormsAttentionItems(),
     ...useSourcingAttentionItems(),
     ...useProductAttentionItems()
   ].filter(item => item.count > 0);
