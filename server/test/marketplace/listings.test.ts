@@ -110,6 +110,23 @@ describe("a listing", () => {
   });
 });
 
+it("pages through title matches, newest first, before a newer description match", async () => {
+  const { seller, buyer } = await createMarket();
+  for (const title of ["Quince 1", "Quince 2", "Quince 3"])
+    await createTestListing(seller, { title });
+  await createTestListing(seller, { title: "Jam", description: "Of quince" });
+  const query = { search: "quince", limit: 2 };
+  const first = (await buyer.client.get("/listings").query(query)).body;
+  const second = (await buyer.client.get("/listings").query({ ...query, cursor: first.nextCursor }))
+    .body;
+  expect([...first.items, ...second.items].map(item => item.title)).toEqual([
+    "Quince 3",
+    "Quince 2",
+    "Quince 1",
+    "Jam"
+  ]);
+});
+
 describe("a listing's photo", () => {
   it("has an address that needs no token while the listing is public", async () => {
     const { listing } = await createPhotoListing();

@@ -59,20 +59,31 @@ const SELECT_NEWEST = `
     ORDER BY listing.sequence DESC LIMIT $7) page
   ORDER BY sequence DESC`;
 
-// Matches are sorted as narrow rows. OFFSET 0 keeps the joins outside that sort, so that they run
-// only until the page is full.
-const SELECT_MATCHES = `
-  SELECT found.*, is_title_match FROM (
-    SELECT id, sequence, search_vector @@ $11::tsquery AS is_title_match FROM listings listing
-    WHERE search_vector @@ $10::tsquery AND ${FILTER_CONDITION}
-      AND ($8::integer IS NULL OR (search_vector @@ $11::tsquery, sequence) < ($9::boolean, $8))
-    ORDER BY is_title_match DESC, sequence DESC OFFSET 0
-  ) match,
-  LATERAL (${buildListingSelect("visible_listings($1)")} WHERE listing.id = match.id OFFSET 0) found
-  ORDER BY is_title_match DESC, match.sequence DESC LIMIT $7`;
+/**
+ * $10 is the query that rows of `source` must match, and $11 the query for titles. Matches are
+ * sorted as narrow rows. OFFSET 0 keeps the joins outside that sort, so that they run only until
+ * the page is full.
+ */
+function buildMatchSelect(source: string): string {
+  return `
+    SELECT found.*, is_title_match FROM (
+      SELECT id, sequence, search_vector @@ $11::tsquery AS is_title_match FROM ${source} listing
+      WHERE search_vector @@ $10::tsquery AND ${FILTER_CONDITION}
+        AND ($8::integer IS NULL OR (search_vector @@ $11::tsquery, sequence) < ($9::boolean, $8))
+      ORDER BY is_title_match DESC, sequence DESC OFFSET 0
+    ) match,
+    LATERAL (${buildListingSelect("visible_listings($1)")} WHERE listing.id = match.id OFFSET 0) found
+    ORDER BY is_title_match DESC, match.sequence DESC LIMIT $7`;
+}
+
+const RECENT_LISTING_COUNT = 3000;
+const SELECT_ALL_MATCHES = buildMatchSelect("listings");
+const SELECT_RECENT_MATCHES = buildMatchSelect(`(
+  SELECT * FROM listings WHERE $8::integer IS NULL OR sequence < $8
+  ORDER BY sequence DESC LIMIT ${RECENT_LISTING_COUNT})`);
 
 /** Title matches come first, then the newest. */
-export function selectMatchingListings(
+export async function selectMatchingListings(
   database: Database,
   viewerId: string,
   { queries, ...filter }: ListingFilter & { queries: TextQueries | null },
@@ -82,12 +93,13 @@ export function selectMatchingListings(
   const { category, type, minPrice, maxPrice, sellerId } = filter;
   const [isTitleMatch, sequence] = afterKey ?? [];
   const values = [viewerId, category, type, minPrice, maxPrice, sellerId, rowLimit, sequence];
-  return queries
-    ? queryRows(database, SELECT_MATCHES, [
-        ...values,
-        isTitleMatch,
-        queries.anywhere,
-        queries.inTitle
-      ])
-    : queryRows(database, SELECT_NEWEST, values);
+  if (!queries) return queryRows(database, SELECT_NEWEST, values);
+
+  const selectMatches = (statement: string, query: string): Promise<RankedListing[]> =>
+    queryRows(database, statement, [...values, isTitleMatch, query, queries.inTitle]);
+  // A common word fills the page from the newest titles, and no older match could rank above them.
+  const recentRows = await selectMatches(SELECT_RECENT_MATCHES, queries.inTitle);
+  return recentRows.length === rowLimit
+    ? recentRows
+    : selectMatches(SELECT_ALL_MATCHES, queries.anywhere);
 }
