@@ -9,6 +9,7 @@ import type { AttachedMedia, AttachmentKind, MediaRecord } from "../uploads/medi
 import { getMediaRecord } from "../uploads/media_service";
 import { selectExpenseScope, selectProductBusinessId } from "./download_repository";
 import { canReadCv } from "../jobs/cv_access";
+import { canReadAgreementFile } from "../agreements/agreement_file_access";
 import { canReadSitePicture } from "../website/site_picture_access";
 
 type ReadCheck = (context: ServerContext, userId: string, media: AttachedMedia) => Promise<boolean>;
@@ -46,6 +47,7 @@ const READ_CHECKS: Record<AttachmentKind, ReadCheck> = {
   product: canReadProduct,
   expense: canReadExpense,
   cv: canReadCv,
+  agreement: canReadAgreementFile,
   sitePage: canReadSitePicture,
   post: canReadPostFile,
   message: canReadChatFile,

@@ -12,7 +12,8 @@ export type AttachmentKind =
   | "message"
   | "conversation"
   | "cv"
-  | "sitePage";
+  | "sitePage"
+  | "agreement";
 
 /** What a file is attached to decides who may read it. */
 export interface Attachment {

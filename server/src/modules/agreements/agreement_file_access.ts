@@ -1,0 +1,3 @@
+export async function canReadAgreementFile(): Promise<boolean> {
+  return false;
+}
