@@ -54,3 +54,4 @@ export * from "./inputs/sourcing";
 export * from "./sourcing_rules";
 export * from "./inputs/website";
 export * from "./website_rules";
+export * from "./inputs/agreements";

@@ -24,6 +24,7 @@ import { createDemoCalendar } from "./calendar";
 import { createDemoIntegrations } from "./integrations";
 import { createDemoSourcing } from "./sourcing";
 import { createDemoWebsite } from "./website";
+import { createDemoAgreements } from "./agreements";
 
 /** Fills a database that has no users, through the services that the routes call. */
 export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
@@ -55,6 +56,7 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoCrm(context, demo);
   await createDemoMarketplace(context, demo);
   await createDemoProjects(context, demo);
+  await createDemoAgreements(context, demo);
   await createDemoForms(context, demo);
   await createDemoWebsite(context, demo);
   await createDemoCalendar(context, demo);

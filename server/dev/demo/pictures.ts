@@ -1,11 +1,7 @@
-import { randomUUID } from "node:crypto";
-import { rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import sharp from "sharp";
 import type { ServerContext } from "../../src/context";
 import type { Media } from "../../src/modules/uploads/media_schemas";
-import { createMedia } from "../../src/modules/uploads/media_service";
+import { uploadContent } from "./files";
 
 const PORTRAIT_STYLES = [
   { background: "#FFD9A8", skin: "#8D5A3B", hair: "#221510", shirt: "#007A64", hairRadius: 31 },
@@ -40,11 +36,10 @@ export async function uploadPicture(
   ownerId: string,
   svg: string
 ): Promise<Media> {
-  const filePath = path.join(tmpdir(), `${randomUUID()}.png`);
-  await sharp(Buffer.from(svg)).toFile(filePath);
-  try {
-    return await createMedia(context, ownerId, { path: filePath, name: "picture.png" });
-  } finally {
-    await rm(filePath);
-  }
+  return uploadContent(
+    context,
+    ownerId,
+    "picture.png",
+    await sharp(Buffer.from(svg)).png().toBuffer()
+  );
 }

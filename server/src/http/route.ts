@@ -54,7 +54,7 @@ export interface RouteContract {
   isUpload?: boolean;
   /** The media type of a response that the handler writes itself. */
   downloadType?: string;
-  /** The handler uses `caller` on a member route. An API key has no device, so it is refused. */
+  /** Refuses API keys on a member route, and gives the handler its `caller`. */
   requiresDevice?: boolean;
   /** An additional limit by IP address for this route. */
   getRateLimit?: (config: Config) => RateLimit;

@@ -22,6 +22,7 @@ import { FORMS_ERRORS } from "./forms";
 import { CALENDAR_ERRORS } from "./calendar";
 import { INTEGRATIONS_ERRORS } from "./integrations";
 import { SOURCING_ERRORS } from "./sourcing";
+import { AGREEMENT_ERRORS } from "./agreements";
 
 /** Every error code of the API, with its HTTP status. The app translates each code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
@@ -46,6 +47,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...CALENDAR_ERRORS,
   ...INTEGRATIONS_ERRORS,
   ...SOURCING_ERRORS,
+  ...AGREEMENT_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,
   ...PRODUCT_ERRORS

@@ -9,6 +9,7 @@ import { PROJECTS_NOTIFICATION_KINDS } from "./projects";
 import { FORMS_NOTIFICATION_KINDS } from "./forms";
 import { CALENDAR_NOTIFICATION_KINDS } from "./calendar";
 import { SOURCING_NOTIFICATION_KINDS } from "./sourcing";
+import { AGREEMENTS_NOTIFICATION_KINDS } from "./agreements";
 
 export const NOTIFICATION_KINDS = [
   "invitationReceived",
@@ -31,6 +32,7 @@ export const NOTIFICATION_KINDS = [
   ...PROJECTS_NOTIFICATION_KINDS,
   ...FORMS_NOTIFICATION_KINDS,
   ...CALENDAR_NOTIFICATION_KINDS,
-  ...SOURCING_NOTIFICATION_KINDS
+  ...SOURCING_NOTIFICATION_KINDS,
+  ...AGREEMENTS_NOTIFICATION_KINDS
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

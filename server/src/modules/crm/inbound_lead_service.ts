@@ -7,6 +7,7 @@ import { notifyUsers } from "../notifications/notification_service";
 import { insertActivity } from "./activity_repository";
 import { selectLeadSettings } from "./lead_read_repository";
 import { insertLead, updateOpenLeadOfContact } from "./lead_write_repository";
+import { emitLeadEvent } from "./lead_events";
 
 export interface InboundLead {
   businessId: string;
@@ -38,6 +39,7 @@ export async function openOrAddToLead(
   const leadId = openLeadId ?? randomUUID();
   if (!openLeadId) {
     await insertLead(transaction, businessId, { id: leadId, contactId, title, value, source }, now);
+    await emitLeadEvent(transaction, { businessId, leadId }, "created", now);
     const userIds = isCrmActive
       ? await listPermittedUserIds(transaction, businessId, "crm.manage", null)
       : [];

@@ -46,6 +46,7 @@ import {
   updateLead,
   updateLeadStage
 } from "./lead_write_repository";
+import { emitLeadEvent } from "./lead_events";
 
 export async function getLead(database: Database, member: Member, leadId: string): Promise<Lead> {
   return requireRecord(await selectLead(database, member.business.id, leadId), `leadId ${leadId}`);
@@ -109,7 +110,13 @@ export function addLead(
   return runOperation(context, member, async operation => {
     const { transaction, now } = operation;
     await requireContact(operation, input.contactId);
-    await insertLead(transaction, business.id, { ...input, value, source: "manual" }, now);
+    if (await insertLead(transaction, business.id, { ...input, value, source: "manual" }, now))
+      await emitLeadEvent(
+        transaction,
+        { businessId: business.id, leadId: input.id },
+        "created",
+        now
+      );
     const lead = await selectLead(transaction, business.id, input.id);
     if (!lead) throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another business`);
     return lead;
@@ -148,6 +155,12 @@ async function changeStage(
 ): Promise<void> {
   if (lead.stage === input.stage) return;
   await updateLeadStage(transaction, lead.id, input, now);
+  await emitLeadEvent(
+    transaction,
+    { businessId: member.business.id, leadId: lead.id },
+    "moved",
+    now
+  );
   await insertActivity(transaction, {
     id: randomUUID(),
     businessId: member.business.id,

@@ -6,19 +6,20 @@ import {
   type Transaction
 } from "../../db/query";
 
-/** Does nothing if a lead with `lead.id` exists. */
+/** Returns false, and does nothing, if a lead with `lead.id` exists. */
 export async function insertLead(
   database: Database,
   businessId: string,
   lead: { id: string; contactId: string; title: string; value: string; source: LeadSource },
   now: Date
-): Promise<void> {
-  await executeStatement(
+): Promise<boolean> {
+  const rowCount = await executeStatement(
     database,
     `INSERT INTO leads (business_id, id, contact_id, title, value, source, created_at, updated_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $7) ON CONFLICT DO NOTHING`,
     [businessId, lead.id, lead.contactId, lead.title, lead.value, lead.source, now]
   );
+  return rowCount > 0;
 }
 
 /** Moves the contact's newest open lead to the top of its stage. Returns its id, or null. */

@@ -26,6 +26,7 @@ import { assertCreditNotOverdrawn, savePayment } from "./payment_service";
 import { purchasePosting } from "./purchase_posting";
 import { deleteRecurrence } from "./recurrence_repository";
 import { salesPosting } from "./sales_posting";
+import { emitInvoiceEvent } from "./invoice_events";
 
 const POSTING_BY_SIDE = { sales: salesPosting, purchases: purchasePosting };
 
@@ -93,6 +94,7 @@ export async function issueSavedDraft(
     await applyCreditNote(operation, { ...document, number }, source);
   else if (source) await markAccepted(transaction, source);
   await announceDocumentChange(transaction, member, document);
+  await emitInvoiceEvent(operation, documentId, "issued");
   await recordActivity(transaction, member, {
     kind: "documentIssued",
     subjectId: documentId,
@@ -151,6 +153,7 @@ export function cancelDocument(
     await updateDocumentStatus(transaction, document.id, "cancelled");
     await deleteRecurrence(transaction, document.id);
     await announceDocumentChange(transaction, member, document);
+    await emitInvoiceEvent(operation, document.id, "cancelled");
     await assertCreditNotOverdrawn(transaction, document);
     await recordActivity(transaction, member, {
       kind: "documentCancelled",

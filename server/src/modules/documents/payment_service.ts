@@ -35,6 +35,7 @@ import {
   updatePaymentReversed
 } from "./payment_repository";
 import type { AccountScope, OpenAccount, OpenItem, Payment } from "./payment_schemas";
+import { emitInvoiceEvent } from "./invoice_events";
 
 export async function getOpenAccount(
   context: ServerContext,
@@ -126,12 +127,12 @@ async function resolveAllocations(
 }
 
 /** Updates the settled documents and posts the money. A reversal is dated like its payment. */
-async function postPayment(
-  { transaction, member, now }: Operation,
-  payment: Payment
-): Promise<void> {
+async function postPayment(operation: Operation, payment: Payment): Promise<void> {
+  const { transaction, member, now } = operation;
   await updatePaidAmounts(transaction, payment.id);
   await announcePayment(transaction, member, payment);
+  for (const { itemId } of payment.allocations.filter(allocation => !allocation.isSale))
+    await emitInvoiceEvent(operation, itemId, "paid");
   if (payment.accountKey === null) return;
   const isReversal = payment.reversedAt !== null;
   const debtLine = buildDebtLine(payment, payment.amount);

@@ -19,6 +19,7 @@ h1, h2 { font-weight: 800; line-height: 1.15; letter-spacing: -0.02em; text-wrap
 h2 { font-size: clamp(24px, 4vw, 32px); }
 p { white-space: pre-line; }
 h2 + p.secondary { margin-top: 8px; }
+a { color: var(--link); font-weight: 600; }
 .secondary { color: var(--secondary); }
 :focus-visible { outline: 3px solid var(--link); outline-offset: 2px; }
 .narrow { display: grid; gap: 16px; max-width: 680px; margin: 0 auto; padding: 32px 16px; }

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { promisify } from "node:util";
 import {
   createAnswersSchema,
   formResponseInputSchema,
@@ -7,24 +6,20 @@ import {
   type FormField
 } from "@tradehall/shared";
 import { subHours } from "date-fns";
-import express, { type Request, type Response } from "express";
+import type { Request, Response } from "express";
 import type { z } from "zod";
 import type { Config } from "../../config";
 import type { ServerContext } from "../../context";
 import { parseInput } from "../../http/api_error";
+import { readFormBody } from "../../http/form_body";
 import type { RateLimit } from "../../http/rate_limit";
 import type { FormQuestions, FormRecord } from "./form_schemas";
 import { selectVisitorResponseCount } from "./response_repository";
 import { getVersionFields, recordResponse } from "./response_service";
 
-const MAX_BODY_BYTES = 256 * 1024;
 export const MAX_VISITOR_RESPONSES_PER_DAY = 1000;
 /** Hidden from people. A program that fills it in is thanked and ignored. */
 export const HONEYPOT_FIELD = "homepage";
-
-const parseFormBody = promisify(
-  express.urlencoded({ limit: MAX_BODY_BYTES, parameterLimit: 2000 })
-);
 
 /** A form as a page shows it. */
 export interface FormView extends FormQuestions {
@@ -62,8 +57,7 @@ export async function submitVisitorForm(
   form: FormRecord,
   { request, response }: { request: Request; response: Response }
 ): Promise<FormView> {
-  await parseFormBody(request, response);
-  const body: Record<string, unknown> = request.body ?? {};
+  const body = await readFormBody(request, response);
   const { id, version } = parseInput(formResponseInputSchema, {
     id: body.responseId,
     version: Number(body.version),

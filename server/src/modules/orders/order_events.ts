@@ -10,6 +10,7 @@ import { notifyUsers } from "../notifications/notification_service";
 import { listBuyerUserIds, listSellerUserIds } from "./order_access";
 import type { OrderRecord, StatusChange } from "./order_schemas";
 import { insertOrderEvent } from "./order_write_repository";
+import { emitWebhookEvent } from "../webhooks/delivery_service";
 
 export const tradeChangedEvent = defineServerEvent({
   type: "trade.changed",
@@ -74,6 +75,30 @@ export function assertStatusStep(order: OrderRecord, status: StatusChange["statu
   throw new ApiError("ORDER_STATUS_INVALID", detail);
 }
 
+/** The seller's webhooks get what the seller sees of the order. */
+function toWebhookData(order: OrderRecord, { status }: StatusChange): Record<string, unknown> {
+  const { id, number, buyerName, fulfilmentMethod, address, currency, subtotal, tax, total } =
+    order;
+  const lines = order.lines.map(({ description, qty, unitPrice }) => ({
+    description,
+    qty,
+    unitPrice
+  }));
+  return {
+    id,
+    number,
+    status,
+    buyerName,
+    fulfilmentMethod,
+    address,
+    currency,
+    subtotal,
+    tax,
+    total,
+    lines
+  };
+}
+
 /** Every status of a locked order is recorded here, after the caller has checked the step. */
 export async function recordStatus(
   transaction: Transaction,
@@ -82,6 +107,12 @@ export async function recordStatus(
   change: StatusChange
 ): Promise<void> {
   await insertOrderEvent(transaction, order.id, change, context.clock.getNow());
+  await emitWebhookEvent(transaction, {
+    businessId: order.sellerId,
+    type: `order.${change.status}`,
+    occurredAt: context.clock.getNow(),
+    data: toWebhookData(order, change)
+  });
   const kind = getNotificationKind(order, change);
   await notifyOtherParty(transaction, context, order, change.party, kind);
   if (change.status === "placed" || change.status === "cancelled") {

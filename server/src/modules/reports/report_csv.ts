@@ -1,15 +1,7 @@
 import Big from "big.js";
-import { formatCsv } from "../../http/csv";
+import { formatCsv, formatTerm } from "../../http/csv";
 import { toDecimalHours } from "../payroll/payroll_export_service";
 import type { Period, Report, ReportRow } from "./report_schemas";
-
-/** Turns "costOfGoodsSold" into "Cost of goods sold", and "expense:bankFees" into "Bank fees". */
-function formatTerm(term: string): string {
-  return term
-    .replace(/^\w+:/, "")
-    .replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
-    .replace(/^./, letter => letter.toUpperCase());
-}
 
 function formatLabel({ labelType, label }: ReportRow): string {
   if (labelType === "term") return formatTerm(label);

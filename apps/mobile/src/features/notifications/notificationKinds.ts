@@ -11,6 +11,7 @@ import { PROJECTS_NOTIFICATIONS } from "../projects/notificationKinds";
 import { FORMS_NOTIFICATIONS } from "../forms/notificationKinds";
 import { CALENDAR_NOTIFICATIONS } from "../calendar/notificationKinds";
 import { SOURCING_NOTIFICATIONS } from "../sourcing/notificationKinds";
+import { AGREEMENTS_NOTIFICATIONS } from "../agreements/notificationKinds";
 
 function openWorkspace(navigation: Navigation): void {
   navigation.popTo("Tabs", { screen: "Workspace" });
@@ -36,6 +37,7 @@ export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, Notificatio
   ...FORMS_NOTIFICATIONS,
   ...CALENDAR_NOTIFICATIONS,
   ...SOURCING_NOTIFICATIONS,
+  ...AGREEMENTS_NOTIFICATIONS,
   invitationReceived: {
     icon: "email-open-outline",
     tone: "violet",

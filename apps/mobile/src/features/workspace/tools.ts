@@ -15,6 +15,7 @@ import { CALENDAR_TOOLS } from "../calendar/workspaceEntries";
 import { INTEGRATIONS_TOOLS } from "../integrations/workspaceEntries";
 import { SOURCING_TOOLS } from "../sourcing/workspaceEntries";
 import { WEBSITE_TOOLS } from "../website/workspaceEntries";
+import { AGREEMENT_TOOLS } from "../agreements/workspaceEntries";
 
 export const TOOLS: Tool[] = [
   ...POS_TOOLS,
@@ -27,6 +28,7 @@ export const TOOLS: Tool[] = [
   ...CRM_TOOLS,
   ...MARKETPLACE_TOOLS,
   ...PROJECTS_TOOLS,
+  ...AGREEMENT_TOOLS,
   ...FORMS_TOOLS,
   ...WEBSITE_TOOLS,
   ...CALENDAR_TOOLS,

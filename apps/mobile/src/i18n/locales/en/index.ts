@@ -64,6 +64,7 @@ const errors = {
   ...calendar.errors,
   ...integrations.errors,
   ...sourcing.errors,
+  ...agreements.errors,
   ...media.errors,
   ...pos.errors,
   ...products.errors
@@ -81,7 +82,8 @@ const notificationKinds = {
   ...projects.notificationKinds,
   ...forms.notificationKinds,
   ...calendar.notificationKinds,
-  ...sourcing.notificationKinds
+  ...sourcing.notificationKinds,
+  ...agreements.notificationKinds
 } satisfies Record<NotificationKind, { text: string; label: string }>;
 
 export const en = {
