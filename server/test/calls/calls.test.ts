@@ -123,6 +123,13 @@ describe("the ring timeout", () => {
     });
   });
 
+  it("is also applied by the minutely check, should its job be lost", async () => {
+    const { ada } = await createRingingCall();
+    clock.advanceMinutes(1);
+    await checkLiveCalls(context);
+    expect(await listCalls(ada)).toMatchObject([{ state: "missed" }]);
+  });
+
   it("leaves an answered call running", async () => {
     const { ada } = await createActiveCall();
     await runPendingJobs();

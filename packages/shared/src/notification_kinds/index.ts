@@ -11,28 +11,33 @@ import { CALENDAR_NOTIFICATION_KINDS } from "./calendar";
 import { SOURCING_NOTIFICATION_KINDS } from "./sourcing";
 import { AGREEMENTS_NOTIFICATION_KINDS } from "./agreements";
 
-export const NOTIFICATION_KINDS = [
-  "invitationReceived",
-  "invitationAccepted",
-  "invitationDeclined",
-  "accessChanged",
-  "ownershipReceived",
-  "membershipEnded",
-  "businessClosed",
-  "saleFlagged",
-  "saleHeld",
-  "quotationAccepted",
-  ...SOCIAL_NOTIFICATION_KINDS,
-  ...CHAT_NOTIFICATION_KINDS,
-  ...CALLS_NOTIFICATION_KINDS,
-  ...HR_NOTIFICATION_KINDS,
-  ...JOBS_NOTIFICATION_KINDS,
-  ...CRM_NOTIFICATION_KINDS,
-  ...MARKETPLACE_NOTIFICATION_KINDS,
-  ...PROJECTS_NOTIFICATION_KINDS,
-  ...FORMS_NOTIFICATION_KINDS,
-  ...CALENDAR_NOTIFICATION_KINDS,
-  ...SOURCING_NOTIFICATION_KINDS,
-  ...AGREEMENTS_NOTIFICATION_KINDS
-] as const;
+export const NOTIFICATION_KINDS_BY_GROUP = {
+  network: [...SOCIAL_NOTIFICATION_KINDS, ...CHAT_NOTIFICATION_KINDS, ...CALLS_NOTIFICATION_KINDS],
+  sales: [
+    "saleFlagged",
+    "saleHeld",
+    "quotationAccepted",
+    ...CRM_NOTIFICATION_KINDS,
+    ...FORMS_NOTIFICATION_KINDS
+  ],
+  marketplace: [...MARKETPLACE_NOTIFICATION_KINDS, ...SOURCING_NOTIFICATION_KINDS],
+  team: [
+    "invitationReceived",
+    "invitationAccepted",
+    "invitationDeclined",
+    "accessChanged",
+    "ownershipReceived",
+    "membershipEnded",
+    "businessClosed"
+  ],
+  work: [...HR_NOTIFICATION_KINDS, ...JOBS_NOTIFICATION_KINDS],
+  planning: [
+    ...PROJECTS_NOTIFICATION_KINDS,
+    ...AGREEMENTS_NOTIFICATION_KINDS,
+    ...CALENDAR_NOTIFICATION_KINDS
+  ]
+} as const;
+export type NotificationGroup = keyof typeof NOTIFICATION_KINDS_BY_GROUP;
+
+export const NOTIFICATION_KINDS = Object.values(NOTIFICATION_KINDS_BY_GROUP).flat();
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

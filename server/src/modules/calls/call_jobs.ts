@@ -9,7 +9,12 @@ import { lockCall, publishCall, recordCallChange } from "./call_change_service";
 import { callEndEvent, callHeartbeatEvent } from "./call_events";
 import { incrementMissedHeartbeats, selectLiveCallIds } from "./call_repository";
 import type { CallRecord } from "./call_schemas";
-import { dropAbsentParticipants, listParticipants, stopRinging } from "./call_state";
+import {
+  dropAbsentParticipants,
+  getRingDeadline,
+  listParticipants,
+  stopRinging
+} from "./call_state";
 
 export const RING_TIMEOUT_JOB: JobType<{ callId: string }> = {
   name: "stopRinging",
@@ -50,11 +55,11 @@ export async function checkLiveCalls(context: ServerContext): Promise<void> {
     await runInTransaction(context.pool, async transaction => {
       const previousCall = await lockCall(transaction, callId);
       const allowedUserIds = await listAllowedUserIds(transaction, previousCall);
-      const changedCall = dropAbsentParticipants(
-        previousCall,
-        allowedUserIds,
-        context.clock.getNow()
-      );
+      const now = context.clock.getNow();
+      // The runner keeps a ring timeout locked for four hours if its process was killed.
+      const currentCall =
+        now >= getRingDeadline(previousCall) ? stopRinging(previousCall, now) : previousCall;
+      const changedCall = dropAbsentParticipants(currentCall, allowedUserIds, now);
       const call = await recordCallChange(
         transaction,
         context,

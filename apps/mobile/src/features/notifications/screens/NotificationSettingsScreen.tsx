@@ -1,4 +1,8 @@
-import { NOTIFICATION_KINDS, type NotificationKind } from "@tradehall/shared";
+import {
+  NOTIFICATION_KINDS_BY_GROUP,
+  type NotificationGroup,
+  type NotificationKind
+} from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -9,11 +13,14 @@ import {
   ScrollContent,
   Section,
   SwitchRow,
+  Text,
   useFeedback
 } from "../../../components/ui";
 import { useIsOnline } from "../../../services/appRuntime";
 import { NOTIFICATION_KIND_DEFINITIONS } from "../notificationKinds";
 import { useNotificationSettingsQuery, useSetKindMuted } from "../queries";
+
+const GROUPS = Object.keys(NOTIFICATION_KINDS_BY_GROUP) as NotificationGroup[];
 
 function KindSwitch({ kind, isMuted }: { kind: NotificationKind; isMuted: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -39,13 +46,16 @@ export function NotificationSettingsScreen(): ReactElement {
       <QueryContent query={useNotificationSettingsQuery()}>
         {({ mutedKinds }) => (
           <ScrollContent>
-            <Section title={t("notifications.settingsSection")}>
-              <Card>
-                {NOTIFICATION_KINDS.map(kind => (
-                  <KindSwitch key={kind} kind={kind} isMuted={mutedKinds.includes(kind)} />
-                ))}
-              </Card>
-            </Section>
+            <Text color="textSecondary">{t("notifications.settingsIntroduction")}</Text>
+            {GROUPS.map(group => (
+              <Section key={group} title={t(`notifications.groups.${group}`)}>
+                <Card>
+                  {NOTIFICATION_KINDS_BY_GROUP[group].map(kind => (
+                    <KindSwitch key={kind} kind={kind} isMuted={mutedKinds.includes(kind)} />
+                  ))}
+                </Card>
+              </Section>
+            ))}
           </ScrollContent>
         )}
       </QueryContent>
