@@ -1,3 +1,5 @@
+import { BUSINESS_PATH } from "../support/fixtures";
+
 export function buildProjectsDefaultHandlers() {
-  return {};
+  return { [`GET ${BUSINESS_PATH}/due-task-count`]: { count: 0 } };
 }

@@ -1,1 +1,1 @@
-export const PROJECTS_NOTIFICATION_KINDS = [] as const;
+export const PROJECTS_NOTIFICATION_KINDS = ["taskAssigned", "taskCommented", "taskDue"] as const;

@@ -12,6 +12,7 @@ import { toBusinessDate, toInstant } from "../businesses/business_time";
 import { listMeetingsEndingAfter } from "../calls/meeting_service";
 import { listMemberSchedule } from "../hr/rota_service";
 import { assertDateRange } from "../hr/work_time";
+import { listDueTasks } from "../projects/task_service";
 import type { CalendarItem, CalendarQuery } from "./calendar_schemas";
 import { selectEvents } from "./event_repository";
 import { generateOccurrences } from "./occurrences";
@@ -103,8 +104,20 @@ const listMeetingItems: ItemSource = async (context, { business, userId }, query
   }));
 };
 
+const listTaskItems: ItemSource = async ({ pool }, member, query) => {
+  const tasks = await listDueTasks(pool, member, query);
+  return tasks.map(({ id, title, projectName, dueDate }) => ({
+    id,
+    kind: "task",
+    subjectId: id,
+    title,
+    detail: projectName,
+    ...toAllDaySpan({ startDate: dueDate, endDate: dueDate })
+  }));
+};
+
 /** A source may return items outside the range. */
-const ITEM_SOURCES = [listEventItems, listWorkItems, listMeetingItems];
+const ITEM_SOURCES = [listEventItems, listWorkItems, listMeetingItems, listTaskItems];
 
 function getSortKey({ startDate, startsAt, id }: CalendarItem): string {
   return `${startDate} ${startsAt ?? ""} ${id}`;

@@ -10,6 +10,7 @@ import { getMediaRecord } from "../uploads/media_service";
 import { selectExpenseScope, selectProductBusinessId } from "./download_repository";
 import { canReadCv } from "../jobs/cv_access";
 import { canReadAgreementFile } from "../agreements/agreement_file_access";
+import { canReadLibraryFile, canReadTaskFile } from "../projects/project_file_access";
 import { canReadSitePicture } from "../website/site_picture_access";
 
 type ReadCheck = (context: ServerContext, userId: string, media: AttachedMedia) => Promise<boolean>;
@@ -47,6 +48,8 @@ const READ_CHECKS: Record<AttachmentKind, ReadCheck> = {
   product: canReadProduct,
   expense: canReadExpense,
   cv: canReadCv,
+  task: canReadTaskFile,
+  libraryFile: canReadLibraryFile,
   agreement: canReadAgreementFile,
   sitePage: canReadSitePicture,
   post: canReadPostFile,

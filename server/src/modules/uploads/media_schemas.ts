@@ -12,6 +12,8 @@ export type AttachmentKind =
   | "message"
   | "conversation"
   | "cv"
+  | "task"
+  | "libraryFile"
   | "sitePage"
   | "agreement";
 

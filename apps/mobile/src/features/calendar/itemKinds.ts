@@ -32,5 +32,10 @@ export const ITEM_KINDS: Record<CalendarItemKind, ItemKind> = {
     tone: "violet",
     openItem: (navigation, item) =>
       navigation.navigate("Conversation", { conversationId: item.subjectId })
+  },
+  task: {
+    icon: "checkbox-marked-circle-outline",
+    tone: "blue",
+    openItem: (navigation, item) => navigation.navigate("Task", { taskId: item.subjectId })
   }
 };

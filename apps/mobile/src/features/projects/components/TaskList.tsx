@@ -1,0 +1,80 @@
+import { TASK_STATUSES } from "@tradehall/shared";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Chips,
+  IconTile,
+  ListRow,
+  NoResultsState,
+  PagedList,
+  SearchField
+} from "../../../components/ui";
+import { useStackNavigation } from "../../../navigation/hooks";
+import { useDebouncedValue } from "../../../services/useDebouncedValue";
+import { joinDetails } from "../../documents/documentDisplay";
+import { DueBadge } from "./DueBadge";
+import { TASK_STATUS_STYLES } from "../projectDisplay";
+import { useTasksQuery } from "../taskQueries";
+
+const STATUS_FILTERS = ["open", ...TASK_STATUSES] as const;
+
+/** Lists a project's tasks, or the member's own without `projectId`. */
+export function TaskList({
+  projectId,
+  emptyState
+}: {
+  projectId?: string;
+  emptyState: ReactElement;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>("open");
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim());
+  const query = useTasksQuery({ projectId, status }, search);
+
+  function clearFilters(): void {
+    setSearchText("");
+    setStatus("open");
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={t("projects.tasks.search")}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <Chips
+        value={status}
+        onChange={setStatus}
+        options={STATUS_FILTERS.map(value => ({
+          value,
+          label: t(`projects.tasks.statuses.${value}`)
+        }))}
+      />
+      <PagedList
+        query={query}
+        renderItem={task => (
+          <ListRow
+            title={task.title}
+            subtitle={joinDetails([
+              t(`projects.tasks.statuses.${task.status}`),
+              projectId ? (task.assigneeName ?? t("projects.tasks.unassigned")) : task.projectName
+            ])}
+            leading={<IconTile {...TASK_STATUS_STYLES[task.status]} />}
+            trailing={<DueBadge task={task} />}
+            onPress={() => navigation.navigate("Task", { taskId: task.id })}
+          />
+        )}
+        emptyState={
+          search || status !== "open" ? (
+            <NoResultsState search={search} onClear={clearFilters} />
+          ) : (
+            emptyState
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { TaskStatus } from "@tradehall/shared";
+import { useTranslation } from "react-i18next";
+import type { IconName } from "../../components/ui";
+import { useAppRuntime } from "../../services/appRuntime";
+import type { Tone } from "../../styles/theme";
+import { useWorkspace } from "../business/workspace";
+import type { ProjectSummary } from "./queries";
+
+export const TASK_STATUS_STYLES: Record<TaskStatus, { icon: IconName; tone: Tone }> = {
+  todo: { icon: "circle-outline", tone: "amber" },
+  doing: { icon: "progress-clock", tone: "blue" },
+  done: { icon: "check-circle-outline", tone: "green" }
+};
+
+export const LINK_ICON_STYLES = {
+  invoice: { icon: "file-document-outline", tone: "green" },
+  expense: { icon: "wallet-outline", tone: "blue" }
+} as const;
+
+export function countTasks({ taskCounts }: ProjectSummary): number {
+  return taskCounts.todo + taskCounts.doing + taskCounts.done;
+}
+
+export function useToday(): string {
+  return useWorkspace().toCalendarDay(useAppRuntime().clock.getNow());
+}
+
+export function useHoursFormatter(): (hours: string) => string {
+  const { t } = useTranslation();
+  const { formatNumber } = useWorkspace();
+  return hours => t("projects.time.hoursValue", { hours: formatNumber(hours) });
+}

@@ -1,0 +1,69 @@
+import type { LibraryFileInput } from "@tradehall/shared";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  toContainsPattern,
+  type Database,
+  type Transaction
+} from "../../db/query";
+import type { TimeKey } from "../pos/time_key";
+import type { LibraryFileRecord, LibraryQuery } from "./library_schemas";
+
+const FILE_SELECT = `
+  SELECT file.id, file.business_id, title, notes, project_id, project.name AS project_name, media_id, file.created_at
+  FROM library_files file LEFT JOIN projects project ON project.id = project_id`;
+
+export function selectLibraryFile(
+  database: Database,
+  fileId: string
+): Promise<LibraryFileRecord | null> {
+  return queryOptionalRow(database, `${FILE_SELECT} WHERE file.id = $1`, [fileId]);
+}
+
+export function selectLibraryPage(
+  database: Database,
+  businessId: string,
+  { search, projectId }: LibraryQuery,
+  afterKey: TimeKey | null,
+  rowLimit: number
+): Promise<LibraryFileRecord[]> {
+  return queryRows(
+    database,
+    `${FILE_SELECT} JOIN media ON media.id = media_id
+     WHERE file.business_id = $1 AND ($2::uuid IS NULL OR project_id = $2)
+       AND concat_ws(' ', title, notes, file_name, project.name) ILIKE ALL($3)
+       AND ($4::timestamptz IS NULL OR (file.created_at, file.id) < ($4, $5))
+     ORDER BY file.created_at DESC, file.id DESC LIMIT $6`,
+    [
+      businessId,
+      projectId,
+      search.split(/\s+/).map(toContainsPattern),
+      afterKey?.[0],
+      afterKey?.[1],
+      rowLimit
+    ]
+  );
+}
+
+/** Returns false if `file.id` belongs to another business. */
+export async function upsertLibraryFile(
+  transaction: Transaction,
+  businessId: string,
+  file: LibraryFileInput & { id: string },
+  now: Date
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    `INSERT INTO library_files (id, business_id, project_id, title, notes, media_id, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (id) DO UPDATE SET project_id = $3, title = $4, notes = $5, media_id = $6
+     WHERE library_files.business_id = $2`,
+    [file.id, businessId, file.projectId, file.title, file.notes, file.mediaId, now]
+  );
+  return rowCount === 1;
+}
+
+export async function deleteLibraryFile(transaction: Transaction, fileId: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM library_files WHERE id = $1", [fileId]);
+}
