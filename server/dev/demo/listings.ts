@@ -42,6 +42,7 @@ export const DAIRY_LISTINGS: ListingRow[] = [
   {
     name: "Salted butter 250 g",
     drawing: "butter",
+    allowsReselling: true,
     minQty: "10",
     description: "Churned on the farm, with Cornish sea salt."
   },

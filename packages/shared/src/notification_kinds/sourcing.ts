@@ -1,1 +1,1 @@
-export const SOURCING_NOTIFICATION_KINDS = [] as const;
+export const SOURCING_NOTIFICATION_KINDS = ["requestQuoted", "requestEnded"] as const;

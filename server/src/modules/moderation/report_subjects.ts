@@ -5,6 +5,8 @@ import type { Viewer } from "../feed/feed_schemas";
 import { getReadablePost } from "../feed/post_access";
 import { removePost } from "../feed/post_service";
 import { getVisibleListingRecord, removeListing } from "../marketplace/listing_service";
+import { getVisibleRequest } from "../sourcing/request_access";
+import { removeRequest } from "../sourcing/request_service";
 import { clearProfileDetails, getListedUser } from "../users/user_service";
 
 export interface SubjectSnapshot {
@@ -57,5 +59,17 @@ export const REPORT_SUBJECTS: Record<ReportSubjectKind, ReportSubject> = {
       };
     },
     removeContent: removeListing
+  },
+  sourcingRequest: {
+    async loadSnapshot(database, reporter, requestId) {
+      const { request } = await getVisibleRequest(database, reporter, requestId);
+      const { title, details, area, lines } = request;
+      return {
+        authorId: request.authorUserId,
+        text: [title, details, area, ...lines.map(line => line.description)].join("\n"),
+        mediaIds: []
+      };
+    },
+    removeContent: removeRequest
   }
 };

@@ -1,12 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { toAmountString } from "@tradehall/shared";
-import Big from "big.js";
+import { calculateResalePrice, type ProductInput } from "@tradehall/shared";
+import type { Database } from "../../db/query";
+import { ApiError } from "../../http/api_error";
 import { assertPermission } from "../businesses/access_service";
 import { findOrCreateLinkedContact } from "../contacts/linked_contact_service";
 import { lockContactAccount, type Operation } from "../documents/document_access";
 import type { Listing } from "../marketplace/listing_schemas";
 import { createProduct, lockProducts, setDefaultSupplier } from "../products/product_service";
-import { upsertProductMatch, type NewProductMatch } from "./product_match_repository";
+import type { ProductMatch } from "./order_schemas";
+import {
+  selectProductMatches,
+  upsertProductMatch,
+  type NewProductMatch
+} from "./product_match_repository";
 
 /** Returns the id of the member's contact for a supplier on Tradehall, with its account locked. */
 export async function lockSupplierContact(
@@ -38,18 +44,26 @@ export async function linkSupplierProducts(
   for (const match of matches) await upsertProductMatch(transaction, member.business.id, match);
 }
 
-/** Adds a listing to the member's products, priced at what a unit costs. Returns the product's id. */
+/** Returns the business's own product for a trading partner's, unless it is archived. */
+export async function findMatchedProduct(
+  database: Database,
+  businessId: string,
+  partnerProductId: string
+): Promise<ProductMatch["product"]> {
+  const [match] = await selectProductMatches(database, businessId, [partnerProductId]);
+  return match?.product ?? null;
+}
+
+/** Adds a listing to the member's products, by default priced at a unit's cost. Returns its id. */
 export async function createProductFromListing(
   { transaction, member, now }: Operation,
   listing: Listing,
-  unitsPerPack: string
+  unitsPerPack: string,
+  overrides: Partial<ProductInput & { id: string; cost: string }> = {}
 ): Promise<string> {
   assertPermission(member, "products.manage");
   const { business } = member;
-  const taxFactor = new Big(listing.taxRate).plus(1);
-  const netPrice = new Big(listing.price).div(listing.pricesIncludeTax ? taxFactor : 1);
-  const includesTax = business.pricesIncludeTax || !business.isTaxRegistered;
-  const unitPrice = netPrice.times(includesTax ? taxFactor : 1).div(unitsPerPack);
+  const terms = { unitsPerPack, markupPct: "0", taxRate: listing.taxRate };
   const product = {
     id: randomUUID(),
     name: listing.title,
@@ -57,7 +71,7 @@ export async function createProductFromListing(
     icon: listing.icon,
     unit: listing.unit,
     taxRate: listing.taxRate,
-    price: toAmountString(unitPrice, business.currency),
+    price: calculateResalePrice(listing, business, terms).price,
     cost: "0",
     sku: "",
     barcode: null,
@@ -65,8 +79,10 @@ export async function createProductFromListing(
     tracksInventory: true,
     reorderLevel: null,
     preferredSupplierId: null,
-    photoIds: []
+    photoIds: [],
+    ...overrides
   };
-  await createProduct(transaction, member, product, now);
+  if (!(await createProduct(transaction, member, product, now)))
+    throw new ApiError("ID_CONFLICT", `id ${product.id} belongs to another product`);
   return product.id;
 }

@@ -36,4 +36,5 @@ export const reorderProposalsSchema = z
   .meta({ id: "ReorderProposals" });
 export type ReorderProposals = z.infer<typeof reorderProposalsSchema>;
 
-export type LowStockRow = Omit<ProposedLine, "qty"> & Omit<ReorderProposal, "lines">;
+export type LowStockRow = Omit<ProposedLine, "qty"> &
+  Omit<ReorderProposal, "lines"> & { minPackCount: string };

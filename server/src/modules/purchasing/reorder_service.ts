@@ -9,7 +9,7 @@ import type { LowStockRow, ReorderProposal, ReorderProposals } from "./reorder_s
 const TARGET_LEVEL_MULTIPLE = 2;
 const OPEN_ORDER_DAY_COUNT = 30;
 
-/** Returns the whole packs, at least one, that bring stock to twice the reorder level. */
+/** Returns the whole packs, at least the supplier's minimum, that bring stock to twice the reorder level. */
 function calculatePackCount(row: LowStockRow): string {
   const packCount = new Big(row.reorderLevel)
     .times(TARGET_LEVEL_MULTIPLE)
@@ -17,17 +17,17 @@ function calculatePackCount(row: LowStockRow): string {
     .minus(row.onOrderQty)
     .div(row.unitsPerPack)
     .round(0, Big.roundUp);
-  return packCount.gt(0) ? packCount.toFixed() : "1";
+  return packCount.gt(row.minPackCount) ? packCount.toFixed() : row.minPackCount;
 }
 
 export async function listReorderProposals(
   context: ServerContext,
-  { business }: Member,
+  { business, userId }: Member,
   locationId: string
 ): Promise<ReorderProposals> {
   const today = toBusinessDate(business, context.clock.getNow());
   const orderedSince = addDaysToDate(today, -OPEN_ORDER_DAY_COUNT);
-  const filter = { businessId: business.id, locationId, orderedSince };
+  const filter = { businessId: business.id, locationId, userId, orderedSince };
   const rows = await selectLowStockRows(context.pool, filter, MAX_DOCUMENT_LINE_COUNT + 1);
 
   const proposalsBySupplierId = new Map<string | null, ReorderProposal>();

@@ -1,3 +1,4 @@
 import type { ServerModule } from "../server_module";
+import { sourcingRoutes } from "./sourcing_router";
 
-export const sourcingModule: ServerModule = { routes: [] };
+export const sourcingModule: ServerModule = { routes: sourcingRoutes };

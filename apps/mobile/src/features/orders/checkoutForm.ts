@@ -6,6 +6,7 @@ import {
 } from "@tradehall/shared";
 import { z } from "zod";
 import type { Member } from "../business/queries";
+import { getOpenLocations } from "../business/workspace";
 import type { ProductChoice } from "./components/MatchField";
 import type { CartPreview } from "./queries";
 
@@ -25,6 +26,21 @@ export const checkoutFormSchema = fulfilmentInputSchema
   });
 export type CheckoutValues = z.infer<typeof checkoutFormSchema>;
 export type MatchValues = CheckoutValues["matches"][string];
+
+export type BuyerValues = Pick<
+  CheckoutValues,
+  "buyerBusinessId" | "locationId" | "deliveryAddress"
+>;
+
+export function getBuyerValues(member: Member | undefined, locationId?: string): BuyerValues {
+  const locations = member ? getOpenLocations(member) : [];
+  const location = locations.find(({ id }) => id === locationId) ?? locations[0];
+  return {
+    buyerBusinessId: member?.business.id ?? null,
+    locationId: location?.id ?? null,
+    deliveryAddress: location?.address ?? ""
+  };
+}
 
 /** The remembered match, or else a new product for goods that the member may add. */
 export function getDefaultMatch(

@@ -1,6 +1,14 @@
 import type { AttentionItem, Tool } from "../business/workspaceEntries";
 
-export const SOURCING_TOOLS: Tool[] = [];
+export const SOURCING_TOOLS: Tool[] = [
+  {
+    labelKey: "sourcing.title",
+    icon: "clipboard-search-outline",
+    tone: "orange",
+    route: "SourcingRequests",
+    permission: "purchases.manage"
+  }
+];
 
 export function useSourcingAttentionItems(): AttentionItem[] {
   return [];

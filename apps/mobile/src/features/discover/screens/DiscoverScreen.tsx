@@ -11,6 +11,7 @@ import { useReloadListingsOnTabPress } from "../../marketplace/useReloadListings
 import { BusinessSearchSection } from "../../social/components/BusinessSearchSection";
 import { PeopleSearchSection } from "../../social/components/PeopleSearchSection";
 import { useReloadOnTabPress } from "../../social/socialCache";
+import { RequestList } from "../../sourcing/components/RequestList";
 import type { DiscoverSectionName, DiscoverSectionProps } from "../sectionProps";
 import { getSectionStore } from "../sectionStore";
 import { JobSearchSection } from "../../jobs/components/JobSearchSection";
@@ -18,6 +19,7 @@ import { JobSearchSection } from "../../jobs/components/JobSearchSection";
 const SECTIONS = [
   { name: "products", component: ListingSearchSection },
   { name: "suppliers", component: SupplierSearchSection },
+  { name: "requests", component: RequestList },
   { name: "jobs", component: JobSearchSection },
   { name: "people", component: PeopleSearchSection },
   { name: "businesses", component: BusinessSearchSection }

@@ -25,6 +25,13 @@ export function BuyerLinks(): ReactElement {
           subtitle={t("orders.itemCount", { count: useCarts().lines.length })}
           onPress={() => navigation.navigate("MarketCarts")}
         />
+        <SettingsRow
+          icon="clipboard-search-outline"
+          tone="orange"
+          title={t("sourcing.scopes.mine.label")}
+          subtitle={t("sourcing.summary")}
+          onPress={() => navigation.navigate("SourcingRequests")}
+        />
       </RowGroup>
     </Section>
   );

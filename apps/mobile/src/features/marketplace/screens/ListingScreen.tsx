@@ -27,6 +27,7 @@ import { ProductPicture } from "../../products/components/ProductPicture";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { MenuButton } from "../../social/components/MenuButton";
 import { useSafetyActions } from "../../social/useSafetyActions";
+import { ResaleLink } from "../../sourcing/components/ResaleLink";
 import { useCarts } from "../cartStore";
 import { CartButton } from "../components/CartButton";
 import { QuantitySheet } from "../components/QuantitySheet";
@@ -175,6 +176,7 @@ export function ListingScreen({ route }: ScreenProps<"Listing">): ReactElement {
               <ProductPicture product={listing} size={ICON_PICTURE_HEIGHT} style={styles.picture} />
             )}
             <PriceCard listing={listing} />
+            <ResaleLink listing={listing} />
             <Section title={t("marketplace.listing.soldBy")}>
               <RowGroup>
                 <SupplierRow supplier={listing.seller} />

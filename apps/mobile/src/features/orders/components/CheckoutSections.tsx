@@ -14,7 +14,10 @@ interface SectionProps {
   preview: CartPreview;
 }
 
-export function FulfilmentSection({ form: { control }, preview }: SectionProps): ReactElement {
+export function FulfilmentSection({
+  form: { control },
+  preview
+}: Pick<SectionProps, "form"> & { preview: Pick<CartPreview, "collectionPoints"> }): ReactElement {
   const { t } = useTranslation();
   const method = useWatch({ control, name: "fulfilmentMethod" });
   return (

@@ -13,24 +13,18 @@ import { getOpenLocations, useWorkspaceQuery } from "../../business/workspace";
 import { useCarts } from "../../marketplace/cartStore";
 import { useTradeFormatters } from "../../marketplace/useTradeFormatters";
 import { QueryScreen } from "../../settings/components/QueryScreen";
-import { checkoutFormSchema, toMatchInput, type CheckoutValues } from "../checkoutForm";
+import {
+  checkoutFormSchema,
+  getBuyerValues,
+  toMatchInput,
+  type BuyerValues,
+  type CheckoutValues
+} from "../checkoutForm";
 import { CartLines, CartNotices } from "../components/CartLines";
 import { FulfilmentSection, MatchSection } from "../components/CheckoutSections";
 import { useTradeMutation, type CartPreview, type OrderDetail } from "../queries";
 import { useCartReview } from "../useCartReview";
 import { EmptyCartScreen } from "./CartScreens";
-
-type BuyerValues = Pick<CheckoutValues, "buyerBusinessId" | "locationId" | "deliveryAddress">;
-
-function getBuyerValues(member: Member | undefined, locationId?: string): BuyerValues {
-  const locations = member ? getOpenLocations(member) : [];
-  const location = locations.find(({ id }) => id === locationId) ?? locations[0];
-  return {
-    buyerBusinessId: member?.business.id ?? null,
-    locationId: location?.id ?? null,
-    deliveryAddress: location?.address ?? ""
-  };
-}
 
 interface CheckoutFormProps {
   sellerId: string;
