@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { MAX_OPEN_REQUEST_COUNT } from "@tradehall/shared";
 import { describe, expect, it } from "vitest";
+import { runInTransaction } from "../../src/db/transaction";
+import { REPORT_SUBJECTS } from "../../src/modules/moderation/report_subjects";
 import { addTestMember, createTestBusiness } from "../support/businesses";
 import { getTestDocument } from "../support/documents";
 import { advanceOrder, listNotificationKinds } from "../support/marketplace";
 import { createTestProduct } from "../support/products";
 import { getQuantity } from "../support/stock";
-import { clock } from "../support/test_server";
+import { clock, context } from "../support/test_server";
 import { createTestUser, signInUser } from "../support/users";
 
 const DAY_MS = 86_400_000;
@@ -116,6 +118,25 @@ describe("a request", () => {
     expect((await putQuotation(seller, request)).body.code).toBe("REQUEST_CLOSED");
   });
 
+  it("takes no new quotation after 30 days", async () => {
+    const { request } = await createQuotedRequest();
+    clock.setTime(`${getDate(31)}T12:00:00Z`);
+    const { body } = await putQuotation(await createTestBusiness(), request);
+    expect(body.code).toBe("REQUEST_CLOSED");
+  });
+
+  it("is hidden from suppliers once the operator removes it", async () => {
+    const { buyer, seller, request } = await createQuotedRequest();
+    await runInTransaction(context.pool, transaction =>
+      REPORT_SUBJECTS.sourcingRequest.removeContent(transaction, request.id)
+    );
+    await getRequest(seller.owner, request).expect(404);
+    expect((await getRequest(buyer, request)).body).toMatchObject({
+      isRemoved: true,
+      status: "closed"
+    });
+  });
+
   it("cannot be closed or ordered by a non-participant", async () => {
     const quoted = await createQuotedRequest();
     const stranger = await createTestUser();
@@ -197,6 +218,15 @@ describe("accepting a quotation", () => {
     ]);
     const { seller } = responses[0].ok ? second : first;
     expect(await listNotificationKinds(seller.owner)).toEqual(["requestEnded"]);
+  });
+
+  it("keeps a line's unit in the order's description", async () => {
+    const quoted = await createQuotedRequest();
+    const twine = await createQuotation(quoted.request, {
+      lines: [{ ...PRICED_BAGS, lineNumber: 2 }]
+    });
+    const { body } = await postAcceptance({ ...quoted, ...twine }).expect(200);
+    expect(body.lines).toMatchObject([{ description: "Twine (kg)", qty: "2.5" }]);
   });
 
   it("returns the first order to a retry", async () => {

@@ -4,9 +4,10 @@ import type { Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
 import type { Member } from "../businesses/business_schemas";
+import type { Operation } from "../documents/document_access";
 import { createOrder, isOrderPlaced, type NewOrder } from "../orders/order_creation_service";
 import type { NewOrderLine } from "../orders/order_schemas";
-import { linkSupplierProducts } from "../orders/product_match_service";
+import { findMatchedProduct, linkSupplierProducts } from "../orders/product_match_service";
 import { selectQuotations, updateQuotationOrder } from "./quotation_repository";
 import { assertAwaitingDecision, lockManagedRequest } from "./request_access";
 import type { Viewer } from "./request_repository";
@@ -43,13 +44,31 @@ function toBuyerBusiness(
 }
 
 function toOrderLines(request: RequestRecord, quotation: QuotationRecord): NewOrderLine[] {
-  return quotation.lines.map(({ lineNumber, product, ...line }) => ({
+  return quotation.lines.map(({ lineNumber, product, unit, ...line }) => ({
     ...line,
+    // An order line has no unit of its own.
+    description: unit === "each" ? line.description : `${line.description} (${unit})`,
     listingId: null,
     sellerProductId: product?.id ?? null,
     buyerProductId: request.lines[lineNumber - 1]?.productId ?? null,
     unitsPerPack: "1"
   }));
+}
+
+/** Matches the lines' products one for one. An earlier match stays, since it may hold a pack size. */
+async function rememberProducts(
+  operation: Operation,
+  sellerId: string,
+  lines: NewOrderLine[]
+): Promise<void> {
+  const { transaction, member } = operation;
+  const matches = [];
+  for (const { sellerProductId, buyerProductId: productId, unitsPerPack } of lines) {
+    if (!sellerProductId || !productId) continue;
+    if (await findMatchedProduct(transaction, member.business.id, sellerProductId)) continue;
+    matches.push({ partnerProductId: sellerProductId, productId, unitsPerPack });
+  }
+  await linkSupplierProducts(operation, sellerId, matches);
 }
 
 /** Orders at the quotation's prices and ends the request, once for each `input.id`. */
@@ -74,14 +93,8 @@ export function acceptQuotation(
     );
     const { sellerId, currency, pricesIncludeTax } = quotation;
     const lines = toOrderLines(request, quotation);
-    if (member?.business.currency === currency) {
-      const matches = lines.flatMap(({ sellerProductId, buyerProductId, unitsPerPack }) =>
-        sellerProductId && buyerProductId
-          ? { partnerProductId: sellerProductId, productId: buyerProductId, unitsPerPack }
-          : []
-      );
-      await linkSupplierProducts({ transaction, member, now }, sellerId, matches);
-    }
+    if (member?.business.currency === currency)
+      await rememberProducts({ transaction, member, now }, sellerId, lines);
     await createOrder(transaction, context, {
       ...input,
       sellerId,

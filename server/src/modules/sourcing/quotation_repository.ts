@@ -20,7 +20,8 @@ export function selectQuotations(
     database,
     `SELECT quotation.id, seller.id AS seller_id, quotation.currency, quotation.prices_include_tax,
        lead_day_count, valid_until, note, order_id,
-       valid_until < ($2::timestamptz AT TIME ZONE seller.time_zone)::date AS is_expired,
+       valid_until < ($2::timestamptz AT TIME ZONE seller.time_zone)::date
+         OR quotation.currency <> seller.currency AS is_expired,
        quotation.author_user_id IN (SELECT id FROM hidden_user_ids($1)) AS is_hidden,
        (SELECT json_agg(json_build_object('lineNumber', line.line_number, 'description', requested.description,
           'qty', requested.qty::text, 'unit', requested.unit, 'unitPrice', line.unit_price::text,
