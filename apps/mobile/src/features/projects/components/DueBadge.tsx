@@ -20,6 +20,6 @@ export function DueBadge({
   return dueDate < today ? (
     <StatusBadge label={t("projects.tasks.overdue", { date })} tone="red" />
   ) : (
-    <StatusBadge label={date} tone="blue" />
+    <StatusBadge label={t("projects.tasks.dueOn", { date })} tone="blue" />
   );
 }

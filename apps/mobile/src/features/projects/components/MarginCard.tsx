@@ -68,6 +68,7 @@ export function MarginCard({ finances }: { finances: ProjectFinances }): ReactEl
               : formatMoney(finances.timeCost)
           }
         />
+        <Text variant="secondary">{t("projects.finances.exclusions")}</Text>
         {new Big(finances.draftAmount).gt(0) && (
           <Text variant="secondary">
             {t("projects.finances.drafts", { amount: formatMoney(finances.draftAmount) })}

@@ -64,6 +64,7 @@ export function ProjectOverview({
   const runConfirmed = useConfirmedAction();
   const setStatus = useSetProjectStatus(project.id);
   const { finances, people } = project;
+  const isInternal = project.contactId === null && finances?.billingRate === null;
   const isCompleted = project.status === "completed";
 
   function toggleStatus(): void {
@@ -83,7 +84,7 @@ export function ProjectOverview({
         <Banner message={t("projects.completedBanner")} tone="green" icon="check-circle-outline" />
       )}
       {finances && <MarginCard finances={finances} />}
-      {finances && Number(finances.unbilledHours) > 0 && (
+      {finances && !isInternal && Number(finances.unbilledHours) > 0 && (
         <UnbilledTimeCard project={project} finances={finances} />
       )}
       <Card>

@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chips, EmptyState, IconButton, Screen } from "../../../components/ui";
@@ -79,10 +80,17 @@ function ProjectTabs({
 
 export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { businessId } = useWorkspace();
   const query = useProjectQuery(route.params.projectId);
   return (
     <QueryScreen title={t("projects.project")} query={query}>
-      {project => <ProjectTabs project={project} onRefresh={query.refetch} />}
+      {project => (
+        <ProjectTabs
+          project={project}
+          onRefresh={() => queryClient.invalidateQueries({ queryKey: [businessId] })}
+        />
+      )}
     </QueryScreen>
   );
 }
