@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { radius, size, spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const SELECTION_INSET = 200;
 
 export interface ChipsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -25,6 +27,16 @@ export function Chips<Value>({
 }: ChipsProps<Value>): ReactElement {
   const { colors, tones } = useTheme();
   const idleColor = isOnGroupedBackground ? colors.cardBackground : colors.inputBackground;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByKey, setOffsetsByKey] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByKey[String(value)];
+
+  // The selection can be set from elsewhere, to a chip that is off screen.
+  useEffect(() => {
+    if (selectedOffset !== undefined)
+      scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTION_INSET, 0) });
+  }, [selectedOffset]);
+
   const chips = options.map(option => {
     const isSelected = option.value === value;
     return (
@@ -33,6 +45,11 @@ export function Chips<Value>({
         role="radio"
         aria-checked={isSelected}
         onPress={() => onChange(option.value)}
+        onLayout={({
+          nativeEvent: {
+            layout: { x }
+          }
+        }) => setOffsetsByKey(offsets => ({ ...offsets, [String(option.value)]: x }))}
         style={styles.touchTarget}
       >
         <View style={[styles.chip, { backgroundColor: isSelected ? tones.green.tint : idleColor }]}>
@@ -52,6 +69,7 @@ export function Chips<Value>({
   return (
     <View role="radiogroup">
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, ListRow, RowGroup, Section } from "../../../components/ui";
+import { Button, IconTile, ListRow, RowGroup, Section } from "../../../components/ui";
 import { useDocumentAttentionItems } from "../../documents/workspaceEntries";
 import { usePosAttentionItems } from "../../pos/workspaceEntries";
 import { useProductAttentionItems } from "../../products/workspaceEntries";
@@ -11,32 +11,46 @@ import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
 import { useSourcingAttentionItems } from "../../sourcing/workspaceEntries";
 
+// A longer list would push the tools off the screen.
+const COLLAPSED_ITEM_COUNT = 3;
+
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
   const items = [
     ...usePosAttentionItems(),
+    ...useMarketplaceAttentionItems(),
     ...useDocumentAttentionItems(),
+    ...useProductAttentionItems(),
+    ...useCrmAttentionItems(),
     ...useHrAttentionItems(),
     ...useJobsAttentionItems(),
-    ...useCrmAttentionItems(),
-    ...useMarketplaceAttentionItems(),
     ...useProjectsAttentionItems(),
-    ...useSourcingAttentionItems(),
-    ...useProductAttentionItems()
+    ...useSourcingAttentionItems()
   ].filter(item => item.count > 0);
   if (items.length === 0) return null;
+  const hiddenCount = items.length - COLLAPSED_ITEM_COUNT;
   return (
     <Section title={t("workspace.needsAttention")}>
       <RowGroup>
-        {items.map(({ title, subtitle, icon, tone, onPress }) => (
-          <ListRow
-            key={title}
-            title={title}
-            subtitle={subtitle}
-            leading={<IconTile icon={icon} tone={tone} />}
-            onPress={onPress}
+        {(isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT)).map(
+          ({ title, subtitle, icon, tone, onPress }) => (
+            <ListRow
+              key={title}
+              title={title}
+              subtitle={subtitle}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={onPress}
+            />
+          )
+        )}
+        {hiddenCount > 0 && (
+          <Button
+            variant="plain"
+            label={isExpanded ? t("workspace.showFewer") : t("workspace.showMore", { hiddenCount })}
+            onPress={() => setIsExpanded(!isExpanded)}
           />
-        ))}
+        )}
       </RowGroup>
     </Section>
   );
