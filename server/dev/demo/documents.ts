@@ -4,7 +4,8 @@ import type { ServerContext } from "../../src/context";
 import { requireRecord } from "../../src/http/api_error";
 import { listAllContacts } from "../../src/modules/contacts/contact_bulk_service";
 import { deliverOrder } from "../../src/modules/documents/delivery_service";
-import { addDaysToDate, toBusinessDate } from "../../src/modules/documents/document_dates";
+import { addDaysToDate } from "../../src/modules/documents/document_dates";
+import { toBusinessDate } from "../../src/modules/businesses/business_time";
 import {
   addDocument,
   addOpeningBalance,

@@ -16,7 +16,8 @@ import { clockIn, clockOut, setOnBreak } from "../../src/modules/hr/clock_servic
 import { decideLeave, requestLeave } from "../../src/modules/hr/leave_service";
 import { copyPreviousWeek, publishRota, saveRotaShift } from "../../src/modules/hr/rota_service";
 import { listStaff } from "../../src/modules/hr/staff_service";
-import { resolveWorkTimes, toBusinessDate } from "../../src/modules/hr/work_time";
+import { resolveWorkTimes } from "../../src/modules/hr/work_time";
+import { toBusinessDate } from "../../src/modules/businesses/business_time";
 import { changePayRate } from "../../src/modules/payroll/pay_rate_service";
 import {
   finalisePayrollRun,

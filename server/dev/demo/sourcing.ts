@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { ServerContext } from "../../src/context";
-import { addDaysToDate, toBusinessDate } from "../../src/modules/documents/document_dates";
+import { addDaysToDate } from "../../src/modules/documents/document_dates";
+import { toBusinessDate } from "../../src/modules/businesses/business_time";
 import { saveQuotation } from "../../src/modules/sourcing/quotation_service";
 import { postRequest } from "../../src/modules/sourcing/request_service";
 import type { DemoBusiness } from "./businesses";

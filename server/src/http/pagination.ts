@@ -1,4 +1,4 @@
-import { createTextSchema, MAX_PAGE_SIZE } from "@tradehall/shared";
+import { createTextSchema, idSchema, MAX_PAGE_SIZE } from "@tradehall/shared";
 import { z } from "zod";
 import { ApiError } from "./api_error";
 
@@ -52,4 +52,20 @@ export async function loadPage<Row, Key>(
       ? Buffer.from(JSON.stringify(keyset.getKey(lastRow))).toString("base64url")
       : null
   };
+}
+
+/** The keyset of a list that is ordered by a time, and then by id. */
+export const timeKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+export type TimeKey = z.infer<typeof timeKeySchema>;
+
+/** Loads a page of rows that are ordered by creation time and id. */
+export function loadTimePage<Row extends { id: string; createdAt: string }>(
+  query: PageQuery,
+  selectRows: (afterKey: TimeKey | null, rowLimit: number) => Promise<Row[]>
+): Promise<Page<Row>> {
+  return loadPage<Row, TimeKey>(query, {
+    keySchema: timeKeySchema,
+    getKey: row => [row.createdAt, row.id],
+    selectRows
+  });
 }

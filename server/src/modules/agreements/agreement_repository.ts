@@ -8,6 +8,7 @@ import {
   type Transaction
 } from "../../db/query";
 import type { AgreementRecord, AgreementSummary, Signature } from "./agreement_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 const SELECT_AGREEMENTS = `
   SELECT agreement.*, business.name AS business_name, business.time_zone,
@@ -25,12 +26,10 @@ export function selectAgreement(
   return queryOptionalRow(database, `${SELECT_AGREEMENTS} WHERE agreement.id = $1`, [agreementId]);
 }
 
-export type AgreementKey = [createdAt: string, id: string];
-
 export function selectAgreements(
   database: Database,
   filter: { businessId: string; projectId?: string },
-  afterKey: AgreementKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<AgreementRecord[]> {
   return queryRows(

@@ -1,12 +1,11 @@
 import { createHash } from "node:crypto";
 import type { AgreementInput } from "@tradehall/shared";
 import { subHours } from "date-fns";
-import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
 import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadTimePage, type Page } from "../../http/pagination";
 import { isSameSignature } from "../../signing";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
@@ -26,8 +25,7 @@ import {
   selectEmailCount,
   selectSigner,
   updateCancelled,
-  upsertAgreement,
-  type AgreementKey
+  upsertAgreement
 } from "./agreement_repository";
 import type {
   Agreement,
@@ -98,12 +96,9 @@ export function listAgreements(
   businessId: string,
   query: AgreementListQuery
 ): Promise<Page<AgreementSummary>> {
-  return loadPage<AgreementRecord, AgreementKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
-    getKey: agreement => [agreement.createdAt, agreement.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectAgreements(context.pool, { ...query, businessId }, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectAgreements(context.pool, { ...query, businessId }, afterKey, rowLimit)
+  );
 }
 
 /** The recipient is emailed when the agreement is new, and when its file or their address changes. */

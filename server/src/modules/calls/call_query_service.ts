@@ -1,6 +1,11 @@
-import { z } from "zod";
 import type { ServerContext } from "../../context";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import {
+  loadPage,
+  timeKeySchema,
+  type Page,
+  type PageQuery,
+  type TimeKey
+} from "../../http/pagination";
 import type { Caller } from "../../http/route";
 import { loadConversationsById } from "../chat/conversation_service";
 import type { ConversationSummary } from "../chat/conversation_schemas";
@@ -9,7 +14,6 @@ import {
   selectCallHistory,
   selectCallsOfUsers,
   selectLiveCall,
-  type HistoryKey,
   type HistoryRow
 } from "./call_repository";
 import type { Call, CallHistoryEntry } from "./call_schemas";
@@ -39,8 +43,8 @@ export async function listCallHistory(
   query: PageQuery & { filter: "all" | "missed" }
 ): Promise<Page<CallHistoryEntry>> {
   const filter = { userId, isMissedOnly: query.filter === "missed" };
-  const page = await loadPage<HistoryRow, HistoryKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
+  const page = await loadPage<HistoryRow, TimeKey>(query, {
+    keySchema: timeKeySchema,
     getKey: row => [row.startedAt, row.id],
     selectRows: (afterKey, rowLimit) => selectCallHistory(context.pool, filter, afterKey, rowLimit)
   });

@@ -7,6 +7,7 @@ import {
   type Transaction
 } from "../../db/query";
 import type { CallFacts, CallRecord, ParticipantStatus } from "./call_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 const CALL_COLUMNS = `
   call.id, call.conversation_id, call.caller_user_id, call.type, call.is_meeting, call.state, call.end_reason,
@@ -173,12 +174,11 @@ export async function selectRingableUserIds(
 }
 
 export type HistoryRow = CallFacts & { status: ParticipantStatus };
-export type HistoryKey = [startedAt: string, callId: string];
 
 export function selectCallHistory(
   database: Database,
   filter: { userId: string; isMissedOnly: boolean },
-  afterKey: HistoryKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<HistoryRow[]> {
   return queryRows(

@@ -6,7 +6,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import type { TimeKey } from "../crm/crm_schemas";
+import type { TimeKey } from "../../http/pagination";
 import type { Campaign, CampaignRecord } from "./campaign_schemas";
 
 // The counts are computed on read, so reading a message writes nothing to a campaign.

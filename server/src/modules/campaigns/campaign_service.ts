@@ -9,9 +9,8 @@ import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import type { Member } from "../businesses/business_schemas";
-import { timeKeySchema, type TimeKey } from "../crm/crm_schemas";
 import { createPromotedPost } from "../feed/promotion_service";
 import { listVisibleListings } from "../marketplace/listing_service";
 import { insertRecipients, selectAudiencePreview } from "./audience_repository";
@@ -47,12 +46,9 @@ export function listCampaigns(
   member: Member,
   query: PageQuery
 ): Promise<Page<Campaign>> {
-  return loadPage<Campaign, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: campaign => [campaign.createdAt, campaign.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectCampaignPage(context.pool, member.business.id, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectCampaignPage(context.pool, member.business.id, afterKey, rowLimit)
+  );
 }
 
 export function previewAudience(

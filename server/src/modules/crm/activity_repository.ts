@@ -7,7 +7,8 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import type { FollowUp, TimeKey } from "./crm_schemas";
+import type { FollowUp } from "./crm_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 interface NewActivity {
   id: string;

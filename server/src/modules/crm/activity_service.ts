@@ -2,7 +2,13 @@ import { createExcerpt, hasPermission, type ContactActivityInput } from "@tradeh
 import type { ServerContext } from "../../context";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import {
+  loadPage,
+  timeKeySchema,
+  type Page,
+  type PageQuery,
+  type TimeKey
+} from "../../http/pagination";
 import { findMember } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { requireContact, runOperation } from "../documents/document_access";
@@ -15,7 +21,7 @@ import {
   selectOpenFollowUps,
   updateFollowUpCompletion
 } from "./activity_repository";
-import { timeKeySchema, type FollowUp, type TimeKey } from "./crm_schemas";
+import { type FollowUp } from "./crm_schemas";
 import { getLockedLead } from "./lead_service";
 import { updateLead } from "./lead_write_repository";
 

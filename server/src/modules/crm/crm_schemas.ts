@@ -8,9 +8,6 @@ import {
 import { z } from "zod";
 import { pageQuerySchema, searchSchema } from "../../http/pagination";
 
-export const timeKeySchema = z.tuple([z.iso.datetime(), z.uuid()]);
-export type TimeKey = z.infer<typeof timeKeySchema>;
-
 export const leadSchema = z
   .object({
     id: z.uuid(),

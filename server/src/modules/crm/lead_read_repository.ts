@@ -5,7 +5,8 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
-import type { Lead, LeadListQuery, StageTotal, TimeKey } from "./crm_schemas";
+import type { Lead, LeadListQuery, StageTotal } from "./crm_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 /** The id of the business's conversation with the linked user of `contact`, or null. */
 export const CONTACT_CONVERSATION_ID = `(

@@ -12,7 +12,7 @@ import {
 import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
 import { toBookingAmount } from "../accounts/booking";
 import { assertPermission } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
@@ -25,14 +25,7 @@ import {
 import { createDocument } from "../documents/draft_service";
 import { withdrawNotifications } from "../notifications/notification_service";
 import { insertActivity, selectDueFollowUpCount } from "./activity_repository";
-import {
-  timeKeySchema,
-  type Lead,
-  type LeadListQuery,
-  type LeadSummary,
-  type StageTotal,
-  type TimeKey
-} from "./crm_schemas";
+import { type Lead, type LeadListQuery, type LeadSummary, type StageTotal } from "./crm_schemas";
 import {
   selectLead,
   selectLeadPage,

@@ -1,5 +1,6 @@
 import { queryRows, type Database } from "../../db/query";
-import type { TimeKey, TimelineEntry } from "./crm_schemas";
+import type { TimelineEntry } from "./crm_schemas";
+import type { TimeKey } from "../../http/pagination";
 import { CONTACT_CONVERSATION_ID } from "./lead_read_repository";
 
 export type TimelineSource = "pos" | "sales" | "purchases" | "crm" | "chat";

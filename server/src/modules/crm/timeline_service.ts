@@ -1,10 +1,10 @@
 import { hasPermission, type Permission } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
 import { getLocationIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { getContact } from "../contacts/contact_service";
-import { timeKeySchema, type TimeKey, type TimelineEntry, type TimelineQuery } from "./crm_schemas";
+import { type TimelineEntry, type TimelineQuery } from "./crm_schemas";
 import { selectTimelineEntries, type TimelineSource } from "./timeline_repository";
 
 const SOURCE_PERMISSIONS: [TimelineSource, Permission][] = [

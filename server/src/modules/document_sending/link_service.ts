@@ -5,7 +5,7 @@ import { runInTransaction } from "../../db/transaction";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { lockDocument, type DocumentOwner } from "../documents/document_access";
-import { toBusinessDate } from "../documents/document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import type { StoredDocument } from "../documents/document_schemas";
 import { markAccepted } from "../documents/issue_service";
 import { notifyUsers } from "../notifications/notification_service";

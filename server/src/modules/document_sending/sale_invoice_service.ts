@@ -5,7 +5,7 @@ import { requireRecord } from "../../http/api_error";
 import type { MailAttachment } from "../../mail/mailer";
 import type { Business, Member } from "../businesses/business_schemas";
 import { findContact } from "../contacts/contact_service";
-import { toBusinessDate } from "../documents/document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import type { OpenItem } from "../documents/payment_schemas";
 import { findOpenItem } from "../documents/payment_service";
 import { getSale } from "../pos/sale_history_service";

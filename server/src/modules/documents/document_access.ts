@@ -7,7 +7,7 @@ import { assertLocationAccess } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
 import type { Contact } from "../contacts/contact_schemas";
 import { createUnknownContactError, findContact } from "../contacts/contact_service";
-import { toBusinessDate } from "./document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import { selectDocument, type ReadScope } from "./document_read_repository";
 import type { IssuedDocument, StoredDocument } from "./document_schemas";
 

@@ -23,7 +23,7 @@ import {
   runOperation,
   type Operation
 } from "./document_access";
-import { toBusinessDate } from "./document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import { announcePayment } from "./document_jobs";
 import { buildDebtLine, negateLines } from "./document_journal";
 import { updatePaidAmounts } from "./document_write_repository";

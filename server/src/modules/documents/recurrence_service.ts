@@ -6,7 +6,8 @@ import { ApiError } from "../../http/api_error";
 import { findMember, hasLocationAccess } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { assertActive, lockDocument, lockMemberDocument, runOperation } from "./document_access";
-import { shiftDate, toBusinessDate } from "./document_dates";
+import { shiftDate } from "./document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import { buildCopyInput, createDocument, issueDraft } from "./draft_service";
 import {
   deleteRecurrence,

@@ -9,7 +9,7 @@ import {
 } from "../../db/query";
 import { getLocationIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import type { TimeKey } from "../pos/time_key";
+import type { TimeKey } from "../../http/pagination";
 import type { ExpenseListQuery, ExpenseRecord } from "./expense_schemas";
 
 const EXPENSE_SELECT = `

@@ -4,7 +4,7 @@ import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
 import { requireMoneyAccount } from "../accounts/account_service";
 import { toBookingAmount, toBookingTime } from "../accounts/booking";
 import { recordActivity } from "../activity/activity_service";
@@ -13,7 +13,6 @@ import type { Member } from "../businesses/business_schemas";
 import type { AccountKey } from "../ledger/chart_of_accounts";
 import type { JournalEntry } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { createMediaUrl } from "../uploads/media_link_service";
 import { setAttachedImages } from "../uploads/media_service";
 import {

@@ -6,7 +6,8 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import type { Comment, TimeKey, Viewer } from "./feed_schemas";
+import type { Comment, Viewer } from "./feed_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 export interface CommentRecord extends Omit<Comment, "author"> {
   postId: string;

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import type { Page, PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { addJob } from "../../jobs/job";
 import { withdrawNotifications } from "../notifications/notification_service";
 import { toUserSummary } from "../users/user_service";
@@ -19,7 +19,6 @@ import type { Comment, PostRecord, Viewer } from "./feed_schemas";
 import { assertManagesPost, createViewer, getReadablePost, lockReadablePost } from "./post_access";
 import { notifyPostAuthor } from "./post_service";
 import { PROMOTED_POST_COMMENT_JOB } from "./promotion_service";
-import { loadTimePage } from "./time_page";
 
 export async function getReadableComment(
   database: Database,

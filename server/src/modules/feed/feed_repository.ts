@@ -1,5 +1,6 @@
 import { queryRows, type Database } from "../../db/query";
-import type { FeedPostRecord, TimeKey, Viewer } from "./feed_schemas";
+import type { FeedPostRecord, Viewer } from "./feed_schemas";
+import type { TimeKey } from "../../http/pagination";
 import { PUBLISHED_COLUMNS, PUBLISHER_JOINS } from "./post_repository";
 
 // In every statement, $1 is the viewer's id.

@@ -69,8 +69,6 @@ export interface Viewer {
   now: Date;
 }
 
-export type TimeKey = [createdAt: string, id: string];
-
 export interface PostRecord {
   id: string;
   authorId: string;

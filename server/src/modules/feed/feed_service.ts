@@ -1,12 +1,11 @@
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
-import type { Page, PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { loadMediaById } from "../uploads/media_service";
 import { selectFeedPosts, selectPostById, selectPublisherPosts } from "./feed_repository";
 import type { Post, PublishedRecord } from "./feed_schemas";
 import { createViewer, listManagedPublisherIds } from "./post_access";
-import { loadTimePage } from "./time_page";
 
 /** Completes any number of readable posts or stories with two queries. */
 export async function addPostDetails<Row extends PublishedRecord>(

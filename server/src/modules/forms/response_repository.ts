@@ -8,6 +8,7 @@ import {
   type Transaction
 } from "../../db/query";
 import type { FormRecord, FormResponse } from "./form_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 const RESPONSE_SOURCE = `
   FROM form_responses response
@@ -92,12 +93,10 @@ export function selectResponse(
   );
 }
 
-export type ResponseKey = [createdAt: string, id: string];
-
 export function selectResponses(
   database: Database,
   formId: string,
-  afterKey: ResponseKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<FormResponse[]> {
   return queryRows(

@@ -8,13 +8,12 @@ import {
   type FormResponseInput
 } from "@tradehall/shared";
 import { format } from "date-fns";
-import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, parseInput, requireRecord } from "../../http/api_error";
 import { formatCsv } from "../../http/csv";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
 import { findOrCreateVisitorContact } from "../contacts/visitor_contact_service";
@@ -29,8 +28,7 @@ import {
   selectAllAnswers,
   selectResponse,
   selectResponses,
-  updateLeadId,
-  type ResponseKey
+  updateLeadId
 } from "./response_repository";
 
 const MAX_CONTACT_NAME_LENGTH = 120;
@@ -127,11 +125,9 @@ export async function listResponses(
   query: PageQuery
 ): Promise<Page<FormResponse>> {
   await getBusinessForm(context.pool, businessId, formId);
-  return loadPage<FormResponse, ResponseKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
-    getKey: response => [response.createdAt, response.id],
-    selectRows: (afterKey, rowLimit) => selectResponses(context.pool, formId, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectResponses(context.pool, formId, afterKey, rowLimit)
+  );
 }
 
 export async function getResponse(

@@ -14,7 +14,7 @@ import {
 import { runWithHoursLock } from "./hours_service";
 import type { AttendanceRow, TimeClock } from "./hr_schemas";
 import { addAvatarUrl } from "./staff_service";
-import { toBusinessDate } from "./work_time";
+import { toBusinessDate } from "../businesses/business_time";
 
 export async function getTimeClock(context: ServerContext, member: Member): Promise<TimeClock> {
   assertModuleActive(member, "hr");

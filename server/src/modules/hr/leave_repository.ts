@@ -9,7 +9,7 @@ import {
 } from "../../db/query";
 import { getLocationIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import type { TimeKey } from "../pos/time_key";
+import type { TimeKey } from "../../http/pagination";
 import type { LeaveListQuery, LeaveRow, LeaveSpan } from "./hr_schemas";
 
 const LEAVE_SELECT = `

@@ -3,14 +3,13 @@ import Big from "big.js";
 import type { ServerContext } from "../../context";
 import { isConstraintViolation, type Database, type Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadTimePage, type Page } from "../../http/pagination";
 import {
   assertModuleActive,
   assertPermission,
   listPermittedUserIds
 } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { runWithHoursLock } from "./hours_service";
 import type { LeaveDetail, LeaveListQuery, LeaveRequest, LeaveRow, RotaShift } from "./hr_schemas";
 import {
@@ -25,7 +24,8 @@ import {
 } from "./leave_repository";
 import { selectShiftsOfMember } from "./rota_repository";
 import { addAvatarUrl, assertRecordAccess, notifyStaff } from "./staff_service";
-import { assertDateRange, toBusinessDate, toTimeRange } from "./work_time";
+import { assertDateRange, toTimeRange } from "./work_time";
+import { toBusinessDate } from "../businesses/business_time";
 
 async function loadLeave(database: Database, member: Member, leaveId: string): Promise<LeaveRow> {
   const leave = requireRecord(
@@ -68,12 +68,9 @@ export async function listLeave(
 ): Promise<Page<LeaveRequest>> {
   assertModuleActive(member, "hr");
   if (query.scope !== "own") assertPermission(member, "hr.manage");
-  const page = await loadPage<LeaveRow, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: leave => [leave.createdAt, leave.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectLeavePage(context.pool, member, query, afterKey, rowLimit)
-  });
+  const page = await loadTimePage(query, (afterKey, rowLimit) =>
+    selectLeavePage(context.pool, member, query, afterKey, rowLimit)
+  );
   return { ...page, items: page.items.map(leave => addAvatarUrl(context, leave)) };
 }
 

@@ -39,7 +39,8 @@ import {
   listStaff,
   notifyStaff
 } from "./staff_service";
-import { resolveWorkTimes, toBusinessDate, toBusinessTime, type TimeRange } from "./work_time";
+import { resolveWorkTimes, toBusinessTime, type TimeRange } from "./work_time";
+import { toBusinessDate } from "../businesses/business_time";
 
 export async function getTimesheet(
   context: ServerContext,

@@ -1,4 +1,4 @@
-import { TZDate, tz } from "@date-fns/tz";
+import { TZDate } from "@date-fns/tz";
 import {
   addCalendarDays,
   countCalendarDays,
@@ -6,9 +6,10 @@ import {
   type DateRange,
   type WorkTimes
 } from "@tradehall/shared";
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns";
 import { ApiError } from "../../http/api_error";
 import type { Business } from "../businesses/business_schemas";
+import { toInstant } from "../businesses/business_time";
 
 /** The end is excluded. */
 export interface TimeRange {
@@ -16,16 +17,8 @@ export interface TimeRange {
   endsAt: Date;
 }
 
-export function toBusinessDate({ timeZone }: Business, time: Date): string {
-  return format(new TZDate(time, timeZone), "yyyy-MM-dd");
-}
-
 export function toBusinessTime({ timeZone }: Business, time: Date): string {
   return format(new TZDate(time, timeZone), "HH:mm");
-}
-
-function toInstant({ timeZone }: Business, date: string, time: string): Date {
-  return new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime());
 }
 
 export function toTimeRange(business: Business, { startDate, endDate }: DateRange): TimeRange {

@@ -8,7 +8,7 @@ import {
   type Transaction
 } from "../../db/query";
 import type { Member } from "../businesses/business_schemas";
-import type { TimeKey } from "../pos/time_key";
+import type { TimeKey } from "../../http/pagination";
 import type {
   ApplicationListQuery,
   ApplicationNote,

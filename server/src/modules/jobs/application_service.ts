@@ -2,10 +2,9 @@ import type { ApplicationInput } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadTimePage, type Page } from "../../http/pagination";
 import { listPermittedUserIds } from "../businesses/access_service";
 import { notifyUsers } from "../notifications/notification_service";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { isBlockedEitherWay } from "../social/relationship_service";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { toUserSummary } from "../users/user_service";
@@ -85,12 +84,9 @@ export async function listApplications(
   scope: ApplicationScope,
   query: ApplicationListQuery
 ): Promise<Page<ApplicationSummary>> {
-  const page = await loadPage<ApplicationRecord, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: application => [application.createdAt, application.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectApplications(context.pool, scope, query, afterKey, rowLimit)
-  });
+  const page = await loadTimePage(query, (afterKey, rowLimit) =>
+    selectApplications(context.pool, scope, query, afterKey, rowLimit)
+  );
   return { ...page, items: page.items.map(record => toSummary(context, record)) };
 }
 

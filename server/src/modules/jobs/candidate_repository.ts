@@ -7,7 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import type { TimeKey } from "../pos/time_key";
+import type { TimeKey } from "../../http/pagination";
 import type { CandidateRecord } from "./jobs_schemas";
 
 const PROFILE_COLUMNS = "is_open_to_work, summary, location, skills, experience, cv_media_id";

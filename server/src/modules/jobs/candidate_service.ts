@@ -1,9 +1,8 @@
 import type { CandidateProfileInput } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
 import type { Member } from "../businesses/business_schemas";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { toUserSummary } from "../users/user_service";
 import {
   selectOpenCandidate,

@@ -3,10 +3,15 @@ import Big from "big.js";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import {
+  loadPage,
+  timeKeySchema,
+  type Page,
+  type PageQuery,
+  type TimeKey
+} from "../../http/pagination";
 import { toBookingAmount } from "../accounts/booking";
 import type { Member } from "../businesses/business_schemas";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import type {
   PostedVacancy,

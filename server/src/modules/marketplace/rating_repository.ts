@@ -1,6 +1,7 @@
 import type { RatingInput } from "@tradehall/shared";
 import { executeStatement, queryRows, type Database, type Transaction } from "../../db/query";
 import type { Rating } from "./listing_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 /** Takes a WHERE clause, and selects one RatingSummary. */
 export const RATING_SUMMARY =
@@ -37,12 +38,10 @@ export async function upsertRating(
   );
 }
 
-export type RatingKey = [createdAt: string, id: string];
-
 export function selectRatingPage(
   database: Database,
   filter: { sellerId: string; listingId?: string },
-  afterKey: RatingKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<Rating[]> {
   return queryRows(

@@ -1,14 +1,8 @@
-import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import type { Rating } from "./listing_schemas";
-import {
-  selectRatingPage,
-  upsertRating,
-  type NewRating,
-  type RatingKey
-} from "./rating_repository";
+import { selectRatingPage, upsertRating, type NewRating } from "./rating_repository";
 
 /** Stores or replaces an order's rating. The caller checks that the order was delivered. */
 export function saveRating(transaction: Transaction, rating: NewRating, now: Date): Promise<void> {
@@ -20,10 +14,7 @@ export function listRatings(
   sellerId: string,
   { listingId, ...query }: PageQuery & { listingId?: string }
 ): Promise<Page<Rating>> {
-  return loadPage<Rating, RatingKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
-    getKey: rating => [rating.createdAt, rating.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectRatingPage(context.pool, { sellerId, listingId }, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectRatingPage(context.pool, { sellerId, listingId }, afterKey, rowLimit)
+  );
 }

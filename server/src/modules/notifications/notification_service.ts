@@ -1,8 +1,7 @@
 import type { NotificationKind } from "@tradehall/shared";
-import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import {
   deleteNotifications,
   insertNotifications,
@@ -40,12 +39,9 @@ export function listNotifications(
   userId: string,
   query: PageQuery
 ): Promise<Page<Notification>> {
-  return loadPage<Notification, [string, string]>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
-    getKey: notification => [notification.createdAt, notification.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectNotifications(context.pool, userId, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectNotifications(context.pool, userId, afterKey, rowLimit)
+  );
 }
 
 export function getUnreadCount(

@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { isActiveStatus } from "@tradehall/shared";
-import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { runInSnapshot, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { publishAfterCommit } from "../../websocket/publisher";
 import {
   assertLocationAccess,
@@ -15,7 +14,7 @@ import {
 import type { Member } from "../businesses/business_schemas";
 import { acceptQuotation, getQuotationState } from "../document_sending/link_service";
 import { assertActive, loadDocument, runOperation } from "../documents/document_access";
-import { toBusinessDate } from "../documents/document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import type { StoredDocument } from "../documents/document_schemas";
 import { createDocument, EMPTY_FIELDS } from "../documents/draft_service";
 import { compareInvoice, findPurchaseLine, type Purchase } from "./invoice_comparison";
@@ -212,10 +211,7 @@ export function listIncomingInvoices(
   query: PageQuery
 ): Promise<Page<IncomingInvoice>> {
   const locationIds = getLocationIds(member);
-  return loadPage<IncomingInvoice, [string, string]>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
-    getKey: invoice => [invoice.createdAt, invoice.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectPendingInvoicePage(context.pool, member.business.id, locationIds, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectPendingInvoicePage(context.pool, member.business.id, locationIds, afterKey, rowLimit)
+  );
 }

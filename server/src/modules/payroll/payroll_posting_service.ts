@@ -9,7 +9,7 @@ import { recordActivity } from "../activity/activity_service";
 import type { Member } from "../businesses/business_schemas";
 import { assignHoursToRun, runWithHoursLock } from "../hr/hours_service";
 import { listStaff, notifyStaff } from "../hr/staff_service";
-import { toBusinessDate } from "../hr/work_time";
+import { toBusinessDate } from "../businesses/business_time";
 import type { AccountKey } from "../ledger/chart_of_accounts";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
 import { sumPay } from "./pay_calculation";

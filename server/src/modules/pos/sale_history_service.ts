@@ -1,7 +1,7 @@
 import { calculateUnrefundedSale, toAmountString } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadTimePage, type Page } from "../../http/pagination";
 import { assertLocationAccess, getLocationIds } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
 import { findContact } from "../contacts/contact_service";
@@ -9,7 +9,6 @@ import { getReceivableBalance } from "../ledger/ledger_service";
 import { selectAccountSales, selectSale, selectSalePage } from "./sale_read_repository";
 import { selectHeldSale } from "./sale_review_repository";
 import type { ContactAccount, Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
-import { timeKeySchema, type TimeKey } from "./time_key";
 
 const ACCOUNT_SALE_COUNT = 20;
 
@@ -50,11 +49,9 @@ export function listSales(
   context: ServerContext,
   query: SaleListQuery
 ): Promise<Page<SaleSummary>> {
-  return loadPage<SaleSummary, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: sale => [sale.createdAt, sale.id],
-    selectRows: (afterKey, rowLimit) => selectSalePage(context.pool, query, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectSalePage(context.pool, query, afterKey, rowLimit)
+  );
 }
 
 export async function getContactAccount(

@@ -1,6 +1,6 @@
 import { queryOptionalRow, queryRows, toContainsPattern, type Database } from "../../db/query";
 import type { Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
-import type { TimeKey } from "./time_key";
+import type { TimeKey } from "../../http/pagination";
 
 export type StoredSaleLine = Sale["lines"][number] & { unitCost: string };
 export type StoredSale = Omit<Sale, "lines"> & { lines: StoredSaleLine[] };

@@ -9,7 +9,7 @@ import {
 import type { Caller } from "../../http/route";
 import type { SaleReview } from "./sale_review_schemas";
 import type { SaleInput } from "./sale_schemas";
-import type { TimeKey } from "./time_key";
+import type { TimeKey } from "../../http/pagination";
 
 const REVIEW_SELECT = `
   SELECT review.*, cashier.name AS cashier_name, reviewer.name AS reviewer_name

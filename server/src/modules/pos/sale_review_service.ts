@@ -2,7 +2,13 @@ import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import {
+  loadPage,
+  timeKeySchema,
+  type Page,
+  type PageQuery,
+  type TimeKey
+} from "../../http/pagination";
 import { recordActivity } from "../activity/activity_service";
 import { assertLocationAccess, findMember, getLocationIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
@@ -17,7 +23,6 @@ import {
 } from "./sale_review_repository";
 import type { SaleReview } from "./sale_review_schemas";
 import { insertFlaggedSale } from "./sale_write_repository";
-import { timeKeySchema, type TimeKey } from "./time_key";
 
 export async function getSaleReview(
   database: Database,

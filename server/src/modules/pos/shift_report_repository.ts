@@ -1,7 +1,7 @@
 import { TENDER_METHODS } from "@tradehall/shared";
 import { queryOptionalRow, queryRows, type Database } from "../../db/query";
 import type { ShiftReport, ShiftSummary } from "./shift_schemas";
-import type { TimeKey } from "./time_key";
+import type { TimeKey } from "../../http/pagination";
 
 const SUMMARY_SELECT = `
   SELECT shift.id, shift.location_id, shift.user_id, shift.state, shift.open_float, shift.opened_at,

@@ -1,7 +1,7 @@
 import type { ServerContext } from "../../context";
 import { runInSnapshot } from "../../db/transaction";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
 import type { Member } from "../businesses/business_schemas";
 import {
   selectCashMovements,
@@ -11,7 +11,6 @@ import {
 } from "./shift_report_repository";
 import type { ShiftListQuery, ShiftReport, ShiftSummary } from "./shift_schemas";
 import { assertShiftAccess } from "./shift_service";
-import { timeKeySchema, type TimeKey } from "./time_key";
 
 export function getShiftReport(
   context: ServerContext,

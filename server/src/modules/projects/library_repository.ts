@@ -7,7 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import type { TimeKey } from "../pos/time_key";
+import type { TimeKey } from "../../http/pagination";
 import type { LibraryFileRecord, LibraryQuery } from "./library_schemas";
 
 const FILE_SELECT = `

@@ -3,9 +3,8 @@ import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadTimePage, type Page } from "../../http/pagination";
 import type { Member } from "../businesses/business_schemas";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { getMediaRecord, loadMediaById, setAttachedFiles, toMedia } from "../uploads/media_service";
 import {
   deleteLibraryFile,
@@ -32,12 +31,9 @@ export async function listLibraryFiles(
   member: Member,
   query: LibraryQuery
 ): Promise<Page<LibraryFile>> {
-  const page = await loadPage<LibraryFileRecord, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: file => [file.createdAt, file.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectLibraryPage(context.pool, member.business.id, query, afterKey, rowLimit)
-  });
+  const page = await loadTimePage(query, (afterKey, rowLimit) =>
+    selectLibraryPage(context.pool, member.business.id, query, afterKey, rowLimit)
+  );
   const mediaById = await loadMediaById(
     context,
     page.items.map(file => file.mediaId)

@@ -3,12 +3,11 @@ import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { loadTimePage, type Page } from "../../http/pagination";
 import { toBookingAmount } from "../accounts/booking";
 import { assertModuleActive } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { createUnknownContactError, findContact } from "../contacts/contact_service";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { calculateProjectFinances } from "./finance_service";
 import { acquireProjectLock, canManageProjects, loadProject, lockProject } from "./project_access";
@@ -65,12 +64,9 @@ export function listProjects(
     businessId: member.business.id,
     membershipId: canManageProjects(member) ? null : member.membershipId
   };
-  return loadPage<ProjectRecord, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: project => [project.createdAt, project.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectProjectPage(context.pool, scope, query, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectProjectPage(context.pool, scope, query, afterKey, rowLimit)
+  );
 }
 
 export async function getProject(

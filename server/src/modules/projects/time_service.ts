@@ -3,11 +3,10 @@ import Big from "big.js";
 import type { ServerContext } from "../../context";
 import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { assertModuleActive, assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { toBusinessDate } from "../businesses/business_time";
-import { timeKeySchema, type TimeKey } from "../pos/time_key";
 import { canManageProjects, loadProject, lockProject } from "./project_access";
 import { assertProjectActive } from "./project_service";
 import { lockTask } from "./task_access";
@@ -30,12 +29,9 @@ export async function listTimeEntries(
   await loadProject(context.pool, member, projectId);
   const membershipId = canManageProjects(member) ? null : member.membershipId;
   const filter = { projectId, membershipId };
-  return loadPage<TimeEntryRecord, TimeKey>(query, {
-    keySchema: timeKeySchema,
-    getKey: entry => [entry.createdAt, entry.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectTimeEntryPage(context.pool, filter, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectTimeEntryPage(context.pool, filter, afterKey, rowLimit)
+  );
 }
 
 /** Records the time once for each `input.id`. */

@@ -2,7 +2,8 @@ import { MAX_DOCUMENT_LINE_COUNT } from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
 import type { Member } from "../businesses/business_schemas";
-import { addDaysToDate, toBusinessDate } from "../documents/document_dates";
+import { addDaysToDate } from "../documents/document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import { selectLowStockRows } from "./reorder_repository";
 import type { LowStockRow, ReorderProposal, ReorderProposals } from "./reorder_schemas";
 

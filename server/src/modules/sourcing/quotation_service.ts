@@ -5,7 +5,7 @@ import { ApiError } from "../../http/api_error";
 import { publishAfterCommit } from "../../websocket/publisher";
 import type { Member } from "../businesses/business_schemas";
 import { runOperation, type Operation } from "../documents/document_access";
-import { toBusinessDate } from "../documents/document_dates";
+import { toBusinessDate } from "../businesses/business_time";
 import { notifyUsers } from "../notifications/notification_service";
 import { listBuyerUserIds } from "../orders/order_access";
 import { tradeChangedEvent } from "../orders/order_events";

@@ -5,8 +5,7 @@ import type {
   StockMoveItem,
   StockSummary
 } from "./stock_control_schemas";
-
-export type HistoryKey = [occurredAt: string, id: string];
+import type { TimeKey } from "../../http/pagination";
 
 const SELECT_OPERATIONS = `
   SELECT operation.id, operation.kind, operation.location_id, operation.to_location_id,
@@ -39,7 +38,7 @@ export function selectOperationPage(
   database: Database,
   businessId: string,
   locationId: string,
-  afterKey: HistoryKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<OperationSummary[]> {
   return queryRows(
@@ -88,7 +87,7 @@ export function selectStockMovePage(
   database: Database,
   productId: string,
   locationIds: string[],
-  afterKey: HistoryKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<StockMoveItem[]> {
   return queryRows(

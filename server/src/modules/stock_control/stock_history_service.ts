@@ -1,8 +1,14 @@
-import { hasPermission, idSchema, toAmountString } from "@tradehall/shared";
+import { hasPermission, toAmountString } from "@tradehall/shared";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import {
+  loadPage,
+  timeKeySchema,
+  type Page,
+  type PageQuery,
+  type TimeKey
+} from "../../http/pagination";
 import {
   assertLocationAccess,
   getLocationIds,
@@ -22,8 +28,7 @@ import {
   selectOperationPage,
   selectOperationValueChange,
   selectStockMovePage,
-  selectStockSummary,
-  type HistoryKey
+  selectStockSummary
 } from "./stock_history_repository";
 
 function getVisibleValue(member: Member, value: string): string | undefined {
@@ -58,8 +63,8 @@ export function listOperations(
   member: Member,
   query: OperationListQuery
 ): Promise<Page<OperationSummary>> {
-  return loadPage<OperationSummary, HistoryKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), idSchema]),
+  return loadPage<OperationSummary, TimeKey>(query, {
+    keySchema: timeKeySchema,
     getKey: operation => [operation.occurredAt, operation.id],
     selectRows: (afterKey, rowLimit) =>
       selectOperationPage(pool, member.business.id, query.locationId, afterKey, rowLimit)
@@ -72,7 +77,7 @@ export function listStockMoves(
   productId: string,
   query: PageQuery
 ): Promise<Page<StockMoveItem>> {
-  return loadPage<StockMoveItem, HistoryKey>(query, {
+  return loadPage<StockMoveItem, TimeKey>(query, {
     keySchema: z.tuple([z.iso.datetime(), z.string().regex(/^\d{1,18}$/)]),
     getKey: move => [move.occurredAt, move.id],
     selectRows: (afterKey, rowLimit) =>

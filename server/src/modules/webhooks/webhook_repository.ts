@@ -9,6 +9,7 @@ import {
   type Transaction
 } from "../../db/query";
 import type { Attempt, Delivery, PendingDelivery, Webhook } from "./webhook_schemas";
+import type { TimeKey } from "../../http/pagination";
 
 const DELIVERY_COLUMNS = `delivery.id, delivery.event_type, delivery.status, delivery.attempt_count,
   delivery.response_status, delivery.failure, delivery.created_at`;
@@ -133,12 +134,10 @@ export async function updateAbandoned(database: Database, deliveryId: string): P
   );
 }
 
-export type DeliveryKey = [createdAt: string, id: string];
-
 export function selectDeliveries(
   database: Database,
   webhookId: string,
-  afterKey: DeliveryKey | null,
+  afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<Delivery[]> {
   return queryRows(

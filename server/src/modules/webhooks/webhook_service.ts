@@ -1,20 +1,18 @@
 import { randomBytes } from "node:crypto";
 import { MAX_WEBHOOK_COUNT, type WebhookInput } from "@tradehall/shared";
-import { z } from "zod";
 import type { Config } from "../../config";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
-import { loadPage, type Page, type PageQuery } from "../../http/pagination";
+import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { SECRET_PREFIX } from "./delivery_service";
 import { sendOutboundRequest } from "./outbound_request";
 import {
   deleteWebhook,
   insertWebhook,
   selectDeliveries,
-  selectWebhooks,
-  type DeliveryKey
+  selectWebhooks
 } from "./webhook_repository";
 import type { Delivery, Webhook } from "./webhook_schemas";
 
@@ -79,10 +77,7 @@ export function listDeliveries(
   webhook: Webhook,
   query: PageQuery
 ): Promise<Page<Delivery>> {
-  return loadPage<Delivery, DeliveryKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.uuid()]),
-    getKey: delivery => [delivery.createdAt, delivery.id],
-    selectRows: (afterKey, rowLimit) =>
-      selectDeliveries(context.pool, webhook.id, afterKey, rowLimit)
-  });
+  return loadTimePage(query, (afterKey, rowLimit) =>
+    selectDeliveries(context.pool, webhook.id, afterKey, rowLimit)
+  );
 }

@@ -1,4 +1,4 @@
-import type { AttentionItem, Tool } from "../business/workspaceEntries";
+import type { Tool } from "../business/workspaceEntries";
 
 export const SOURCING_TOOLS: Tool[] = [
   {
@@ -9,7 +9,3 @@ export const SOURCING_TOOLS: Tool[] = [
     permission: "purchases.manage"
   }
 ];
-
-export function useSourcingAttentionItems(): AttentionItem[] {
-  return [];
-}

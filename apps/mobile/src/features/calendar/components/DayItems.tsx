@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { IconTile, ListRow, RowGroup, Section } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useHrFormatters } from "../../hr/useHrFormatters";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { ITEM_KINDS } from "../itemKinds";
 import type { CalendarItem } from "../queries";
 

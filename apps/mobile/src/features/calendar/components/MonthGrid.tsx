@@ -6,7 +6,7 @@ import { Card, Row, Text, Touchable } from "../../../components/ui";
 import { radius, size, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { useHrFormatters } from "../../hr/useHrFormatters";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { filterItemsOnDay, getGridRange, getMonthRange } from "../calendarDates";
 import { ITEM_KINDS } from "../itemKinds";
 import type { CalendarItem } from "../queries";

@@ -16,7 +16,7 @@ import {
 import type { ScreenProps } from "../../../navigation/types";
 import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { addCalendarMonths, filterItemsOnDay, getGridRange, getMonthRange } from "../calendarDates";
 import { DayItems } from "../components/DayItems";
 import { MonthGrid } from "../components/MonthGrid";

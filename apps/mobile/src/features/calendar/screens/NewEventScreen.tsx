@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../../navigation/types";
 import { useGeneratedId } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { EventForm } from "../components/EventForm";
 
 export function NewEventScreen({ route }: ScreenProps<"NewEvent">): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Column, Text } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { useStatementQuery } from "../../documents/paymentQueries";
-import { useToday } from "../../documents/useToday";
+import { useToday } from "../../business/useToday";
 
 /** What the contact owes, or is owed, today. The member needs the side's view permission. */
 export function ContactBalanceCard({

@@ -22,7 +22,7 @@ import { useWorkspace } from "../../business/workspace";
 import type { Contact } from "../../contacts/queries";
 import { CONTACT_KIND_BY_SIDE, getDueDateKind } from "../documentDisplay";
 import { documentFormSchema, type DocumentValues } from "../documentFormValues";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 import { FormContactField } from "./FormContactField";
 import { FormLocationField } from "./FormLocationField";
 import { LinesField } from "./LinesField";

@@ -23,7 +23,7 @@ import { useGeneratedId } from "../../../services/appRuntime";
 import { FormAccountField } from "../../accounts/components/FormAccountField";
 import { useWorkspace } from "../../business/workspace";
 import type { OpenAccount } from "../paymentQueries";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 /** Money that settles items, credit that settles items, or credit that is paid out. */
 export type PaymentMode = "money" | "credit" | "refund";

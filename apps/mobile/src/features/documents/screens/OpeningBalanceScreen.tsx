@@ -15,7 +15,7 @@ import { useWorkspace } from "../../business/workspace";
 import { FormContactField } from "../components/FormContactField";
 import { FormLocationField } from "../components/FormLocationField";
 import { useDocumentMutation } from "../queries";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 export function OpeningBalanceScreen({
   navigation,

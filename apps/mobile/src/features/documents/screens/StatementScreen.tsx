@@ -23,7 +23,7 @@ import { useWorkspace } from "../../business/workspace";
 import { ShareStatementButton } from "../../sending/components/ShareStatementButton";
 import { joinDetails } from "../documentDisplay";
 import { useStatementQuery, type Statement } from "../paymentQueries";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 const DEFAULT_MONTH_COUNT = 3;
 

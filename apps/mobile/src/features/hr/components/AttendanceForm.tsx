@@ -12,7 +12,7 @@ import { Card } from "../../../components/ui";
 import { useGoBack } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
 import { useCorrectAttendance } from "../attendanceQueries";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 import { WorkTimeFields } from "./WorkTimeFields";
 
 interface AttendanceFormProps {

@@ -8,7 +8,7 @@ import { spacing } from "../../../styles/theme";
 import type { Rota, RotaWeek } from "../rotaQueries";
 import { getDayState, sumShiftMinutes } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 import { RotaCell } from "./RotaCell";
 
 interface RotaGridProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ListRow, Text } from "../../../components/ui";
 import type { RotaShift } from "../rotaQueries";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 import { DayTile } from "./DayTile";
 
 export function ShiftRow({ shift, onPress }: { shift: RotaShift; onPress?(): void }): ReactElement {

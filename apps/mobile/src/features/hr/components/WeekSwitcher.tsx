@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, IconButton, Row, Text } from "../../../components/ui";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 interface WeekSwitcherProps {
   /** Any day of the week. */

@@ -7,7 +7,7 @@ import { FieldFrame, Row, Text, Touchable } from "../../../components/ui";
 import { radius, size } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 export function WeekdayField({ control }: { control: Control<LeaveInput> }): ReactElement {
   const { t } = useTranslation();

@@ -27,7 +27,7 @@ import { ShiftRow } from "../components/ShiftRow";
 import { useCancelLeave, useDecideLeave, useLeaveQuery, type LeaveDetail } from "../leaveQueries";
 import type { RotaShift } from "../rotaQueries";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 interface LeaveProps {
   leave: LeaveDetail;

@@ -17,7 +17,7 @@ import { ShiftRow } from "../components/ShiftRow";
 import { useOwnScheduleQuery, type MemberSchedule } from "../rotaQueries";
 import { sumShiftMinutes } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 const UPCOMING_DAY_COUNT = 90;
 

@@ -16,7 +16,7 @@ import { useGeneratedId } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import { WeekdayField } from "../components/WeekdayField";
 import { useRequestLeave } from "../leaveQueries";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 export function NewLeaveScreen(): ReactElement {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import { WeekSwitcher } from "../components/WeekSwitcher";
 import { useCopyPreviousWeek, usePublishRota, useRotaQuery } from "../rotaQueries";
 import { sumShiftMinutes } from "../rotaRules";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 export function RotaScreen({ navigation }: ScreenProps<"Rota">): ReactElement {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import {
 } from "../attendanceQueries";
 import { ClockCard } from "../components/ClockCard";
 import { TimesheetWeek } from "../components/TimesheetWeek";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 /** The last action is the main one. */
 function listActions(record: AttendanceRecord | null): ClockAction[] {

@@ -17,7 +17,7 @@ import { useTeamAttendanceQuery, type AttendanceRecord } from "../attendanceQuer
 import { AttendanceBadge } from "../components/AttendanceBadge";
 import { WeekSwitcher } from "../components/WeekSwitcher";
 import { useHrFormatters } from "../useHrFormatters";
-import { useToday } from "../useToday";
+import { useToday } from "../../business/useToday";
 
 export function TimesheetsScreen({ navigation }: ScreenProps<"Timesheets">): ReactElement {
   const { t } = useTranslation();

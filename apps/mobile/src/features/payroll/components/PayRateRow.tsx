@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { IconTile, ListRow } from "../../../components/ui";
 import { describeError } from "../../../i18n/describeError";
 import { useWorkspace } from "../../business/workspace";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { usePayRatesQuery } from "../queries";
 
 /** Shows today's hourly rate and the next change. */

@@ -12,7 +12,7 @@ import { FormDateField, FormScreen, useSchemaForm } from "../../../components/fo
 import { Card, Chips, Text } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
 import { useGeneratedId } from "../../../services/appRuntime";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { getPresetPeriod } from "../../reports/periods";
 import { useCreatePayrollRun } from "../queries";
 

@@ -6,7 +6,7 @@ import { Card, Text } from "../../../components/ui";
 import { useGoBack } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { FormAccountField } from "../../accounts/components/FormAccountField";
-import { useToday } from "../../hr/useToday";
+import { useToday } from "../../business/useToday";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { RunSummaryCard } from "../components/RunSummaryCard";
 import { usePayPayrollRun, usePayrollRunQuery } from "../queries";

@@ -9,7 +9,6 @@ import { useJobsAttentionItems } from "../../jobs/workspaceEntries";
 import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
-import { useSourcingAttentionItems } from "../../sourcing/workspaceEntries";
 
 // A longer list would push the tools off the screen.
 const COLLAPSED_ITEM_COUNT = 3;
@@ -25,8 +24,7 @@ export function AttentionList(): ReactElement | null {
     ...useCrmAttentionItems(),
     ...useHrAttentionItems(),
     ...useJobsAttentionItems(),
-    ...useProjectsAttentionItems(),
-    ...useSourcingAttentionItems()
+    ...useProjectsAttentionItems()
   ].filter(item => item.count > 0);
   if (items.length === 0) return null;
   const hiddenCount = items.length - COLLAPSED_ITEM_COUNT;

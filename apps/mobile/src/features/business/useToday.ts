@@ -1,7 +1,7 @@
 import { useAppRuntime } from "../../services/appRuntime";
-import { useWorkspace } from "../business/workspace";
+import { useWorkspace } from "./workspace";
 
-/** Returns the business's present day, as "YYYY-MM-DD". */
+/** Returns today in the business's time zone, as "YYYY-MM-DD". */
 export function useToday(): string {
   return useWorkspace().toCalendarDay(useAppRuntime().clock.getNow());
 }
