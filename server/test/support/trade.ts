@@ -1,4 +1,3 @@
-import { expect } from "vitest";
 import { getDocumentPath, getTestDocument } from "./documents";
 import { advanceOrder, createMarket, placeTestOrder } from "./marketplace";
 import { createTestProduct } from "./products";

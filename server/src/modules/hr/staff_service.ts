@@ -1,7 +1,7 @@
 import type { NotificationKind } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
-import { ApiError, requireRecord } from "../../http/api_error";
+import { requireRecord } from "../../http/api_error";
 import {
   assertLocationAccess,
   assertModuleActive,
