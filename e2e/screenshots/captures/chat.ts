@@ -80,7 +80,7 @@ export const captures = [
     name: "chat-info-person",
     route: "ConversationInfo",
     ...inChats,
-    prepare: openChat("Priya Raman", /^Chat info/)
+    prepare: openChat("Priya Raman (?!·)", /^Chat info/)
   },
   {
     name: "chat-edit-group",

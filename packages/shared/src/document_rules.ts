@@ -31,7 +31,6 @@ export const DOCUMENT_STATUSES = [
 export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
 
 export const PAYMENT_METHODS = ["cash", "bank", "card", "credit"] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const RECURRENCE_FREQUENCIES = ["weekly", "monthly", "quarterly", "yearly"] as const;
 export type RecurrenceFrequency = (typeof RECURRENCE_FREQUENCIES)[number];

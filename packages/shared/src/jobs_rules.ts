@@ -2,7 +2,6 @@ export const VACANCY_TYPES = ["job", "freelance"] as const;
 export type VacancyType = (typeof VACANCY_TYPES)[number];
 
 export const PAY_PERIODS = ["hour", "day", "month", "year", "project"] as const;
-export type PayPeriod = (typeof PAY_PERIODS)[number];
 
 /** The stages that lead to a hire, in order. */
 export const HIRING_STAGES = ["applied", "shortlisted", "interview", "offered", "hired"] as const;

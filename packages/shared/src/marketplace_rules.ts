@@ -1,5 +1,4 @@
 export const LISTING_VISIBILITIES = ["public", "connections", "hidden"] as const;
-export type ListingVisibility = (typeof LISTING_VISIBILITIES)[number];
 
 export const LISTING_CATEGORIES = [
   "food",

@@ -33,7 +33,6 @@ export const documentLineInputSchema = z.object({
     .describe("Defaults to the customer's standing discount."),
   sourceLineNumber: lineNumberSchema.nullable().default(null)
 });
-export type DocumentLineInput = z.infer<typeof documentLineInputSchema>;
 
 export const documentInputSchema = z.object({
   locationId: idSchema,
@@ -49,7 +48,6 @@ export const documentInputSchema = z.object({
   lines: z.array(documentLineInputSchema).min(1).max(MAX_DOCUMENT_LINE_COUNT),
   shouldIssue: z.boolean().default(false).describe("Issues the document in the same transaction.")
 });
-export type DocumentInput = z.infer<typeof documentInputSchema>;
 
 export const newDocumentInputSchema = documentInputSchema.extend({
   id: idSchema,

@@ -174,17 +174,3 @@ export function updateMarks(
   const values = [conversationId, partyId, number, status === "read"];
   return queryOptionalRow(transaction, UPDATE_MARKS, values);
 }
-
-export async function selectHasWrittenTo(
-  database: Database,
-  userId: string,
-  otherUserId: string
-): Promise<boolean> {
-  const row = await queryOptionalRow(
-    database,
-    `SELECT 1 FROM conversations JOIN conversation_members ON conversation_id = id
-     WHERE party_key = $1 AND party_id = $2 AND has_written`,
-    [[userId, otherUserId].sort().join(), userId]
-  );
-  return row !== null;
-}

@@ -5,7 +5,6 @@ import { publishAfterCommit } from "../../websocket/publisher";
 import { loadMediaById } from "../uploads/media_service";
 import { messageChangedEvent, messageNewEvent } from "./chat_events";
 import type { Participation } from "./conversation_schemas";
-import { selectHasWrittenTo } from "./member_repository";
 import { selectMessage } from "./message_read_repository";
 import type { Message, MessageContent, MessageRecord } from "./message_schemas";
 import { insertMessage, updateCard, updateMessageSequence } from "./message_write_repository";
@@ -91,13 +90,4 @@ export async function changeCardMessage(
   await lockConversation(transaction, conversationId);
   await updateCard(transaction, messageId, change);
   await recordMessageChange(transaction, context, messageId);
-}
-
-/** Returns whether `userId` has sent anything in the direct conversation with `otherUserId`. */
-export function hasWrittenTo(
-  database: Database,
-  userId: string,
-  otherUserId: string
-): Promise<boolean> {
-  return selectHasWrittenTo(database, userId, otherUserId);
 }

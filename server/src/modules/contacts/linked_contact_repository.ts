@@ -41,18 +41,6 @@ export function upsertLinkedContact(
   );
 }
 
-export function selectLinkedContact(
-  database: Database,
-  businessId: string,
-  partyId: string
-): Promise<Contact | null> {
-  return queryOptionalRow(
-    database,
-    `SELECT ${CONTACT_COLUMNS} FROM contacts WHERE business_id = $1 AND linked_party_id = $2`,
-    [businessId, partyId]
-  );
-}
-
 /** Leaves an existing contact as it is, archived or not. */
 export async function insertLinkedContact(
   database: Database,

@@ -3,7 +3,6 @@ import { ApiError, requireRecord } from "../../http/api_error";
 import type { Contact, LinkedParty } from "./contact_schemas";
 import {
   insertLinkedContact,
-  selectLinkedContact,
   updateFollowerTag,
   updateLinkedUser,
   upsertLinkedContact
@@ -29,15 +28,6 @@ export async function findOrCreateLinkedContact(
     createdAt: now
   });
   return requireRecord(contact, `party ${JSON.stringify(party)}`);
-}
-
-/** `partyId` is the id of a user or of a business. */
-export function findLinkedContact(
-  database: Database,
-  businessId: string,
-  partyId: string
-): Promise<Contact | null> {
-  return selectLinkedContact(database, businessId, partyId);
 }
 
 /** Tags the user's contact, which is added if missing. An archived one stays archived. */

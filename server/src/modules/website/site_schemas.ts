@@ -58,7 +58,6 @@ const pageSummarySchema = z
     isHomePage: z.boolean()
   })
   .meta({ id: "SitePageSummary" });
-export type PageSummary = z.infer<typeof pageSummarySchema>;
 
 export const websiteSchema = z
   .object({
