@@ -4,7 +4,7 @@ import type { ServerContext } from "../src/context";
 import { verifyLedger } from "../src/modules/audit/ledger_audit_service";
 import { createStory } from "../src/modules/feed/post_service";
 import { createPastContext } from "./demo/past_context";
-import { listDemoLogins } from "./demo/people";
+import { listDemoLogins } from "./demo/logins";
 import type { Mailbox } from "./mailbox";
 
 export function createDevRouter(context: ServerContext, mailbox: Mailbox): Router {

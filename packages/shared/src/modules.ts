@@ -43,28 +43,6 @@ export const OPTIONAL_MODULES = [
 export type OptionalModule = (typeof OPTIONAL_MODULES)[number];
 export type BusinessModule = OptionalModule | (typeof CORE_MODULES)[number];
 
-/** The modules whose features exist. The Modules screen offers only these. */
-export const AVAILABLE_MODULES = [
-  "pos",
-  "inventory",
-  "sales",
-  "purchases",
-  "expenses",
-  "reports",
-  "hr",
-  "payroll",
-  "recruitment",
-  "marketplace",
-  "crm",
-  "campaigns",
-  "projects",
-  "calendar",
-  "forms",
-  "website",
-  "integrations"
-] as const satisfies OptionalModule[];
-export type AvailableModule = (typeof AVAILABLE_MODULES)[number];
-
 const COMMON_DEFAULT_MODULES: OptionalModule[] = [
   "sales",
   "expenses",

@@ -37,7 +37,16 @@ export const PERMISSIONS = [
   "calendar.manage",
   "forms.manage",
   "website.manage",
-  "integrations.manage"
+  "integrations.manage",
+  "openOrders.serve",
+  "openOrders.prepare",
+  "openOrders.manage",
+  "bookings.manage",
+  "billsOfMaterials.manage",
+  "deliveryRuns.manage",
+  "progressBilling.manage",
+  "attendanceRegisters.manage",
+  "attendanceRegisters.viewNotes"
 ] as const satisfies readonly `${BusinessModule}.${string}`[];
 export type Permission = (typeof PERMISSIONS)[number];
 
@@ -72,7 +81,13 @@ export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> =
   "marketplace.sell": "products.view",
   "website.manage": "products.view",
   "sales.manage": "sales.view",
-  "purchases.manage": "purchases.view"
+  "purchases.manage": "purchases.view",
+  "openOrders.serve": "products.view",
+  "openOrders.manage": "products.view",
+  "bookings.manage": "contacts.view",
+  "billsOfMaterials.manage": "products.view",
+  "deliveryRuns.manage": "contacts.view",
+  "attendanceRegisters.manage": "contacts.view"
 };
 
 /** Returns `permissions` with their prerequisites, without duplicates, in declaration order. */
@@ -103,8 +118,8 @@ const BUILT_IN_ROLE_PERMISSIONS: Record<BuiltInRoleKind, readonly Permission[]> 
   manager: CUSTOM_ROLE_PERMISSIONS.filter(
     permission => permission !== "payroll.manage" && permission !== "integrations.manage"
   ),
-  cashier: ["pos.sell", "products.view", "contacts.view", "contacts.create"],
-  staff: ["products.view", "inventory.count"]
+  cashier: ["pos.sell", "products.view", "contacts.view", "contacts.create", "openOrders.serve"],
+  staff: ["products.view", "inventory.count", "openOrders.prepare"]
 };
 
 export function getRolePermissions(

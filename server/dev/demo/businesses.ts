@@ -11,14 +11,14 @@ export interface DemoBusiness {
   locationId: string;
 }
 
-const UK_SETTINGS = {
+export const UK_SETTINGS = {
   currency: "GBP",
   timeZone: "Europe/London",
   isTaxRegistered: true,
   defaultTaxRate: "0.2"
 };
 
-function toDemoBusiness(owner: Member): DemoBusiness {
+export function toDemoBusiness(owner: Member): DemoBusiness {
   const [location] = owner.locations;
   if (!location) throw new Error(`businessId ${owner.business.id} has no location`);
   return { owner, locationId: location.id };

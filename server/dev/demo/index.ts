@@ -25,6 +25,12 @@ import { createDemoIntegrations } from "./integrations";
 import { createDemoSourcing } from "./sourcing";
 import { createDemoWebsite } from "./website";
 import { createDemoAgreements } from "./agreements";
+import { createDemoBillsOfMaterials } from "./bills_of_materials";
+import { createDemoProgressBilling } from "./progress_billing";
+import { createDemoOpenOrders } from "./open_orders";
+import { createDemoBookings } from "./bookings";
+import { createDemoAttendanceRegisters } from "./attendance_registers";
+import { createDemoDeliveryRuns } from "./delivery_runs";
 
 /** Fills a database that has no users, through the services that the routes call. */
 export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
@@ -62,4 +68,10 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoCalendar(context, demo);
   await createDemoIntegrations(context, demo);
   await createDemoSourcing(context, demo);
+  await createDemoBillsOfMaterials(context, demo);
+  await createDemoProgressBilling(context, demo);
+  await createDemoOpenOrders(context, demo);
+  await createDemoBookings(context, demo);
+  await createDemoAttendanceRegisters(context, demo);
+  await createDemoDeliveryRuns(context, demo);
 }

@@ -6,7 +6,7 @@ import { createSession } from "../../src/modules/auth/session_service";
 import { findOrCreateUser, updateProfile } from "../../src/modules/users/user_service";
 import { drawPortrait, uploadPicture } from "./pictures";
 
-const DEMO_PEOPLE = {
+export const DEMO_PEOPLE = {
   owner: {
     label: "Owner",
     email: "maya@juniper.test",
@@ -34,14 +34,6 @@ const DEMO_PEOPLE = {
 };
 
 export type DemoPeople = Record<keyof typeof DEMO_PEOPLE, Caller>;
-
-/** The last login has a fresh address each time, so it always signs in as a new user. */
-export function listDemoLogins(): { label: string; email: string }[] {
-  return [
-    ...Object.values(DEMO_PEOPLE).map(({ label, email }) => ({ label, email })),
-    { label: "New user", email: `new-${randomUUID().slice(0, 8)}@tradehall.test` }
-  ];
-}
 
 export async function createDemoUser(
   context: ServerContext,

@@ -41,6 +41,12 @@ import { websiteModule } from "./website/website_module";
 import { calendarModule } from "./calendar/calendar_module";
 import { integrationsModule } from "./integrations/integrations_module";
 import { sourcingModule } from "./sourcing/sourcing_module";
+import { openOrdersModule } from "./open_orders/open_orders_module";
+import { billsOfMaterialsModule } from "./bills_of_materials/bills_of_materials_module";
+import { bookingsModule } from "./bookings/bookings_module";
+import { attendanceRegistersModule } from "./attendance_registers/attendance_registers_module";
+import { progressBillingModule } from "./progress_billing/progress_billing_module";
+import { deliveryRunsModule } from "./delivery_runs/delivery_runs_module";
 
 const MODULES: ServerModule[] = [
   uploadsModule,
@@ -80,6 +86,12 @@ const MODULES: ServerModule[] = [
   calendarModule,
   integrationsModule,
   sourcingModule,
+  openOrdersModule,
+  billsOfMaterialsModule,
+  bookingsModule,
+  attendanceRegistersModule,
+  progressBillingModule,
+  deliveryRunsModule,
   reportsModule,
   workspaceModule,
   accountModule,

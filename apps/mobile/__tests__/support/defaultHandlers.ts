@@ -8,6 +8,12 @@ import { buildJobsDefaultHandlers } from "../jobs/defaultHandlers";
 import { buildCrmDefaultHandlers } from "../crm/defaultHandlers";
 import { buildMarketplaceDefaultHandlers } from "../marketplace/defaultHandlers";
 import { buildProjectsDefaultHandlers } from "../projects/defaultHandlers";
+import { buildBillsOfMaterialsDefaultHandlers } from "../billsOfMaterials/defaultHandlers";
+import { buildProgressBillingDefaultHandlers } from "../progressBilling/defaultHandlers";
+import { buildOpenOrdersDefaultHandlers } from "../openOrders/defaultHandlers";
+import { buildBookingsDefaultHandlers } from "../bookings/defaultHandlers";
+import { buildAttendanceRegistersDefaultHandlers } from "../attendanceRegisters/defaultHandlers";
+import { buildDeliveryRunsDefaultHandlers } from "../deliveryRuns/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
 export function buildDefaultHandlers() {
@@ -20,6 +26,12 @@ export function buildDefaultHandlers() {
     ...buildCrmDefaultHandlers(),
     ...buildMarketplaceDefaultHandlers(),
     ...buildProjectsDefaultHandlers(),
+    ...buildBillsOfMaterialsDefaultHandlers(),
+    ...buildProgressBillingDefaultHandlers(),
+    ...buildOpenOrdersDefaultHandlers(),
+    ...buildBookingsDefaultHandlers(),
+    ...buildAttendanceRegistersDefaultHandlers(),
+    ...buildDeliveryRunsDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],
     "GET /me/notifications/unread-count": { unreadCount: 0 },

@@ -34,6 +34,12 @@ import { websiteRoutes } from "../features/website/routes";
 import { calendarRoutes } from "../features/calendar/routes";
 import { integrationsRoutes } from "../features/integrations/routes";
 import { sourcingRoutes } from "../features/sourcing/routes";
+import { openOrdersRoutes } from "../features/openOrders/routes";
+import { billsOfMaterialsRoutes } from "../features/billsOfMaterials/routes";
+import { bookingsRoutes } from "../features/bookings/routes";
+import { attendanceRegistersRoutes } from "../features/attendanceRegisters/routes";
+import { progressBillingRoutes } from "../features/progressBilling/routes";
+import { deliveryRunsRoutes } from "../features/deliveryRuns/routes";
 
 export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Name> } = {
   ...businessRoutes,
@@ -70,5 +76,11 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...calendarRoutes,
   ...integrationsRoutes,
   ...sourcingRoutes,
+  ...openOrdersRoutes,
+  ...billsOfMaterialsRoutes,
+  ...bookingsRoutes,
+  ...attendanceRegistersRoutes,
+  ...progressBillingRoutes,
+  ...deliveryRunsRoutes,
   NotFound: { path: "*", component: NotFoundScreen }
 };

@@ -23,6 +23,12 @@ import { CALENDAR_ERRORS } from "./calendar";
 import { INTEGRATIONS_ERRORS } from "./integrations";
 import { SOURCING_ERRORS } from "./sourcing";
 import { AGREEMENT_ERRORS } from "./agreements";
+import { OPEN_ORDERS_ERRORS } from "./open_orders";
+import { BILLS_OF_MATERIALS_ERRORS } from "./bills_of_materials";
+import { BOOKINGS_ERRORS } from "./bookings";
+import { ATTENDANCE_REGISTERS_ERRORS } from "./attendance_registers";
+import { PROGRESS_BILLING_ERRORS } from "./progress_billing";
+import { DELIVERY_RUNS_ERRORS } from "./delivery_runs";
 
 /** Every error code of the API, with its HTTP status. The app translates each code. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
@@ -48,6 +54,12 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   ...INTEGRATIONS_ERRORS,
   ...SOURCING_ERRORS,
   ...AGREEMENT_ERRORS,
+  ...OPEN_ORDERS_ERRORS,
+  ...BILLS_OF_MATERIALS_ERRORS,
+  ...BOOKINGS_ERRORS,
+  ...ATTENDANCE_REGISTERS_ERRORS,
+  ...PROGRESS_BILLING_ERRORS,
+  ...DELIVERY_RUNS_ERRORS,
   ...MEDIA_ERRORS,
   ...POS_ERRORS,
   ...PRODUCT_ERRORS

@@ -9,6 +9,12 @@ import { MARKETPLACE_DATA_RULES } from "./marketplace_data_repository";
 import { PROJECTS_DATA_RULES } from "./projects_data_repository";
 import { INTEGRATIONS_DATA_RULES } from "./integrations_data_repository";
 import { SOURCING_DATA_RULES } from "./sourcing_data_repository";
+import { BILLS_OF_MATERIALS_DATA_RULES } from "./bills_of_materials_data_repository";
+import { PROGRESS_BILLING_DATA_RULES } from "./progress_billing_data_repository";
+import { OPEN_ORDERS_DATA_RULES } from "./open_orders_data_repository";
+import { BOOKINGS_DATA_RULES } from "./bookings_data_repository";
+import { ATTENDANCE_REGISTERS_DATA_RULES } from "./attendance_registers_data_repository";
+import { DELIVERY_RUNS_DATA_RULES } from "./delivery_runs_data_repository";
 
 /** A test compares this list with the database's foreign keys. The statements run in this order. */
 export const USER_DATA_RULES: UserDataRule[] = [
@@ -22,6 +28,12 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...PROJECTS_DATA_RULES,
   ...INTEGRATIONS_DATA_RULES,
   ...SOURCING_DATA_RULES,
+  ...BILLS_OF_MATERIALS_DATA_RULES,
+  ...PROGRESS_BILLING_DATA_RULES,
+  ...OPEN_ORDERS_DATA_RULES,
+  ...BOOKINGS_DATA_RULES,
+  ...ATTENDANCE_REGISTERS_DATA_RULES,
+  ...DELIVERY_RUNS_DATA_RULES,
   {
     reference: "media.owner_id",
     // The hourly media job deletes unattached files. Those attached to business records stay.

@@ -1,4 +1,4 @@
-import type { OptionalModule, Permission } from "@tradehall/shared";
+import type { Industry, OptionalModule, Permission } from "@tradehall/shared";
 import type { ParseKeys } from "i18next";
 import type { IconName } from "../../components/ui";
 import type { PlainRouteName } from "../../navigation/types";
@@ -7,6 +7,8 @@ import type { Tone } from "../../styles/theme";
 /** A tile on the Workspace tab. */
 export interface Tool {
   labelKey: ParseKeys;
+  /** Overrides `labelKey` where an industry has its own term. */
+  labelKeyByIndustry?: Partial<Record<Industry, ParseKeys>>;
   icon: IconName;
   tone: Tone;
   route: PlainRouteName;
@@ -21,6 +23,15 @@ export interface AttentionItem {
   count: number;
   title: string;
   subtitle: string;
+  icon: IconName;
+  tone: Tone;
+  onPress(): void;
+}
+
+/** A figure on the Workspace tab's "Today" card, which opens the records behind it. */
+export interface TodayFigure {
+  label: string;
+  value: string;
   icon: IconName;
   tone: Tone;
   onPress(): void;

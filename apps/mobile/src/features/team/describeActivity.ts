@@ -1,4 +1,4 @@
-import type { AvailableModule, RoleKind } from "@tradehall/shared";
+import type { OptionalModule, RoleKind } from "@tradehall/shared";
 import i18next from "i18next";
 import type { MoneyFormatters } from "../../i18n/formatters";
 import { getRoleName } from "../business/roleName";
@@ -20,7 +20,7 @@ export function describeActivity(
     role: roleKind && getRoleName({ roleKind: roleKind as RoleKind, roleName }),
     module:
       module &&
-      i18next.t(`business.modules.names.${module as AvailableModule}`, { defaultValue: module }),
+      i18next.t(`business.modules.names.${module as OptionalModule}`, { defaultValue: module }),
     delta: Number(delta) > 0 ? `+${delta}` : delta
   };
   // A newer server can send a kind that this release does not know.

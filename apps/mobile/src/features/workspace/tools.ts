@@ -16,8 +16,20 @@ import { INTEGRATIONS_TOOLS } from "../integrations/workspaceEntries";
 import { SOURCING_TOOLS } from "../sourcing/workspaceEntries";
 import { WEBSITE_TOOLS } from "../website/workspaceEntries";
 import { AGREEMENT_TOOLS } from "../agreements/workspaceEntries";
+import { BILLS_OF_MATERIALS_TOOLS } from "../billsOfMaterials/workspaceEntries";
+import { PROGRESS_BILLING_TOOLS } from "../progressBilling/workspaceEntries";
+import { OPEN_ORDERS_TOOLS } from "../openOrders/workspaceEntries";
+import { BOOKINGS_TOOLS } from "../bookings/workspaceEntries";
+import { ATTENDANCE_REGISTERS_TOOLS } from "../attendanceRegisters/workspaceEntries";
+import { DELIVERY_RUNS_TOOLS } from "../deliveryRuns/workspaceEntries";
 
 export const TOOLS: Tool[] = [
+  ...OPEN_ORDERS_TOOLS,
+  ...BOOKINGS_TOOLS,
+  ...ATTENDANCE_REGISTERS_TOOLS,
+  ...BILLS_OF_MATERIALS_TOOLS,
+  ...DELIVERY_RUNS_TOOLS,
+  ...PROGRESS_BILLING_TOOLS,
   ...POS_TOOLS,
   ...DOCUMENT_TOOLS,
   ...PRODUCT_TOOLS,

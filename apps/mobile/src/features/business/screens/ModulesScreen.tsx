@@ -1,4 +1,4 @@
-import { AVAILABLE_MODULES, getDefaultModules, type AvailableModule } from "@tradehall/shared";
+import { OPTIONAL_MODULES, getDefaultModules, type OptionalModule } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -17,7 +17,7 @@ import type { Tone } from "../../../styles/theme";
 import { useSetModuleActive } from "../settingsQueries";
 import { useWorkspace } from "../workspace";
 
-const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
+const MODULE_ICONS: Record<OptionalModule, { icon: IconName; tone: Tone }> = {
   pos: { icon: "cash-register", tone: "green" },
   inventory: { icon: "warehouse", tone: "orange" },
   sales: { icon: "file-document-outline", tone: "green" },
@@ -34,10 +34,16 @@ const MODULE_ICONS: Record<AvailableModule, { icon: IconName; tone: Tone }> = {
   forms: { icon: "form-select", tone: "violet" },
   website: { icon: "web", tone: "violet" },
   integrations: { icon: "connection", tone: "blue" },
-  payroll: { icon: "cash-multiple", tone: "amber" }
+  payroll: { icon: "cash-multiple", tone: "amber" },
+  openOrders: { icon: "silverware-fork-knife", tone: "green" },
+  bookings: { icon: "bed-outline", tone: "violet" },
+  billsOfMaterials: { icon: "sitemap-outline", tone: "orange" },
+  deliveryRuns: { icon: "truck-fast-outline", tone: "orange" },
+  progressBilling: { icon: "progress-check", tone: "blue" },
+  attendanceRegisters: { icon: "clipboard-check-outline", tone: "amber" }
 };
 
-function ModuleSwitch({ module }: { module: AvailableModule }): ReactElement {
+function ModuleSwitch({ module }: { module: OptionalModule }): ReactElement {
   const { t } = useTranslation();
   const { business } = useWorkspace();
   const { showErrorToast } = useFeedback();
@@ -64,11 +70,11 @@ export function ModulesScreen(): ReactElement {
       title: t("business.modules.suggested", {
         industry: t(`business.industries.${business.industry}`)
       }),
-      modules: AVAILABLE_MODULES.filter(module => defaultModules.includes(module))
+      modules: OPTIONAL_MODULES.filter(module => defaultModules.includes(module))
     },
     {
       title: t("business.modules.more"),
-      modules: AVAILABLE_MODULES.filter(module => !defaultModules.includes(module))
+      modules: OPTIONAL_MODULES.filter(module => !defaultModules.includes(module))
     }
   ].filter(group => group.modules.length > 0);
   return (

@@ -9,6 +9,12 @@ import { useJobsAttentionItems } from "../../jobs/workspaceEntries";
 import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
+import { useBillsOfMaterialsAttentionItems } from "../../billsOfMaterials/workspaceEntries";
+import { useProgressBillingAttentionItems } from "../../progressBilling/workspaceEntries";
+import { useOpenOrdersAttentionItems } from "../../openOrders/workspaceEntries";
+import { useBookingsAttentionItems } from "../../bookings/workspaceEntries";
+import { useAttendanceRegistersAttentionItems } from "../../attendanceRegisters/workspaceEntries";
+import { useDeliveryRunsAttentionItems } from "../../deliveryRuns/workspaceEntries";
 
 // A longer list would push the tools off the screen.
 const COLLAPSED_ITEM_COUNT = 3;
@@ -20,6 +26,12 @@ export function AttentionList(): ReactElement | null {
     ...usePosAttentionItems(),
     ...useMarketplaceAttentionItems(),
     ...useDocumentAttentionItems(),
+    ...useBillsOfMaterialsAttentionItems(),
+    ...useProgressBillingAttentionItems(),
+    ...useOpenOrdersAttentionItems(),
+    ...useBookingsAttentionItems(),
+    ...useAttendanceRegistersAttentionItems(),
+    ...useDeliveryRunsAttentionItems(),
     ...useProductAttentionItems(),
     ...useCrmAttentionItems(),
     ...useHrAttentionItems(),

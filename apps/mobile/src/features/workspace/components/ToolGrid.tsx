@@ -19,11 +19,11 @@ export function ToolGrid(): ReactElement {
   return (
     <Section title={t("workspace.tools")}>
       <Card style={styles.grid}>
-        {tools.map(({ labelKey, icon, tone, route }) => (
+        {tools.map(({ labelKey, labelKeyByIndustry, icon, tone, route }) => (
           <Touchable key={route} onPress={() => openRoute(route)} style={styles.tool}>
             <IconTile icon={icon} tone={tone} size={52} />
             <Text variant="label" color="textPrimary" align="center" maxFontSizeMultiplier={1.4}>
-              {t(labelKey)}
+              {t(labelKeyByIndustry?.[business.industry] ?? labelKey)}
             </Text>
           </Touchable>
         ))}

@@ -10,6 +10,7 @@ import { useInvitationsQuery } from "../../team/queries";
 import { AttentionList } from "../components/AttentionList";
 import { SalesCard } from "../components/SalesCard";
 import { SetupChecklist } from "../components/SetupChecklist";
+import { TodayCard } from "../components/TodayCard";
 import { ToolGrid } from "../components/ToolGrid";
 import { WorkspaceSwitcher } from "../components/WorkspaceSwitcher";
 
@@ -26,6 +27,7 @@ function WorkspaceHome(): ReactElement {
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         <InvitationList invitations={invitations} />
         <SalesCard />
+        <TodayCard />
         <AttentionList />
         <SetupChecklist />
         <ToolGrid />

@@ -40,6 +40,12 @@ import website from "./website.json";
 import calendar from "./calendar.json";
 import integrations from "./integrations.json";
 import sourcing from "./sourcing.json";
+import openOrders from "./openOrders.json";
+import billsOfMaterials from "./billsOfMaterials.json";
+import bookings from "./bookings.json";
+import attendanceRegisters from "./attendanceRegisters.json";
+import progressBilling from "./progressBilling.json";
+import deliveryRuns from "./deliveryRuns.json";
 
 // Each feature translates its own error codes. A code without a translation does not compile.
 const errors = {
@@ -65,6 +71,12 @@ const errors = {
   ...integrations.errors,
   ...sourcing.errors,
   ...agreements.errors,
+  ...openOrders.errors,
+  ...billsOfMaterials.errors,
+  ...bookings.errors,
+  ...attendanceRegisters.errors,
+  ...progressBilling.errors,
+  ...deliveryRuns.errors,
   ...media.errors,
   ...pos.errors,
   ...products.errors
@@ -83,10 +95,20 @@ const notificationKinds = {
   ...forms.notificationKinds,
   ...calendar.notificationKinds,
   ...sourcing.notificationKinds,
-  ...agreements.notificationKinds
+  ...agreements.notificationKinds,
+  ...openOrders.notificationKinds,
+  ...bookings.notificationKinds,
+  ...attendanceRegisters.notificationKinds,
+  ...deliveryRuns.notificationKinds
 } satisfies Record<NotificationKind, { text: string; label: string }>;
 
 export const en = {
+  deliveryRuns,
+  progressBilling,
+  attendanceRegisters,
+  bookings,
+  billsOfMaterials,
+  openOrders,
   sourcing,
   integrations,
   calendar,

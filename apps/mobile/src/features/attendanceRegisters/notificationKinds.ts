@@ -1,0 +1,3 @@
+import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
+
+export const ATTENDANCE_REGISTERS_NOTIFICATIONS = {} satisfies NotificationKindTable;

@@ -1,0 +1,3 @@
+import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
+
+export const BOOKINGS_NOTIFICATIONS = {} satisfies NotificationKindTable;

@@ -1,0 +1,3 @@
+import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
+
+export const DELIVERY_RUNS_NOTIFICATIONS = {} satisfies NotificationKindTable;

@@ -1,0 +1,3 @@
+import type { NotificationKindTable } from "../notifications/notificationKindDefinition";
+
+export const OPEN_ORDERS_NOTIFICATIONS = {} satisfies NotificationKindTable;

@@ -1,0 +1,3 @@
+import type { RouteTable } from "../../navigation/types";
+
+export const openOrdersRoutes = {} satisfies RouteTable;

@@ -1,0 +1,1 @@
+export const ATTENDANCE_REGISTERS_ERRORS = {} as const;

@@ -1,0 +1,1 @@
+export const BILLS_OF_MATERIALS_ERRORS = {} as const;

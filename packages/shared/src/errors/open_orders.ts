@@ -1,0 +1,1 @@
+export const OPEN_ORDERS_ERRORS = {} as const;

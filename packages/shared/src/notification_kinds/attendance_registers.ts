@@ -1,0 +1,1 @@
+export const ATTENDANCE_REGISTERS_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,1 @@
+export const BOOKINGS_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,1 @@
+export const DELIVERY_RUNS_NOTIFICATION_KINDS = [] as const;

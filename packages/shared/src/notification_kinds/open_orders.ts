@@ -1,0 +1,1 @@
+export const OPEN_ORDERS_NOTIFICATION_KINDS = [] as const;

@@ -1,0 +1,4 @@
+import type { ServerContext } from "../../src/context";
+import type { DemoData } from "./demo_data";
+
+export async function createDemoBookings(_context: ServerContext, _demo: DemoData): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { ServerModule } from "../server_module";
+
+export const progressBillingModule: ServerModule = { routes: [] };
