@@ -6,7 +6,8 @@ export const DEFAULT_NUMBER_PREFIXES = {
   creditNote: "CN",
   purchaseOrder: "PO",
   bill: "BILL",
-  supplierCreditNote: "SCN"
+  supplierCreditNote: "SCN",
+  workOrder: "WO"
 } as const;
 
 export type NumberedKind = keyof typeof DEFAULT_NUMBER_PREFIXES;

@@ -1,5 +1,8 @@
 import Big from "big.js";
 
+export const QUANTITY_DECIMALS = 3;
+export const COST_DECIMALS = 6;
+
 export interface ProductQuantity {
   productId: string;
   qty: string;

@@ -10,8 +10,9 @@ import { markAccepted } from "./issue_service";
 import { recordFulfilment } from "./order_fulfilment";
 import {
   advanceOrderLine,
+  allocateSoldIngredients,
   getCurrentCost,
-  lockDocumentStock,
+  lockSoldStock,
   moveSoldStock,
   type LineMove
 } from "./sales_stock";
@@ -50,13 +51,14 @@ export async function recordDelivery(
   const { transaction, now } = operation;
   const moves = await recordFulfilment(operation, order, input, buildMoves);
   if (!moves) return;
-  const stock = await lockDocumentStock(operation, order);
+  const stock = await lockSoldStock(operation, order);
   await moveSoldStock(operation, stock, order, {
     direction: "out",
     sourceKind: "delivery",
     sourceId: input.id,
     occurredAt: now,
-    moves
+    moves,
+    ingredients: await allocateSoldIngredients(operation, stock, order, moves)
   });
   const progress = moves.map(move => advanceOrderLine(move, getCurrentCost(stock, move.line)));
   await updateLineProgress(transaction, order.id, progress);

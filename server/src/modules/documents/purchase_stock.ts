@@ -1,13 +1,10 @@
-import { roundAmount } from "@tradehall/shared";
+import { COST_DECIMALS, QUANTITY_DECIMALS, roundAmount } from "@tradehall/shared";
 import Big from "big.js";
 import type { Business } from "../businesses/business_schemas";
 import { findShortageError, moveStock, type LockedStock } from "../inventory/stock_service";
 import type { Operation } from "./document_access";
 import type { DocumentLine, StoredDocument } from "./document_schemas";
 import type { LineMove } from "./sales_stock";
-
-const COST_DECIMALS = 6;
-const QUANTITY_DECIMALS = 3;
 
 export interface PurchaseStockEvent {
   direction: "in" | "out";

@@ -5,10 +5,16 @@ import { postDocumentEntry, type PostingEvent, type SidePosting } from "./docume
 import type { DocumentLine, PostedDocument } from "./document_schemas";
 import { updateLineProgress } from "./document_write_repository";
 import {
+  insertInvoiceIngredients,
+  selectInvoiceIngredients
+} from "./invoice_ingredient_repository";
+import {
   advanceOrderLine,
+  allocateSoldIngredients,
   calculateAverageCost,
   getCurrentCost,
   lockDocumentStock,
+  lockSoldStock,
   moveSoldStock
 } from "./sales_stock";
 import { findSourceLine } from "./source_rules";
@@ -36,7 +42,7 @@ function getUndeliveredQty(line: DocumentLine, orderLine: DocumentLine | undefin
 
 async function moveInvoicedStock(operation: Operation, invoice: PostedDocument): Promise<void> {
   const order = await loadSourceDocument(operation, invoice);
-  const stock = await lockDocumentStock(operation, invoice);
+  const stock = await lockSoldStock(operation, invoice);
   const moves = invoice.lines.map(line => {
     const orderLine = findSourceLine(order, line);
     return {
@@ -46,12 +52,21 @@ async function moveInvoicedStock(operation: Operation, invoice: PostedDocument):
       unitCost: getCurrentCost(stock, line)
     };
   });
+  const ingredients = await allocateSoldIngredients(operation, stock, invoice, moves);
+  if (ingredients.length > 0)
+    await insertInvoiceIngredients(
+      operation.transaction,
+      stock.business.id,
+      invoice.id,
+      ingredients
+    );
   await moveSoldStock(operation, stock, invoice, {
     direction: "out",
     sourceKind: "documentStock",
     sourceId: invoice.id,
     occurredAt: new Date(invoice.issuedAt),
-    moves
+    moves,
+    ingredients
   });
   const progress = moves.map(({ line, orderLine, qty, unitCost }) => ({
     lineNumber: line.lineNumber,
@@ -93,12 +108,15 @@ async function restockCreditedLines(
 /** Undoes the moves that the document made itself. Earlier deliveries of its order stay. */
 async function undoStockMoves(operation: Operation, document: PostedDocument): Promise<void> {
   const isInvoice = document.kind === "invoice";
-  await moveSoldStock(operation, await lockDocumentStock(operation, document), document, {
+  const ingredients = await selectInvoiceIngredients(operation.transaction, document.id);
+  const stock = await lockDocumentStock(operation, document, ingredients);
+  await moveSoldStock(operation, stock, document, {
     direction: isInvoice ? "in" : "out",
     sourceKind: "documentStockCancellation",
     sourceId: document.id,
     occurredAt: operation.now,
-    moves: document.lines.map(line => ({ line, qty: new Big(line.movedQty) }))
+    moves: document.lines.map(line => ({ line, qty: new Big(line.movedQty) })),
+    ingredients
   });
   const order = isInvoice ? await loadSourceDocument(operation, document) : null;
   if (!order) return;

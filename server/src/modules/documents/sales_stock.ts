@@ -1,4 +1,10 @@
+import { COST_DECIMALS, type ProductQuantity } from "@tradehall/shared";
 import Big from "big.js";
+import {
+  allocateIngredients,
+  lockStockWithIngredients,
+  type StockWithIngredients
+} from "../bills_of_materials/ingredient_service";
 import {
   findShortageError,
   lockStock,
@@ -9,8 +15,7 @@ import {
 import type { Operation } from "./document_access";
 import type { DocumentLine, StoredDocument } from "./document_schemas";
 import type { LineProgress } from "./document_write_repository";
-
-const COST_DECIMALS = 6;
+import type { UsedIngredient } from "./invoice_ingredient_repository";
 
 export interface LineMove {
   line: DocumentLine;
@@ -24,17 +29,44 @@ export interface SalesStockEvent {
   occurredAt: Date;
   /** Incoming goods are valued at their line's `unitCost`. */
   moves: LineMove[];
+  /** What the made-to-order lines use up. These move with the goods, without a shortage check. */
+  ingredients?: UsedIngredient[];
+}
+
+function listProductIds(document: StoredDocument): string[] {
+  return document.lines.flatMap(line => line.productId ?? []);
+}
+
+function listGoods(moves: LineMove[]): UsedIngredient[] {
+  return moves.flatMap(({ line: { productId, unitCost }, qty }) =>
+    productId && qty.gt(0) ? [{ productId, unitCost, qty: qty.toFixed() }] : []
+  );
 }
 
 export function lockDocumentStock(
   { transaction, member }: Operation,
-  document: StoredDocument
+  document: StoredDocument,
+  ingredients: ProductQuantity[] = []
 ): Promise<LockedStock> {
-  return lockStock(
-    transaction,
-    member.business,
-    document.lines.flatMap(line => line.productId ?? [])
-  );
+  const ingredientIds = ingredients.map(ingredient => ingredient.productId);
+  return lockStock(transaction, member.business, [...listProductIds(document), ...ingredientIds]);
+}
+
+export function lockSoldStock(
+  { transaction, member }: Operation,
+  document: StoredDocument
+): Promise<StockWithIngredients> {
+  return lockStockWithIngredients(transaction, member.business, listProductIds(document));
+}
+
+export async function allocateSoldIngredients(
+  { transaction }: Operation,
+  stock: StockWithIngredients,
+  { locationId }: StoredDocument,
+  moves: LineMove[]
+): Promise<UsedIngredient[]> {
+  const uses = await allocateIngredients(transaction, stock, locationId, listGoods(moves));
+  return uses.map(use => ({ ...use, unitCost: stock.getProduct(use.productId).cost }));
 }
 
 /** Returns the product's current cost, or zero for a line that moves no stock. */
@@ -58,12 +90,10 @@ export async function moveSoldStock(
   { transaction, member }: Operation,
   stock: LockedStock,
   { id: referenceId, locationId }: StoredDocument,
-  { direction, moves, ...entry }: SalesStockEvent
+  { direction, moves, ingredients = [], ...entry }: SalesStockEvent
 ): Promise<void> {
   const isOutgoing = direction === "out";
-  const goods = moves.flatMap(({ line: { productId, unitCost }, qty }) =>
-    productId && qty.gt(0) ? [{ productId, unitCost, qty: qty.toFixed() }] : []
-  );
+  const goods = listGoods(moves);
   if (goods.length === 0) return;
   const shortageError = isOutgoing && findShortageError(stock, locationId, goods);
   if (shortageError) throw shortageError;
@@ -71,7 +101,7 @@ export async function moveSoldStock(
     reason: isOutgoing ? "sale" : "refund",
     referenceId,
     occurredAt: entry.occurredAt,
-    changes: goods.map(({ productId, qty, unitCost }) =>
+    changes: [...goods, ...ingredients].map(({ productId, qty, unitCost }) =>
       isOutgoing
         ? { productId, locationId, delta: `-${qty}` }
         : { productId, locationId, delta: qty, unitCost }

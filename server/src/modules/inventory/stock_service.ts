@@ -7,7 +7,8 @@ import type { Business } from "../businesses/business_schemas";
 import type { AccountKey } from "../ledger/chart_of_accounts";
 import type { JournalEntry } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
-import { lockProducts, setProductCosts } from "../products/product_service";
+import type { ProductRecord } from "../products/product_schemas";
+import { lockProducts, setProductCosts, type LockedProducts } from "../products/product_service";
 import { findLevel, getHolding, type LockedStock } from "./locked_stock";
 import { createMoveBatch } from "./move_batch";
 import { selectStockLevels } from "./stock_repository";
@@ -26,12 +27,29 @@ export async function lockStock(
   productIds: string[]
 ): Promise<LockedStock> {
   const products = await lockProducts(transaction, business.id, productIds);
+  return loadLockedStock(transaction, business, products, productIds);
+}
+
+/** Adds the stock levels to products that are already locked. */
+export async function loadLockedStock(
+  transaction: Transaction,
+  business: Business,
+  products: LockedProducts,
+  productIds: string[]
+): Promise<LockedStock> {
   // A separate statement sees the moves of the transactions that the lock waited for.
   const levelsByProductId = new Map(productIds.map(productId => [productId, [] as StockLevel[]]));
   for (const level of await selectStockLevels(transaction, productIds)) {
     levelsByProductId.get(level.productId)?.push(level);
   }
   return { ...products, business, getLevels: productId => levelsByProductId.get(productId) ?? [] };
+}
+
+export function assertTracksInventory({ id, name, tracksInventory }: ProductRecord): void {
+  if (tracksInventory) return;
+  throw new ApiError("STOCK_NOT_TRACKED", `productId ${id} does not track inventory`, {
+    parameters: { name }
+  });
 }
 
 /** Returns INSUFFICIENT_STOCK if taking `lines` from the location would make a level negative. */

@@ -1,8 +1,6 @@
-import { roundAmount } from "@tradehall/shared";
+import { COST_DECIMALS, roundAmount } from "@tradehall/shared";
 import Big from "big.js";
 import type { StockChange } from "./stock_schemas";
-
-const COST_DECIMALS = 6;
 
 /** A product's quantity across all locations, and its moving average cost. */
 export interface Holding {

@@ -10,10 +10,14 @@ import type { Transaction } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import { clampDeviceTime } from "../../http/device_time";
 import type { Caller } from "../../http/route";
+import {
+  allocateIngredients,
+  lockStockWithIngredients
+} from "../bills_of_materials/ingredient_service";
 import { listPermittedUserIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { createUnknownContactError, findContact } from "../contacts/contact_service";
-import { lockStock, moveStock } from "../inventory/stock_service";
+import { moveStock } from "../inventory/stock_service";
 import type { JournalLine } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
 import { notifyUsers } from "../notifications/notification_service";
@@ -113,7 +117,7 @@ export async function recordSale(
     throw new ApiError("ID_CONFLICT", `id ${sale.id} belongs to another user's sale`);
   }
 
-  const stock = await lockStock(
+  const stock = await lockStockWithIngredients(
     transaction,
     business,
     sale.lines.map(line => line.productId)
@@ -131,11 +135,16 @@ export async function recordSale(
   }));
   await insertSaleLines(transaction, sale, lines);
   await insertSaleTenders(transaction, sale);
+  const ingredients = await allocateIngredients(transaction, stock, locationId, sale.lines);
   const stockValueChange = await moveStock(transaction, stock, {
     reason: "sale",
     referenceId: sale.id,
     occurredAt: createdAt,
-    changes: sale.lines.map(({ productId, qty }) => ({ productId, locationId, delta: `-${qty}` }))
+    changes: [...sale.lines, ...ingredients].map(({ productId, qty }) => ({
+      productId,
+      locationId,
+      delta: `-${qty}`
+    }))
   });
   await postJournalEntry(transaction, {
     businessId: business.id,

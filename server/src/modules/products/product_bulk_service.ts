@@ -1,6 +1,7 @@
 import type { Database, Transaction } from "../../db/query";
 import { selectAllProducts, upsertProducts } from "./product_bulk_repository";
 import type { ProductRecord } from "./product_schemas";
+import { translateUnitViolation } from "./product_service";
 
 /** The fields of a product that a file can carry. */
 export type BulkProduct = Omit<
@@ -23,5 +24,5 @@ export function saveProducts(
   products: BulkProduct[],
   now: Date
 ): Promise<void> {
-  return upsertProducts(transaction, businessId, products, now);
+  return upsertProducts(transaction, businessId, products, now).catch(translateUnitViolation);
 }

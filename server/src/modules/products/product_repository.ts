@@ -11,6 +11,7 @@ import type { NewProductRecord, ProductRecord } from "./product_schemas";
 export const SKU_CONSTRAINT = "products_sku_key";
 export const BARCODE_CONSTRAINT = "products_barcode_key";
 export const SUPPLIER_CONSTRAINT = "products_preferred_supplier_fkey";
+export const UNIT_CONSTRAINTS = ["bills_of_materials_unit_fkey", "bill_components_unit_fkey"];
 
 function toFieldValues(product: ProductInput): unknown[] {
   return [

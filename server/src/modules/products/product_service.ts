@@ -13,6 +13,7 @@ import {
   selectProductsForUpdate,
   SKU_CONSTRAINT,
   SUPPLIER_CONSTRAINT,
+  UNIT_CONSTRAINTS,
   updateMissingSupplier,
   updateProductArchived,
   updateProductCosts,
@@ -26,23 +27,29 @@ export interface LockedProducts {
   getProduct(productId: string): ProductRecord;
 }
 
+/** Returns a function that finds one of `products` by id, or throws PRODUCT_UNKNOWN. */
+export function createProductLookup<Product extends ProductRecord>(
+  businessId: string,
+  products: Product[]
+): (productId: string) => Product {
+  const productsById = new Map(products.map(product => [product.id, product]));
+  return productId => {
+    const product = productsById.get(productId);
+    if (product) return product;
+    throw new ApiError(
+      "PRODUCT_UNKNOWN",
+      `productId ${productId} does not exist in businessId ${businessId}`
+    );
+  };
+}
+
 export async function lockProducts(
   transaction: Transaction,
   businessId: string,
   productIds: string[]
 ): Promise<LockedProducts> {
   const products = await selectProductsForUpdate(transaction, businessId, productIds);
-  const productsById = new Map(products.map(product => [product.id, product]));
-  return {
-    getProduct(productId) {
-      const product = productsById.get(productId);
-      if (product) return product;
-      throw new ApiError(
-        "PRODUCT_UNKNOWN",
-        `productId ${productId} does not exist in businessId ${businessId}`
-      );
-    }
-  };
+  return { getProduct: createProductLookup(businessId, products) };
 }
 
 export function generateSku(productId: string): string {
@@ -62,6 +69,15 @@ function normalizeProduct(member: Member, productId: string, input: ProductInput
   };
 }
 
+export function translateUnitViolation(error: unknown): never {
+  if (UNIT_CONSTRAINTS.some(name => isConstraintViolation(error, name))) {
+    throw new ApiError("PRODUCT_UNIT_IN_USE", "unit cannot change while a bill names the product", {
+      field: "unit"
+    });
+  }
+  throw error;
+}
+
 function translateConstraintViolation(error: unknown, product: ProductInput): never {
   if (isConstraintViolation(error, SKU_CONSTRAINT)) {
     throw new ApiError("DUPLICATE_SKU", `sku ${product.sku} belongs to another product`, {
@@ -78,7 +94,7 @@ function translateConstraintViolation(error: unknown, product: ProductInput): ne
   if (isConstraintViolation(error, SUPPLIER_CONSTRAINT)) {
     throw createUnknownContactError(product.preferredSupplierId, "preferredSupplierId");
   }
-  throw error;
+  return translateUnitViolation(error);
 }
 
 function attachPhotos(

@@ -11,6 +11,7 @@ import { recordActivity } from "../activity/activity_service";
 import type { Member } from "../businesses/business_schemas";
 import { applyStockCount } from "../inventory/stock_count_service";
 import {
+  assertTracksInventory,
   findShortageError,
   lockStock,
   moveStock,
@@ -75,13 +76,7 @@ function assertMovable(
   locationId: string,
   lines: (NewOperationLine & { delta: string })[]
 ): void {
-  for (const { productId } of lines) {
-    const { name, tracksInventory } = stock.getProduct(productId);
-    if (tracksInventory) continue;
-    throw new ApiError("STOCK_NOT_TRACKED", `productId ${productId} does not track inventory`, {
-      parameters: { name }
-    });
-  }
+  for (const { productId } of lines) assertTracksInventory(stock.getProduct(productId));
   const error = findShortageError(
     stock,
     locationId,
