@@ -21,15 +21,13 @@ async function getRunningMeeting(user, conversationId) {
 }
 
 function scheduleMeeting(user, conversationId, overrides = {}) {
-  return user.client
-    .post(`/conversations/${conversationId}/meetings`)
-    .send({
-      id: randomUUID(),
-      title: "Stocktake",
-      startsAt: "2026-06-15T15:00:00.000Z",
-      durationMinutes: 30,
-      ...overrides
-    });
+  return user.client.post(`/conversations/${conversationId}/meetings`).send({
+    id: randomUUID(),
+    title: "Stocktake",
+    startsAt: "2026-06-15T15:00:00.000Z",
+    durationMinutes: 30,
+    ...overrides
+  });
 }
 
 async function listReminders(user) {

@@ -1,7 +1,9 @@
 import type { PageBlock } from "@tradehall/shared";
 import type { IconName } from "../../components/ui";
 
-export const BLOCK_TYPES: { [Type in PageBlock["type"]]: { icon: IconName; blankBlock: Extract<PageBlock, { type: Type }> } } = {
+export const BLOCK_TYPES: {
+  [Type in PageBlock["type"]]: { icon: IconName; blankBlock: Extract<PageBlock, { type: Type }> };
+} = {
   heading: { icon: "format-header-1", blankBlock: { type: "heading", text: "" } },
   text: { icon: "text-long", blankBlock: { type: "text", text: "" } },
   image: { icon: "image-outline", blankBlock: { type: "image", mediaId: "", altText: "" } },

@@ -18,7 +18,9 @@ interface BlockFieldsProps {
 function ImageFields({ control, index, savedPage }: BlockFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: `blocks.${index}.mediaId` });
-  const [photos, setPhotos] = useState(savedPage.pictures.filter(picture => picture.id === field.value).slice(0, 1));
+  const [photos, setPhotos] = useState(
+    savedPage.pictures.filter(picture => picture.id === field.value).slice(0, 1)
+  );
   const [isUploading, setIsUploading] = useState(false);
   return (
     <>
@@ -31,8 +33,18 @@ function ImageFields({ control, index, savedPage }: BlockFieldsProps): ReactElem
           field.onChange(nextPhotos[0]?.id ?? "");
         }}
       />
-      {fieldState.error && <Text variant="secondary" color="danger" role="alert">{t(isUploading ? "website.waitForPhoto" : "website.needsPhoto")}</Text>}
-      <FormTextField control={control} name={`blocks.${index}.altText`} label={t("website.altText")} hint={t("website.altTextHint")} isOptional />
+      {fieldState.error && (
+        <Text variant="secondary" color="danger" role="alert">
+          {t(isUploading ? "website.waitForPhoto" : "website.needsPhoto")}
+        </Text>
+      )}
+      <FormTextField
+        control={control}
+        name={`blocks.${index}.altText`}
+        label={t("website.altText")}
+        hint={t("website.altTextHint")}
+        isOptional
+      />
     </>
   );
 }
@@ -45,10 +57,27 @@ export function BlockFields(props: BlockFieldsProps): ReactElement {
     case "image":
       return <ImageFields {...props} />;
     case "productGrid":
-      return <ProductGridField control={control} index={index} savedProducts={savedPage.products} />;
+      return (
+        <ProductGridField control={control} index={index} savedProducts={savedPage.products} />
+      );
     case "form":
-      return <FormSelect control={control} name={`blocks.${index}.formId`} label={t("website.whichForm")} hint={forms.length === 0 ? t("website.noForms") : undefined} options={forms.map(form => ({ value: form.id, label: form.title }))} />;
+      return (
+        <FormSelect
+          control={control}
+          name={`blocks.${index}.formId`}
+          label={t("website.whichForm")}
+          hint={forms.length === 0 ? t("website.noForms") : undefined}
+          options={forms.map(form => ({ value: form.id, label: form.title }))}
+        />
+      );
     default:
-      return <FormTextField control={control} name={`blocks.${index}.text`} label={t(`website.blockLabels.${type}`)} multiline={type === "text"} />;
+      return (
+        <FormTextField
+          control={control}
+          name={`blocks.${index}.text`}
+          label={t(`website.blockLabels.${type}`)}
+          multiline={type === "text"}
+        />
+      );
   }
 }
