@@ -5,7 +5,7 @@ import type { ServerContext } from "./context";
 import { ApiError } from "./http/api_error";
 import { handleError } from "./http/error_handler";
 import { createHealthRouter } from "./http/health_router";
-import { createRateLimiter } from "./http/rate_limit";
+import { createRateLimiters } from "./http/rate_limit";
 import { createRequestLogger } from "./http/request_logger";
 import { createApiRouter } from "./http/api_router";
 import { ROUTES } from "./modules";
@@ -27,7 +27,10 @@ export function createApiServer(context: ServerContext): Express {
   app.use(createHealthRouter(context));
   app.use(createRequestLogger(context.logger));
   app.use(
-    createRateLimiter({ limit: context.config.REQUESTS_PER_IP_PER_MINUTE, windowSeconds: 60 })
+    createRateLimiters(context, "all", {
+      limit: context.config.REQUESTS_PER_IP_PER_MINUTE,
+      windowSeconds: 60
+    })
   );
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
   app.use(createApiRouter(context, ROUTES));

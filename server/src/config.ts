@@ -6,6 +6,10 @@ const listSchema = z
   .default("")
   .transform(text => text.split(/[\s,]+/).filter(Boolean));
 
+function createOptionalUrlSchema(protocol: RegExp): z.ZodType<string, string | undefined> {
+  return z.union([z.url({ protocol }), z.literal("")]).default("");
+}
+
 export const configSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -16,6 +20,14 @@ export const configSchema = z
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, "")),
     UPGRADE_CONTACT: z.string().max(200).default(""),
     STORAGE_DIRECTORY: z.string().min(1).default("storage"),
+    REDIS_URL: createOptionalUrlSchema(/^rediss?$/),
+    S3_BUCKET_URL: createOptionalUrlSchema(/^https?$/).refine(
+      url => !url || /^https?:\/\/[^/]+\/[^/]+\/?$/.test(url),
+      "Expected the bucket's name as the path"
+    ),
+    S3_REGION: z.string().min(1).default("us-east-1"),
+    S3_ACCESS_KEY: z.string().default(""),
+    S3_SECRET_KEY: z.string().default(""),
     ICE_SERVER_URLS: listSchema.pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),
     TURN_SECRET: z.string().default(""),
     WEBHOOK_ALLOWED_ADDRESSES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6()]))),
@@ -37,7 +49,15 @@ export const configSchema = z
       path: ["TURN_SECRET"],
       message: "Required when ICE_SERVER_URLS names a TURN server"
     }
-  );
+  )
+  .refine(config => !config.S3_BUCKET_URL || (config.S3_ACCESS_KEY && config.S3_SECRET_KEY), {
+    path: ["S3_BUCKET_URL"],
+    message: "Needs S3_ACCESS_KEY and S3_SECRET_KEY"
+  })
+  .refine(config => !config.REDIS_URL || config.S3_BUCKET_URL, {
+    path: ["S3_BUCKET_URL"],
+    message: "Required with REDIS_URL, since instances cannot read each other's disks"
+  });
 
 export type Config = z.infer<typeof configSchema>;
 

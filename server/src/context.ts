@@ -1,3 +1,4 @@
+import type { Redis } from "ioredis";
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 import type { Config } from "./config";
@@ -15,6 +16,8 @@ export const systemClock: Clock = { getNow: () => new Date() };
 export interface ServerContext {
   config: Config;
   pool: Pool;
+  /** Null when this is the only instance. */
+  redis: Redis | null;
   clock: Clock;
   logger: Logger;
   mailer: Mailer;

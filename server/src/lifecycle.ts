@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, type RequestListener, type Server } from "node:http";
 import type { ServerContext } from "./context";
+import { closeServerContext } from "./create_context";
 import { startJobRunner } from "./jobs/job_runner";
 import { JOB_HANDLERS, SOCKET_CONTRACT } from "./modules";
 import { attachSocketServer } from "./websocket/socket_server";
@@ -9,7 +10,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 export interface RunningServer {
   httpServer: Server;
-  /** Closes the sockets, finishes the requests and jobs in progress, then closes the pool. */
+  /** Closes the sockets, finishes the requests and jobs in progress, then closes the context. */
   stop(): Promise<void>;
 }
 
@@ -29,7 +30,7 @@ export async function startServer(
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([once(httpServer.close(), "close"), socketServer.stop(), jobRunner.stop()]);
       clearTimeout(timeout);
-      await context.pool.end();
+      await closeServerContext(context);
     }
   };
 }

@@ -8,5 +8,6 @@ export const SOCKET_CLOSE_CODES = {
   frameTooLarge: 1009,
   unauthenticated: 4401,
   tooManySockets: 4409,
+  eventsMissed: 4410,
   tooManyFrames: 4429
 } as const;

@@ -10,7 +10,7 @@ import {
 import type { Member } from "../modules/businesses/business_schemas";
 import { authenticateApiKey, extractApiKey } from "../modules/integrations/api_key_service";
 import { ApiError, parseInput } from "./api_error";
-import { createRateLimiter } from "./rate_limit";
+import { createRateLimiters } from "./rate_limit";
 import { acceptsApiKey, getParamsSchema, isMemberAccess, type Caller, type Route } from "./route";
 
 /** Matches the top-level inputs that name a location, such as `locationId` or `toLocationId`. */
@@ -94,7 +94,7 @@ export function createApiRouter(context: ServerContext, routes: readonly Route[]
   for (const route of routes) {
     const expressPath = route.path.replace(/{(\w+)}/g, ":$1");
     const limiters = route.getRateLimit
-      ? [createRateLimiter(route.getRateLimit(context.config))]
+      ? createRateLimiters(context, route.operationId, route.getRateLimit(context.config))
       : [];
     router[route.method](expressPath, ...limiters, createRouteHandler(context, route));
   }

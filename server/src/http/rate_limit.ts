@@ -1,5 +1,7 @@
 import type { RequestHandler } from "express";
-import { rateLimit } from "express-rate-limit";
+import { rateLimit, type Options } from "express-rate-limit";
+import { RedisStore, type RedisReply } from "rate-limit-redis";
+import type { ServerContext } from "../context";
 import { ApiError } from "./api_error";
 
 export interface RateLimit {
@@ -7,9 +9,16 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-/** Limits requests by client IP address. */
-export function createRateLimiter({ limit, windowSeconds }: RateLimit): RequestHandler {
-  return rateLimit({
+/**
+ * Limits requests by client IP address. Instances share the count under `name` through Redis, and
+ * each keeps its own too, so that a limit still holds while Redis is unreachable.
+ */
+export function createRateLimiters(
+  { redis, logger }: ServerContext,
+  name: string,
+  { limit, windowSeconds }: RateLimit
+): RequestHandler[] {
+  const options: Partial<Options> = {
     limit,
     windowMs: windowSeconds * 1000,
     standardHeaders: true,
@@ -17,5 +26,21 @@ export function createRateLimiter({ limit, windowSeconds }: RateLimit): RequestH
     handler(_request, _response, next) {
       next(new ApiError("RATE_LIMITED", `limit is ${limit} requests in ${windowSeconds} seconds`));
     }
+  };
+  if (!redis) return [rateLimit(options)];
+
+  const store = new RedisStore({
+    prefix: `tradehall:rateLimit:${name}:`,
+    sendCommand: (command = "", ...values) => redis.call(command, values) as Promise<RedisReply>
   });
+  // The Redis client logs an outage once, instead of once for each request.
+  const logStoreError = (error: unknown): void =>
+    logger.debug({ err: error }, "rate limit store failed");
+  const sharedLimiter = rateLimit({
+    ...options,
+    store,
+    passOnStoreError: true,
+    logger: { error: logStoreError, warn: logStoreError }
+  });
+  return [rateLimit(options), sharedLimiter];
 }

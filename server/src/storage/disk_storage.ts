@@ -1,21 +1,24 @@
 import { randomUUID } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import { mkdir, open, rename, rm } from "node:fs/promises";
+import { copyFile, mkdir, open, rename, rm } from "node:fs/promises";
 import path from "node:path";
-import { pipeline } from "node:stream/promises";
-import type { FileStorage } from "./file_storage";
+import { getRelativePath, type FileStorage } from "./file_storage";
+
+async function flushFile(filePath: string): Promise<void> {
+  const file = await open(filePath, "r+");
+  await file.sync().finally(() => file.close());
+}
 
 export function createDiskStorage(rootDirectory: string): FileStorage {
-  // Two-character subdirectories keep the size of each directory small.
-  const getFilePath = (key: string): string => path.join(rootDirectory, key.slice(0, 2), key);
+  const getFilePath = (key: string): string => path.join(rootDirectory, getRelativePath(key));
 
   return {
-    async writeFile(key, content) {
+    async storeFile(key, sourcePath) {
       const filePath = getFilePath(key);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       await mkdir(path.dirname(filePath), { recursive: true });
       try {
-        await pipeline(content, createWriteStream(temporaryPath, { flush: true }));
+        await copyFile(sourcePath, temporaryPath);
+        await flushFile(temporaryPath);
         await rename(temporaryPath, filePath);
       } finally {
         await rm(temporaryPath, { force: true });

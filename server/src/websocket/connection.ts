@@ -80,7 +80,11 @@ export function serveConnection(
   // ws closes the socket itself after a protocol error, such as an oversized frame.
   socket.on("error", error => context.logger.info({ err: error, ...caller }, "socket failed"));
 
-  const unsubscribe = context.socketHub.subscribe({ ...caller, sendFrame });
+  const unsubscribe = context.socketHub.subscribe({
+    ...caller,
+    sendFrame,
+    reportMissedFrames: () => socket.close(SOCKET_CLOSE_CODES.eventsMissed)
+  });
   return {
     session,
     finished: new Promise(resolve =>

@@ -31,7 +31,7 @@ export function createPresenceTracker(
     },
     async reportDisconnectedUsers() {
       const userIds = [...reportedUserIds];
-      const onlineUserIds = new Set(await context.socketHub.filterOnlineUserIds(userIds));
+      const onlineUserIds = new Set(context.socketHub.filterOnlineUserIds(userIds));
       for (const userId of userIds) {
         if (!onlineUserIds.has(userId) && reportedUserIds.delete(userId))
           reportPresence(userId, false);

@@ -9,6 +9,8 @@ export interface Subscriber {
   userId: string;
   deviceId: string;
   sendFrame(frame: string): void;
+  /** Makes the device reconnect, after which it fetches what it missed. */
+  reportMissedFrames(): void;
 }
 
 /** Routes frames to open sockets, and knows who has one. */
@@ -16,11 +18,17 @@ export interface SocketHub {
   /** Returns a function that ends the subscription. */
   subscribe(subscriber: Subscriber): () => void;
   deliverFrame(recipients: Recipients, frame: string): void;
-  filterOnlineUserIds(userIds: readonly string[]): Promise<string[]>;
+  filterOnlineUserIds(userIds: readonly string[]): string[];
+  stop(): void;
+}
+
+export interface LocalSocketHub extends SocketHub {
+  listOnlineUserIds(): string[];
+  reportMissedFrames(): void;
 }
 
 /** A hub for the sockets of this process alone. */
-export function createLocalSocketHub(): SocketHub {
+export function createLocalSocketHub(): LocalSocketHub {
   const subscribersByUserId = new Map<string, Set<Subscriber>>();
   return {
     subscribe(subscriber) {
@@ -39,6 +47,12 @@ export function createLocalSocketHub(): SocketHub {
         }
       }
     },
-    filterOnlineUserIds: async userIds => userIds.filter(userId => subscribersByUserId.has(userId))
+    filterOnlineUserIds: userIds => userIds.filter(userId => subscribersByUserId.has(userId)),
+    listOnlineUserIds: () => [...subscribersByUserId.keys()],
+    reportMissedFrames() {
+      for (const subscribers of subscribersByUserId.values())
+        for (const subscriber of subscribers) subscriber.reportMissedFrames();
+    },
+    stop: () => subscribersByUserId.clear()
   };
 }

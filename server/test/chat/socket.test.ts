@@ -106,7 +106,7 @@ describe("bad input", () => {
     for (let index = 0; index < 200; index++) context.socketHub.deliverFrame(recipients, frame);
 
     await vi.waitFor(async () =>
-      expect(await context.socketHub.filterOnlineUserIds([user.userId])).toEqual([])
+      expect(context.socketHub.filterOnlineUserIds([user.userId])).toEqual([])
     );
   });
 });

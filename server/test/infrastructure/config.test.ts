@@ -18,6 +18,21 @@ describe("parseConfig", () => {
     expect(() => parseConfig({ ...ENVIRONMENT, TOKEN_SECRET: "short" })).toThrow("TOKEN_SECRET");
   });
 
+  it("refuses REDIS_URL without a bucket", () => {
+    expect(() => parseConfig({ ...ENVIRONMENT, REDIS_URL: "redis://localhost" })).toThrow(
+      "S3_BUCKET_URL"
+    );
+  });
+
+  it("refuses an S3_BUCKET_URL that names no bucket", () => {
+    const settings = {
+      S3_BUCKET_URL: "http://localhost:8333",
+      S3_ACCESS_KEY: "a",
+      S3_SECRET_KEY: "b"
+    };
+    expect(() => parseConfig({ ...ENVIRONMENT, ...settings })).toThrow("bucket's name");
+  });
+
   it("removes the trailing slash of PUBLIC_URL", () => {
     expect(parseConfig(ENVIRONMENT).PUBLIC_URL).toBe("https://api.example.test");
   });

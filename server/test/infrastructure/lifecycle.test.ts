@@ -1,17 +1,8 @@
-import { once } from "node:events";
-import { createServer } from "node:net";
 import { expect, it } from "vitest";
+import { findFreePort } from "../../dev/child_process";
 import { createServerContext } from "../../src/create_context";
 import { startServer } from "../../src/lifecycle";
 import { context } from "../support/test_server";
-
-async function findFreePort() {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
 
 it("finishes a request in progress before stopping", async () => {
   const port = await findFreePort();

@@ -4,8 +4,8 @@ import { WebSocket } from "ws";
 import { socketUrl } from "./test_server";
 
 /** Opens a socket as `user`, until the end of the test. */
-export async function connectSocket(user, options = {}) {
-  const socket = new WebSocket(socketUrl, {
+export async function connectSocket(user, { url = socketUrl, ...options } = {}) {
+  const socket = new WebSocket(url, {
     headers: { Authorization: `Bearer ${user.tokens.accessToken}` },
     ...options
   });

@@ -11,7 +11,7 @@ import { createTemporaryDatabase, dropTemporaryDatabase } from "../../dev/databa
 import { createDevConfig } from "../../dev/dev_config";
 import { createMailbox } from "../../dev/mailbox";
 import { createApiServer } from "../../src/api_server";
-import { createServerContext } from "../../src/create_context";
+import { closeServerContext, createServerContext } from "../../src/create_context";
 import { createRunnerOptions } from "../../src/jobs/job_runner";
 import { JOB_HANDLERS, SOCKET_CONTRACT } from "../../src/modules";
 import { attachSocketServer } from "../../src/websocket/socket_server";
@@ -60,7 +60,7 @@ export function runPendingJobs() {
 export async function stopTestServer() {
   await socketServer.stop();
   await once(httpServer.close(), "close");
-  await context.pool.end();
+  await closeServerContext(context);
   await dropTemporaryDatabase(config.DATABASE_URL);
   await rm(config.STORAGE_DIRECTORY, { recursive: true });
 }

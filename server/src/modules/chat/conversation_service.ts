@@ -44,7 +44,7 @@ async function toSummaries(
     records.map(record => record.id)
   );
   const lastMessages = await toMessages(database, context, lastRecords);
-  const onlineUserIds = await context.socketHub.filterOnlineUserIds(
+  const onlineUserIds = context.socketHub.filterOnlineUserIds(
     records.flatMap(record => record.otherUserId ?? [])
   );
   return records.map(record => ({

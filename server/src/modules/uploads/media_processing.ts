@@ -83,12 +83,12 @@ function toDecodingError(error: Error, mime: string): Error {
     : new ApiError("FILE_TYPE_UNSUPPORTED", `${mime} content could not be read: ${error.message}`);
 }
 
-export async function encodePoster(file: ReceivedFile): Promise<Buffer> {
+export async function encodePoster(file: ReceivedFile, outputPath: string): Promise<void> {
   const { kind, mime } = await detectMediaType(file);
   if (kind !== "image")
     throw new ApiError("FILE_TYPE_UNSUPPORTED", `poster type ${mime} is not an image`);
-  return createImageEncoder(file.path, MAX_POSTER_EDGE_PIXELS)
-    .toBuffer()
+  await createImageEncoder(file.path, MAX_POSTER_EDGE_PIXELS)
+    .toFile(outputPath)
     .catch((error: Error) => {
       throw toDecodingError(error, mime);
     });

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { createReadStream } from "node:fs";
 import { mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { Readable } from "node:stream";
+import type { Readable } from "node:stream";
 import { getMaxFileBytes, MAX_STORED_BYTES_PER_USER, toMegabytes } from "@tradehall/shared";
 import { subHours } from "date-fns";
 import type { ServerContext } from "../../context";
@@ -73,6 +72,13 @@ function insertWithinQuota(context: ServerContext, record: MediaRecord): Promise
   });
 }
 
+async function runInTemporaryDirectory<Result>(
+  operation: (directory: string) => Promise<Result>
+): Promise<Result> {
+  const directory = await mkdtemp(path.join(tmpdir(), "tradehall-media-"));
+  return operation(directory).finally(() => rm(directory, { recursive: true }));
+}
+
 /** Stores `file` without its metadata. Its content decides its type and size limit. */
 export async function createMedia(
   context: ServerContext,
@@ -83,8 +89,7 @@ export async function createMedia(
   const maxBytes = getMaxFileBytes(type.mime);
   if ((await stat(file.path)).size > maxBytes) throw createFileTooLargeError(maxBytes);
 
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), "tradehall-media-"));
-  try {
+  return runInTemporaryDirectory(async outputDirectory => {
     const properties = await writeMediaVariants(file.path, type, outputDirectory);
     const { size: sizeBytes } = await stat(path.join(outputDirectory, "original"));
     const record = {
@@ -100,15 +105,13 @@ export async function createMedia(
     // The row comes first, so that the cleanup job finds the files of an interrupted upload.
     await insertWithinQuota(context, record);
     for (const variant of await readdir(outputDirectory)) {
-      await context.storage.writeFile(
+      await context.storage.storeFile(
         getStorageKey(record.id, variant),
-        createReadStream(path.join(outputDirectory, variant))
+        path.join(outputDirectory, variant)
       );
     }
     return toMedia(context, record);
-  } finally {
-    await rm(outputDirectory, { recursive: true });
-  }
+  });
 }
 
 /** The device extracts the frame, since the server decodes no video. */
@@ -124,10 +127,11 @@ export async function setVideoPoster(
       "NOT_FOUND",
       `mediaId ${mediaId} is not an unattached video of userId ${ownerId}`
     );
-  await context.storage.writeFile(
-    getStorageKey(mediaId, "thumbnail"),
-    Readable.from(await encodePoster(file))
-  );
+  await runInTemporaryDirectory(async outputDirectory => {
+    const posterPath = path.join(outputDirectory, "poster");
+    await encodePoster(file, posterPath);
+    await context.storage.storeFile(getStorageKey(mediaId, "thumbnail"), posterPath);
+  });
   await updateHasPoster(context.pool, mediaId);
   return toMedia(context, { ...record, hasPoster: true });
 }
