@@ -30,6 +30,8 @@ CREATE TABLE sales (
   subtotal numeric NOT NULL,
   tax numeric NOT NULL,
   total numeric NOT NULL CHECK (total >= 0 AND total = subtotal + tax),
+  -- Tendered on top of total, and owed to the staff.
+  tip numeric NOT NULL DEFAULT 0 CHECK (tip >= 0),
   cash_received numeric,
   created_at timestamptz(3) NOT NULL,
   received_at timestamptz(3) NOT NULL CHECK (received_at >= created_at),

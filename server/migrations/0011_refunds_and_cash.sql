@@ -49,6 +49,7 @@ CREATE TABLE cash_movements (
   user_id uuid NOT NULL REFERENCES users,
   -- Positive for cash put into the drawer.
   amount numeric NOT NULL CHECK (amount <> 0),
+  counterpart text NOT NULL CHECK (counterpart IN ('expense', 'bank', 'owner', 'tips')),
   note text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   FOREIGN KEY (business_id, shift_id) REFERENCES shifts (business_id, id)

@@ -11,6 +11,7 @@ import {
 } from "./pricing";
 
 export const TENDER_METHODS = ["cash", "card", "account"] as const;
+export const MAX_TENDER_COUNT = 20;
 export type TenderMethod = (typeof TENDER_METHODS)[number];
 
 /** Returns whether any line's percentage, or all discounts together, exceed the unrestricted one. */

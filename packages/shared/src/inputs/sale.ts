@@ -7,7 +7,7 @@ export const positiveAmountSchema = createDecimalSchema({
   isPositive: true
 });
 
-export const CASH_COUNTERPARTS = ["expense", "bank", "owner"] as const;
+export const CASH_COUNTERPARTS = ["expense", "bank", "owner", "tips"] as const;
 
 export const cashMovementFieldsSchema = z.object({
   counterpart: z

@@ -74,11 +74,14 @@ export function selectSalesTotals(
 export function selectPaymentTotals(
   database: Database,
   businessId: string
-): Promise<{ card: string; cashShortfall: string }> {
+): Promise<{ card: string; cashShortfall: string; unpaidTips: string }> {
   return queryRow(
     database,
     `SELECT coalesce(sum(amount) FILTER (WHERE method = 'card'), 0) AS card,
-       (SELECT coalesce(sum(total), 0) FROM sales WHERE business_id = $1)
+       (SELECT coalesce(sum(tip), 0) FROM sales WHERE business_id = $1)
+         + (SELECT coalesce(sum(amount), 0) FROM cash_movements
+            WHERE business_id = $1 AND counterpart = 'tips') AS unpaid_tips,
+       (SELECT coalesce(sum(total + tip), 0) FROM sales WHERE business_id = $1)
          - coalesce(sum(amount) FILTER (WHERE amount > 0), 0)
          + (SELECT coalesce(sum(expected_cash - counted_cash), 0)
             FROM shifts JOIN shift_cash ON shift_id = id WHERE business_id = $1) AS cash_shortfall

@@ -45,6 +45,7 @@ async function calculateExpectedBalances(
     ["card", new Big(payments.card).plus(documents.card).plus(bookedCard).minus(wages.card)],
     ["wages", new Big(wages.total)],
     ["wagesPayable", new Big(wages.unpaid).neg()],
+    ["tipsPayable", new Big(payments.unpaidTips).neg()],
     ["cashDifferences", new Big(payments.cashShortfall)],
     ["receivables", new Big(documents.receivables)],
     ["payables", new Big(documents.payables).neg()]

@@ -2,7 +2,7 @@ import { toAmountString } from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
-import { runInTransaction } from "../../db/transaction";
+import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { recordActivity } from "../activity/activity_service";
 import type { Member } from "../businesses/business_schemas";
@@ -12,12 +12,14 @@ import { assertPayableAmount } from "./sale_checks";
 import { selectCashMovements, selectShiftSummary } from "./shift_report_repository";
 import { insertCashMovement, selectShiftForUpdate, updateShiftCount } from "./shift_repository";
 import type { CashMovementInput, Shift } from "./shift_schemas";
+import { getUnpaidTips } from "./shift_report_service";
 import { assertShiftAccess, assertShiftOpen } from "./shift_service";
 
 const COUNTERPART_ACCOUNT_KEYS = {
   expense: "expense:other",
   bank: "bank",
-  owner: "ownersEquity"
+  owner: "ownersEquity",
+  tips: "tipsPayable"
 } as const;
 
 async function lockShift(
@@ -31,6 +33,19 @@ async function lockShift(
   );
   assertShiftAccess(member, shift);
   return shift;
+}
+
+async function assertTipsCover(
+  transaction: Transaction,
+  { business }: Member,
+  amount: string
+): Promise<void> {
+  await acquireTransactionLock(transaction, `tips:${business.id}`);
+  const unpaidAmount = await getUnpaidTips(transaction, business);
+  if (new Big(amount).lte(unpaidAmount)) return;
+  throw new ApiError("TIPS_EXCEEDED", `amount ${amount} exceeds unpaid tips ${unpaidAmount}`, {
+    field: "amount"
+  });
 }
 
 /** Records cash put into or taken out of the drawer, once for each `input.id`. */
@@ -54,6 +69,8 @@ export function recordCashMovement(
       throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another shift's cash movement`);
     }
     assertShiftOpen(shift);
+    if (input.counterpart === "tips" && input.direction === "out")
+      await assertTipsCover(transaction, member, cashAmount);
     await postJournalEntry(transaction, {
       businessId: business.id,
       locationId: shift.locationId,

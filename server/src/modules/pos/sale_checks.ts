@@ -32,6 +32,7 @@ export function assertValidAmounts(sale: SaleInput, currency: string): void {
       throw new ApiError("VALIDATION_FAILED", detail, { field: `lines.${index}.discountAmount` });
     }
   });
+  assertPayableAmount(sale.tip ?? "0", currency, "tip");
   sale.tenders.forEach(({ method, amount }, index) => {
     assertPayableAmount(amount, currency, `tenders.${index}.amount`);
     if (method === "account" && !sale.contactId)
@@ -71,12 +72,18 @@ function findDiscountError(member: Member, sale: SaleInput): ApiError | null {
   );
 }
 
-function findTenderError(sale: SaleInput, totals: Totals): ApiError | null {
+/** Returns the total plus the tip, less the tenders. */
+export function calculateTenderShortfall(sale: SaleInput, totals: Totals): Big {
   const tenderedAmount = sumDecimals(sale.tenders.map(tender => tender.amount));
-  if (tenderedAmount.eq(totals.total)) return null;
+  return new Big(totals.total).plus(sale.tip ?? 0).minus(tenderedAmount);
+}
+
+export function findTenderError(sale: SaleInput, totals: Totals): ApiError | null {
+  const shortfall = calculateTenderShortfall(sale, totals);
+  if (shortfall.eq(0)) return null;
   return new ApiError(
     "TENDER_MISMATCH",
-    `tenders add up to ${tenderedAmount.toFixed()}, expected total ${totals.total}`
+    `tenders differ by ${shortfall.neg().toFixed()} from total ${totals.total} plus tip ${sale.tip ?? 0}`
   );
 }
 

@@ -23,6 +23,7 @@ async function findHeldSale(
   return {
     ...sale,
     ...calculateUnrefundedSale(sale, business.currency),
+    tip: sale.tip ?? "0",
     locationId: sale.shift.locationId,
     userId,
     cashierName,

@@ -21,7 +21,7 @@ export function selectSale(
   return queryOptionalRow(
     database,
     `SELECT ${SUMMARY_COLUMNS}, sale.user_id, cashier.name AS cashier_name, sale.prices_include_tax,
-       sale.subtotal, sale.tax, sale.cash_received, sale.contact_id, false AS is_held,
+       sale.subtotal, sale.tax, sale.tip, sale.cash_received, sale.contact_id, false AS is_held,
        (SELECT json_agg(json_build_object(
            'productId', product_id, 'description', description, 'qty', qty::text,
            'unitPrice', unit_price::text, 'taxRate', tax_rate::text,

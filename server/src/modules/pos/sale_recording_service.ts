@@ -1,11 +1,10 @@
 import {
   calculateDocumentTotals,
-  sumDecimals,
   type ErrorCode,
   type NotificationKind,
   type Totals
 } from "@tradehall/shared";
-import Big from "big.js";
+import type Big from "big.js";
 import type { Transaction } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import { clampDeviceTime } from "../../http/device_time";
@@ -21,7 +20,7 @@ import { moveStock } from "../inventory/stock_service";
 import type { JournalLine } from "../ledger/ledger_schemas";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
 import { notifyUsers } from "../notifications/notification_service";
-import { assertValidAmounts, findSaleErrors } from "./sale_checks";
+import { assertValidAmounts, calculateTenderShortfall, findSaleErrors } from "./sale_checks";
 import { selectSale } from "./sale_read_repository";
 import type { SaleInput } from "./sale_schemas";
 import {
@@ -42,15 +41,15 @@ function buildJournalLines(
   totals: Totals,
   stockValueChange: Big
 ): JournalLine[] {
-  const tenderedAmount = sumDecimals(sale.tenders.map(tender => tender.amount));
   return [
     ...sale.tenders.map(tender =>
       buildTenderLine(shift, sale.contactId, tender.method, tender.amount)
     ),
     // Non-zero only for a completed sale that is flagged with TENDER_MISMATCH.
-    debitAccount("cashDifferences", new Big(totals.total).minus(tenderedAmount)),
+    debitAccount("cashDifferences", calculateTenderShortfall(sale, totals)),
     creditAccount("sales", totals.subtotal),
     creditAccount("taxCollected", totals.tax),
+    creditAccount("tipsPayable", sale.tip ?? 0),
     debitAccount("inventory", stockValueChange),
     creditAccount("costOfGoodsSold", stockValueChange)
   ];

@@ -4,6 +4,7 @@ import {
   idSchema,
   MAX_SALE_LINE_COUNT,
   MAX_SALES_PER_SYNC,
+  MAX_TENDER_COUNT,
   nameSchema,
   percentageSchema,
   positiveAmountSchema,
@@ -53,7 +54,8 @@ export const saleInputSchema = z
       .describe("Whether the receipt was shown. A completed sale is flagged, not refused."),
     pricesIncludeTax: z.boolean(),
     lines: z.array(saleLineSchema).min(1).max(MAX_SALE_LINE_COUNT),
-    tenders: z.array(tenderSchema).max(10),
+    tenders: z.array(tenderSchema).max(MAX_TENDER_COUNT),
+    tip: amountSchema.optional().describe("Tendered on top of the total. It is not revenue."),
     cashReceived: amountSchema.nullable().describe("The cash handed over, including the change.")
   })
   .meta({ id: "SaleInput" });
@@ -100,6 +102,7 @@ export const saleSchema = z
     pricesIncludeTax: z.boolean(),
     subtotal: z.string(),
     tax: z.string(),
+    tip: z.string(),
     cashReceived: z.string().nullable(),
     contactId: z.uuid().nullable(),
     isHeld: z.boolean().describe("Whether the sale awaits a manager's approval."),

@@ -11,8 +11,8 @@ export interface SaleStamp {
 
 const INSERT_SALE = prepareStatement(`
   INSERT INTO sales (business_id, id, location_id, shift_id, number, prices_include_tax, cash_received,
-    subtotal, tax, total, user_id, created_at, received_at, contact_id)
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+    subtotal, tax, total, user_id, created_at, received_at, contact_id, tip)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
   ON CONFLICT DO NOTHING`);
 
 /** Claims `sale.id`. Returns false if it is taken, after waiting for a concurrent claim to end. */
@@ -36,7 +36,8 @@ export async function insertSale(
     stamp.userId,
     stamp.createdAt,
     stamp.receivedAt,
-    sale.contactId
+    sale.contactId,
+    sale.tip ?? 0
   ]);
   return insertedCount === 1;
 }

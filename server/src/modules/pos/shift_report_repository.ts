@@ -8,6 +8,7 @@ const SUMMARY_SELECT = `
     shift.closed_at, shift.counted_cash, cashier.name AS cashier_name, cash.expected_cash,
     shift.counted_cash - cash.expected_cash AS cash_difference,
     (SELECT count(*)::int FROM sales WHERE shift_id = shift.id) AS sale_count,
+    (SELECT coalesce(sum(tip), 0) FROM sales WHERE shift_id = shift.id) AS tip_total,
     (SELECT coalesce(sum(total), 0) FROM sales WHERE shift_id = shift.id)
       - (SELECT coalesce(sum(total), 0) FROM refunds WHERE shift_id = shift.id) AS net_total
   FROM shifts shift

@@ -1,8 +1,11 @@
+import { toAmountString } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
+import type { Database } from "../../db/query";
 import { runInSnapshot } from "../../db/transaction";
 import { requireRecord } from "../../http/api_error";
 import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
-import type { Member } from "../businesses/business_schemas";
+import type { Business, Member } from "../businesses/business_schemas";
+import { getAccountBalance } from "../ledger/ledger_service";
 import {
   selectCashMovements,
   selectMethodTotals,
@@ -11,6 +14,11 @@ import {
 } from "./shift_report_repository";
 import type { ShiftListQuery, ShiftReport, ShiftSummary } from "./shift_schemas";
 import { assertShiftAccess } from "./shift_service";
+
+export async function getUnpaidTips(database: Database, business: Business): Promise<string> {
+  const balance = await getAccountBalance(database, business.id, "tipsPayable");
+  return toAmountString(balance.neg(), business.currency);
+}
 
 export function getShiftReport(
   context: ServerContext,
@@ -25,6 +33,7 @@ export function getShiftReport(
     assertShiftAccess(member, summary);
     return {
       ...summary,
+      unpaidTips: await getUnpaidTips(transaction, member.business),
       methodTotals: await selectMethodTotals(transaction, shiftId),
       cashMovements: await selectCashMovements(transaction, shiftId)
     };

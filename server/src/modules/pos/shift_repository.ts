@@ -7,7 +7,7 @@ import {
 } from "../../db/query";
 import type { Caller } from "../../http/route";
 import type { Member } from "../businesses/business_schemas";
-import type { Shift } from "./shift_schemas";
+import type { CashMovementInput, Shift } from "./shift_schemas";
 
 const SHIFT_SELECT =
   "SELECT id, location_id, user_id, state, open_float, opened_at, closed_at, counted_cash FROM shifts";
@@ -113,13 +113,13 @@ export async function insertCashMovement(
   transaction: Transaction,
   member: Member,
   shiftId: string,
-  movement: { id: string; amount: string; note: string },
+  movement: CashMovementInput,
   createdAt: Date
 ): Promise<boolean> {
   const insertedCount = await executeStatement(
     transaction,
-    `INSERT INTO cash_movements (business_id, user_id, shift_id, id, amount, note, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO cash_movements (business_id, user_id, shift_id, id, amount, counterpart, note, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT DO NOTHING`,
     [
       member.business.id,
@@ -127,6 +127,7 @@ export async function insertCashMovement(
       shiftId,
       movement.id,
       movement.amount,
+      movement.counterpart,
       movement.note,
       createdAt
     ]

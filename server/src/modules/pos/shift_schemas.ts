@@ -38,6 +38,7 @@ export const shiftSummarySchema = z
     cashierName: z.string(),
     saleCount: z.int(),
     netTotal: z.string().describe("Sales less refunds."),
+    tipTotal: z.string().describe("Included in methodTotals and expectedCash, not in netTotal."),
     expectedCash: z.string(),
     cashDifference: z.string().nullable().describe("countedCash less expectedCash.")
   })
@@ -47,6 +48,7 @@ export type ShiftSummary = z.infer<typeof shiftSummarySchema>;
 export const shiftReportSchema = z
   .object({
     ...shiftSummarySchema.shape,
+    unpaidTips: z.string().describe("What the whole business still owes its staff in tips."),
     methodTotals: z.array(
       z.object({ method: z.enum(TENDER_METHODS), salesTotal: z.string(), refundsTotal: z.string() })
     ),

@@ -17,29 +17,40 @@ export type SaleDraft = Pick<
   "shift" | "lines" | "tenders" | "cashReceived" | "contactId" | "contactName"
 >;
 
-function createSale(
+/** Returns the id, number and time of this device's sale with the given `sequence`. */
+export function createSaleStamp(
   account: Account,
   business: Schemas["Business"],
-  draft: SaleDraft,
   sequence: number
-): LocalSale {
+): Pick<LocalSale, "id" | "number" | "createdAt"> {
   const now = account.runtime.clock.getNow();
   const year = Number(
     new Intl.DateTimeFormat("en-US", { year: "numeric", timeZone: business.timeZone }).format(now)
   );
   return {
-    ...draft,
     id: account.runtime.services.device.generateId(),
-    businessId: business.id,
-    businessName: business.name,
-    currency: business.currency,
     number: formatDocumentNumber({
       prefix: business.numberPrefixes.sale,
       year,
       sequence,
       deviceSuffix: account.deviceSuffix
     }),
-    createdAt: now.toISOString(),
+    createdAt: now.toISOString()
+  };
+}
+
+function createSale(
+  account: Account,
+  business: Schemas["Business"],
+  draft: SaleDraft,
+  sequence: number
+): LocalSale {
+  return {
+    ...draft,
+    ...createSaleStamp(account, business, sequence),
+    businessId: business.id,
+    businessName: business.name,
+    currency: business.currency,
     pricesIncludeTax: business.pricesIncludeTax,
     isCompleted: true
   };

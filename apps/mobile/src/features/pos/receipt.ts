@@ -35,6 +35,7 @@ export function toReceipt(sale: LocalSale): Receipt {
     ...calculateUnrefundedSale(sale, sale.currency),
     locationId: sale.shift.locationId,
     contactId: sale.contactId ?? null,
+    tip: sale.tip ?? "0",
     isHeld: false
   };
 }
@@ -87,6 +88,8 @@ function buildPaymentRows(receipt: Receipt, { formatMoney }: Workspace): Receipt
     label: i18next.t(`pos.methods.${method}`),
     value: formatMoney(method === "cash" ? change.plus(amount) : amount)
   }));
+  if (new Big(receipt.tip).gt(0))
+    rows.unshift({ label: i18next.t("pos.receipt.tip"), value: formatMoney(receipt.tip) });
   if (change.gt(0))
     rows.push({ label: i18next.t("pos.receipt.change"), value: formatMoney(change) });
   return rows;

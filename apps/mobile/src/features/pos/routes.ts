@@ -14,7 +14,7 @@ declare module "../../navigation/types" {
   interface RouteParams {
     Pos: undefined;
     ReceiptList: undefined;
-    Receipt: { saleId: string; isNewSale?: boolean };
+    Receipt: { saleId: string; isNewSale?: boolean; isOrderPayment?: boolean };
     Refund: { saleId: string };
     ShiftList: undefined;
     Shift: { shiftId: string };

@@ -110,7 +110,13 @@ export function CartSheet({ pricedCart, productsById, onClose }: CartSheetProps)
     setEditedProductId(null);
   }
 
-  if (option === "customer") return <CustomerPicker onClose={returnToCart} />;
+  if (option === "customer")
+    return (
+      <CustomerPicker
+        onSelect={customer => register.setState({ customer })}
+        onClose={returnToCart}
+      />
+    );
   if (option === "discount" || editedLine) {
     const productName = editedLine && productsById.get(editedLine.productId)?.name;
     return (

@@ -5,7 +5,7 @@ import { Button, Row, ScreenFooter } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { priceCart } from "../cart";
 import type { ProductsById } from "../productIndex";
-import { useCart } from "../registerStore";
+import { useCart, useRegisterStore } from "../registerStore";
 import type { Checkout } from "../useCheckout";
 import { CartSheet } from "./CartSheet";
 import { HeldCartsButton } from "./HeldCartsButton";
@@ -20,7 +20,9 @@ export function CheckoutBar({
 }): ReactElement {
   const { t } = useTranslation();
   const { business, formatMoney } = useWorkspace();
-  const cart = priceCart(useCart(), productsById, business);
+  const register = useRegisterStore();
+  const storedCart = useCart();
+  const cart = priceCart(storedCart, productsById, business);
   const [isCartOpen, setIsCartOpen] = useState(false);
   const isEmpty = cart.lines.length === 0;
   if (isEmpty && isCartOpen) setIsCartOpen(false);
@@ -61,6 +63,8 @@ export function CheckoutBar({
       {checkout.chargedCart && (
         <PaymentSheet
           cart={checkout.chargedCart}
+          customer={storedCart.customer}
+          onSelectCustomer={customer => register.setState({ customer })}
           isBusy={checkout.isBusy}
           onPay={checkout.takePayment}
           onClose={checkout.cancelPayment}

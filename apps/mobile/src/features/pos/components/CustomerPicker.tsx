@@ -1,16 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ContactPickerSheet } from "../../contacts/components/ContactPickerSheet";
-import { useRegisterStore } from "../registerStore";
+import type { Cart } from "../cart";
 
-export function CustomerPicker({ onClose }: { onClose(): void }): ReactElement {
+interface CustomerPickerProps {
+  onSelect(customer: Cart["customer"]): void;
+  onClose(): void;
+}
+
+export function CustomerPicker({ onSelect, onClose }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
-  const register = useRegisterStore();
   return (
     <ContactPickerSheet
       kind="customer"
       title={t("pos.payment.chooseCustomer")}
-      onSelect={({ id, name }) => register.setState({ customer: { id, name } })}
+      onSelect={({ id, name }) => onSelect({ id, name })}
       onClose={onClose}
     />
   );

@@ -16,10 +16,9 @@ import {
 } from "../../../components/ui";
 import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
-import type { PricedCart } from "../cart";
+import type { Cart, PricedCart } from "../cart";
 import { suggestCashAmounts } from "../cashSuggestions";
 import { METHOD_STYLES, buildPayment, type Payment, type HandedAmounts } from "../payment";
-import { useCart } from "../registerStore";
 import { CustomerPicker } from "./CustomerPicker";
 import { PaymentForm } from "./PaymentForm";
 
@@ -58,7 +57,9 @@ function CashOptions({ total, isBusy, onPay, onEnterAmount }: CashOptionsProps):
 }
 
 interface PaymentSheetProps {
-  cart: PricedCart;
+  cart: Pick<PricedCart, "total" | "itemCount">;
+  customer: Cart["customer"];
+  onSelectCustomer(customer: Cart["customer"]): void;
   isBusy: boolean;
   onPay(payment: Payment): Promise<void>;
   onClose(): void;
@@ -66,13 +67,14 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({
   cart: { total, itemCount },
+  customer,
+  onSelectCustomer,
   isBusy,
   onPay,
   onClose
 }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
   const { business, formatMoney, hasPermission } = useWorkspace();
-  const { customer } = useCart();
   const [typedMethods, setTypedMethods] = useState<TenderMethod[] | null>(null);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
 
@@ -80,7 +82,10 @@ export function PaymentSheet({
     return onPay(buildPayment(total, handed, business.currency));
   }
 
-  if (isPickingCustomer) return <CustomerPicker onClose={() => setIsPickingCustomer(false)} />;
+  if (isPickingCustomer)
+    return (
+      <CustomerPicker onSelect={onSelectCustomer} onClose={() => setIsPickingCustomer(false)} />
+    );
   return (
     <Sheet title={t("pos.payment.title")} isTitleHidden onClose={onClose}>
       <Gutter gap="lg">

@@ -91,6 +91,19 @@ export function ShiftFigures({ report }: { report: ShiftReport }): ReactElement 
           ))}
         </RowGroup>
       </Section>
+      {sumDecimals([report.tipTotal, report.unpaidTips]).gt(0) && (
+        <Section title={t("pos.shifts.tips")}>
+          <Card>
+            <ValueRow label={t("pos.shifts.tipTotal")} value={formatMoney(report.tipTotal)} />
+            <ValueRow
+              label={t("pos.shifts.unpaidTips")}
+              value={formatMoney(report.unpaidTips)}
+              isStrong
+            />
+            <Text variant="secondary">{t("pos.shifts.tipsHint")}</Text>
+          </Card>
+        </Section>
+      )}
       {report.cashMovements.length > 0 && (
         <Section title={t("pos.shifts.movements")}>
           <RowGroup>

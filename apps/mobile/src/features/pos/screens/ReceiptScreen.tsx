@@ -1,3 +1,4 @@
+import Big from "big.js";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -15,6 +16,7 @@ import {
   Text
 } from "../../../components/ui";
 import { describeProblem } from "../../../i18n/describeError";
+import { useGoBack } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../../services/account";
 import { useWorkspace } from "../../business/workspace";
@@ -44,15 +46,18 @@ function HeadlineAmount({
   return (
     <Column align="center">
       <Text variant="secondary">{showsChange ? t("pos.receipt.changeDue") : totalLabel}</Text>
-      <Text variant="amount">{formatMoney(showsChange ? change : receipt.total)}</Text>
+      <Text variant="amount">
+        {formatMoney(showsChange ? change : new Big(receipt.total).plus(receipt.tip))}
+      </Text>
     </Column>
   );
 }
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): ReactElement {
-  const { saleId, isNewSale } = route.params;
+  const { saleId, isNewSale, isOrderPayment } = route.params;
   const { t } = useTranslation();
   const account = useAccount();
+  const goBack = useGoBack();
   const { businessId, hasPermission } = useWorkspace();
   const offlineMessage = useOfflineMessage();
   const queuedSale = useQueuedSales().find(item => item.payload.id === saleId);
@@ -116,7 +121,11 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<"Receipt">): Re
       </QueryContent>
       {isNewSale && (
         <ScreenFooter>
-          <Button label={t("pos.receipt.newSale")} onPress={() => navigation.popTo("Pos")} />
+          {isOrderPayment ? (
+            <Button label={t("pos.receipt.done")} onPress={goBack} />
+          ) : (
+            <Button label={t("pos.receipt.newSale")} onPress={() => navigation.popTo("Pos")} />
+          )}
         </ScreenFooter>
       )}
       {!isNewSale && canRefund && (
