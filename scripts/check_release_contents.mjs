@@ -1,9 +1,10 @@
 // Reads the source maps of `npm run bundle` and of the server's build.
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
+const MAX_BYTECODE_BYTES = 10_000_000;
 const BUILDS = [
   {
     directory: "apps/mobile/dist/release/_expo/static/js/android",
@@ -31,5 +32,14 @@ for (const { directory, expectedSource } of BUILDS) {
       sources.filter(source => /(^|\/)dev\//.test(source)),
       []
     );
+  });
+}
+
+for (const platform of ["android", "ios"]) {
+  test(`the ${platform} bytecode is under ${MAX_BYTECODE_BYTES} bytes`, () => {
+    const directory = `apps/mobile/dist/release/_expo/static/js/${platform}`;
+    const fileName = readdirSync(directory).find(name => name.endsWith(".hbc"));
+    const { size } = statSync(path.join(directory, fileName));
+    assert.ok(size < MAX_BYTECODE_BYTES, `${fileName} has ${size} bytes`);
   });
 }
