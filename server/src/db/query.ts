@@ -19,8 +19,18 @@ export function prepareStatement(text: string): PreparedStatement {
   return { name: createHash("sha1").update(text).digest("hex"), text };
 }
 
-function toCamelCase(columnName: string): string {
-  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+// Every query converts its column names, and the source has a bounded number of them.
+const propertyNamesByColumn = new Map<string, string>();
+
+function toPropertyName(columnName: string): string {
+  let propertyName = propertyNamesByColumn.get(columnName);
+  if (propertyName === undefined) {
+    propertyName = columnName.replace(/_([a-z])/g, (_match, letter: string) =>
+      letter.toUpperCase()
+    );
+    propertyNamesByColumn.set(columnName, propertyName);
+  }
+  return propertyName;
 }
 
 /** Returns the rows with their snake_case columns as camelCase properties. */
@@ -31,7 +41,7 @@ export async function queryRows<Row>(
 ): Promise<Row[]> {
   const query = typeof statement === "string" ? { text: statement } : statement;
   const result = await database.query({ ...query, values, rowMode: "array" });
-  const propertyNames = result.fields.map(field => toCamelCase(field.name));
+  const propertyNames = result.fields.map(field => toPropertyName(field.name));
   return result.rows.map(cells => {
     const row: Record<string, unknown> = {};
     propertyNames.forEach((name, index) => (row[name] = cells[index]));

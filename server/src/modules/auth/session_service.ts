@@ -1,6 +1,6 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash, randomBytes, subtle } from "node:crypto";
 import { addDays, addMinutes } from "date-fns";
-import { jwtVerify, SignJWT } from "jose";
+import { jwtVerify, SignJWT, type CryptoKey } from "jose";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
@@ -26,8 +26,18 @@ export interface Session extends Caller {
   deviceSuffix: string;
 }
 
-function getSigningKey(context: ServerContext): Uint8Array {
-  return Buffer.from(context.config.TOKEN_SECRET);
+// Given raw bytes, jose would import the key again for every request.
+const signingKeysBySecret = new Map<string, Promise<CryptoKey>>();
+
+function getSigningKey({ config: { TOKEN_SECRET } }: ServerContext): Promise<CryptoKey> {
+  const key =
+    signingKeysBySecret.get(TOKEN_SECRET) ??
+    subtle.importKey("raw", Buffer.from(TOKEN_SECRET), { name: "HMAC", hash: "SHA-256" }, false, [
+      "sign",
+      "verify"
+    ]);
+  signingKeysBySecret.set(TOKEN_SECRET, key);
+  return key;
 }
 
 function hashRefreshToken(refreshToken: string): string {
@@ -52,7 +62,7 @@ async function issueTokens(
     .setProtectedHeader({ alg: "HS256" })
     .setSubject(sessionId)
     .setExpirationTime(addMinutes(now, ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
   return { accessToken, refreshToken };
 }
 
@@ -121,7 +131,7 @@ export async function authenticateCaller(
 ): Promise<Caller> {
   const token = await jwtVerify(
     authorizationHeader.replace(/^Bearer /i, ""),
-    getSigningKey(context),
+    await getSigningKey(context),
     {
       algorithms: ["HS256"],
       currentDate: context.clock.getNow()

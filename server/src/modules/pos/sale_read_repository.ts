@@ -1,4 +1,10 @@
-import { queryOptionalRow, queryRows, toContainsPattern, type Database } from "../../db/query";
+import {
+  prepareStatement,
+  queryOptionalRow,
+  queryRows,
+  toContainsPattern,
+  type Database
+} from "../../db/query";
 import type { Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
 import type { TimeKey } from "../../http/pagination";
 
@@ -44,12 +50,18 @@ export function selectSale(
   );
 }
 
+const SELECT_LATEST_SALES = prepareStatement(
+  `SELECT ${SUMMARY_COLUMNS} FROM sales sale WHERE sale.location_id = $1
+   ORDER BY sale.created_at DESC, sale.id DESC LIMIT $2`
+);
+
 export function selectSalePage(
   database: Database,
   { locationId, search }: SaleListQuery,
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<SaleSummary[]> {
+  if (!search && !afterKey) return queryRows(database, SELECT_LATEST_SALES, [locationId, rowLimit]);
   return queryRows(
     database,
     `SELECT ${SUMMARY_COLUMNS} FROM sales sale
