@@ -108,10 +108,28 @@ test("both platforms are named Tradehall", () => {
 });
 
 test("Info.plist explains each permission", () => {
-  for (const capability of ["Camera", "LocationWhenInUse", "Microphone", "PhotoLibrary"]) {
+  for (const capability of [
+    "Camera",
+    "LocalNetwork",
+    "LocationWhenInUse",
+    "Microphone",
+    "PhotoLibrary",
+    "PhotoLibraryAdd"
+  ]) {
     assert.match(infoPlist[`NS${capability}UsageDescription`], /^Tradehall /);
   }
 });
+
+for (const language of ["es", "fr"]) {
+  test(`each permission's explanation is translated into ${language}`, () => {
+    const strings = readAppFile(`ios/Tradehall/Supporting/${language}.lproj/InfoPlist.strings`);
+    const keys = Object.keys(infoPlist).filter(key => key.endsWith("UsageDescription"));
+    assert.deepEqual(
+      keys.filter(key => !strings.includes(`${key} =`)),
+      []
+    );
+  });
+}
 
 test("debug builds start from the dev entry", () => {
   assert.ok(existsSync(`${DEBUG_ENTRY}.ts`));

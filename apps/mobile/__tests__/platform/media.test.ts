@@ -1,12 +1,16 @@
 import { keepLocalCopy, pick } from "@react-native-documents/picker";
 import ReactNativeBlobUtil from "react-native-blob-util";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
+import { VisionCamera } from "react-native-vision-camera";
 import Share from "react-native-share";
 import { nativeMediaServices as media } from "../../src/platform/native/media";
 
 jest.mock("react-native-image-picker", () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn()
+}));
+jest.mock("react-native-vision-camera", () => ({
+  VisionCamera: { requestCameraPermission: jest.fn(async () => true) }
 }));
 jest.mock("react-native-share", () => ({ open: jest.fn() }));
 jest.mock("react-native-compressor", () => ({
@@ -52,6 +56,12 @@ describe("pickFiles", () => {
   ])("maps the camera response %j to %s", async (response, status) => {
     launchCamera.mockResolvedValue(response);
     expect(await media.pickFiles({ source: "camera" })).toEqual({ status });
+  });
+
+  it("reports a denied camera permission", async () => {
+    VisionCamera.requestCameraPermission.mockResolvedValueOnce(false);
+    launchCamera.mockResolvedValue({ didCancel: true });
+    expect(await media.pickFiles({ source: "camera" })).toEqual({ status: "denied" });
   });
 
   it("maps a library asset to a file", async () => {

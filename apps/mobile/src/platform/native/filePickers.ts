@@ -5,8 +5,8 @@ import {
   pick,
   type DocumentPickerResponse
 } from "@react-native-documents/picker";
-import { PermissionsAndroid, Platform } from "react-native";
 import { launchCamera, launchImageLibrary, type Asset } from "react-native-image-picker";
+import { VisionCamera } from "react-native-vision-camera";
 import type { LocalFile, PickRequest, PickResult } from "../media";
 
 const UNKNOWN_MIME_TYPE = "application/octet-stream";
@@ -20,18 +20,14 @@ function toLocalFiles({
   return uri ? [{ uri, name: fileName, type, sizeBytes: fileSize }] : [];
 }
 
-// The manifest declares CAMERA for the scanner, so Android requires it for the camera app too.
-async function requestCameraAccess(): Promise<boolean> {
-  if (Platform.OS !== "android") return true;
-  return (await PermissionsAndroid.request("android.permission.CAMERA")) === "granted";
-}
-
 async function pickMedia({
   source,
   mediaType = "photo",
   maxCount = 1
 }: PickRequest): Promise<PickResult> {
-  if (source === "camera" && !(await requestCameraAccess())) return { status: "denied" };
+  // The picker asks for no permission. Without it, Android fails and iOS shows a black viewfinder.
+  if (source === "camera" && !(await VisionCamera.requestCameraPermission()))
+    return { status: "denied" };
   const response = await (source === "camera"
     ? launchCamera({ mediaType })
     : launchImageLibrary({ mediaType, selectionLimit: maxCount }));
