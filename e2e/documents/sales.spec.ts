@@ -7,6 +7,7 @@ import {
   getStockQuantity
 } from "../support/api";
 import { pickDate } from "../support/dates";
+import { createInvoice } from "../support/documents";
 import { findButton, findField, findText, openAppAs } from "../support/device";
 
 async function createBusinessWithCustomer(overrides = {}) {
@@ -16,19 +17,6 @@ async function createBusinessWithCustomer(overrides = {}) {
     business,
     customer: await business.owner.request("POST", `${business.path}/contacts`, input)
   };
-}
-
-/** The total is 120.00. */
-function createInvoice(business, customer, overrides = {}) {
-  return business.owner.request("POST", `${business.path}/documents/sales`, {
-    id: randomUUID(),
-    kind: "invoice",
-    locationId: business.locationId,
-    contactId: customer.id,
-    lines: [{ description: "Catering", qty: "2", unitPrice: "50.00", taxRate: "0.2" }],
-    shouldIssue: true,
-    ...overrides
-  });
 }
 
 async function openInvoice(page, overrides = {}) {

@@ -8,6 +8,17 @@ export const captures = [
     path: "/workspace",
     prepare: page => findText(page, "Sales today").waitFor()
   },
+  { name: "workspace-search-empty", route: "WorkspaceSearch", login: "Owner", path: "/search" },
+  {
+    name: "workspace-search",
+    route: "WorkspaceSearch",
+    login: "Owner",
+    path: "/search",
+    async prepare(page) {
+      await page.getByRole("searchbox").fill("ca");
+      await findText(page, "Contacts").waitFor();
+    }
+  },
   { name: "workspace-cashier", route: "Workspace", login: "Cashier", path: "/workspace" },
   { name: "workspace-invited", route: "Workspace", login: "Job seeker", path: "/workspace" },
   {

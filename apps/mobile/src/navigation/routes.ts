@@ -1,4 +1,5 @@
 import { businessRoutes } from "../features/business/routes";
+import { workspaceRoutes } from "../features/workspace/routes";
 import { posRoutes } from "../features/pos/routes";
 import { productRoutes } from "../features/products/routes";
 import { profileRoutes } from "../features/profile/routes";
@@ -43,6 +44,7 @@ import { deliveryRunsRoutes } from "../features/deliveryRuns/routes";
 
 export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Name> } = {
   ...businessRoutes,
+  ...workspaceRoutes,
   ...posRoutes,
   ...productRoutes,
   ...profileRoutes,

@@ -28,6 +28,14 @@ const TASK_SELECT = `
 const IS_ASSIGNEE_ON_PROJECT = `EXISTS (
   SELECT FROM project_members WHERE project_id = project.id AND membership_id = assignee_membership_id)`;
 
+const SCOPE_CONDITIONS = {
+  project: "project_id = $2",
+  business: "project.business_id = $2",
+  own: `assignee_membership_id = $2 AND project.status = 'active' AND ${IS_ASSIGNEE_ON_PROJECT}`,
+  joined: "project_id IN (SELECT project_id FROM project_members WHERE membership_id = $2)"
+};
+export type TaskScope = keyof typeof SCOPE_CONDITIONS;
+
 export function selectTask(database: Database, taskId: string): Promise<TaskRecord | null> {
   return queryOptionalRow(database, `${TASK_SELECT} WHERE task.id = $1`, [taskId]);
 }
@@ -35,23 +43,21 @@ export function selectTask(database: Database, taskId: string): Promise<TaskReco
 export function selectTaskPage(
   database: Database,
   { business, membershipId }: Member,
+  scope: TaskScope,
   { projectId, status, search }: TaskListQuery,
   afterKey: TaskKey | null,
   rowLimit: number
 ): Promise<TaskRecord[]> {
-  const scope = projectId
-    ? "project_id = $2"
-    : `assignee_membership_id = $2 AND project.status = 'active' AND ${IS_ASSIGNEE_ON_PROJECT}`;
   return queryRows(
     database,
     `${TASK_SELECT}
-     WHERE task.business_id = $1 AND ${scope} AND title ILIKE $3
+     WHERE task.business_id = $1 AND ${SCOPE_CONDITIONS[scope]} AND title ILIKE $3
        AND ($4::text IS NULL OR task.status = $4 OR ($4 = 'open' AND task.status <> 'done'))
        AND ($5::date IS NULL OR (${SORT_DATE}, task.created_at, task.id) > ($5, $6, $7))
      ORDER BY sort_date, task.created_at, task.id LIMIT $8`,
     [
       business.id,
-      projectId ?? membershipId,
+      { project: projectId, business: business.id, own: membershipId, joined: membershipId }[scope],
       toContainsPattern(search),
       status,
       afterKey?.[0],

@@ -31,7 +31,7 @@ export const taskRoutes = [
     method: "get",
     path: "/businesses/{businessId}/tasks",
     operationId: "listTasks",
-    summary: "List a project's tasks or the member's own, by due date",
+    summary: "List tasks by due date",
     access: "member",
     query: taskListQuerySchema,
     response: createPageSchema(taskSummarySchema),

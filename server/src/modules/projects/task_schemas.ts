@@ -51,7 +51,13 @@ export const taskSchema = z
 export type Task = z.infer<typeof taskSchema>;
 
 export const taskListQuerySchema = pageQuerySchema.extend({
-  projectId: idSchema.optional().describe("Without it, the member's own tasks in active projects."),
+  projectId: idSchema.optional(),
+  scope: z
+    .enum(["own", "visible"])
+    .default("own")
+    .describe(
+      "Without `projectId`: the member's own tasks in active projects, or all that they may see."
+    ),
   status: z.enum([...TASK_STATUSES, "open"]).optional(),
   search: searchSchema
 });

@@ -17,7 +17,7 @@ import { toBusinessDate, toInstant } from "../businesses/business_time";
 import { runOperation } from "../documents/document_access";
 import { withdrawNotifications } from "../notifications/notification_service";
 import { loadMediaById, setAttachedFiles } from "../uploads/media_service";
-import { loadProject, lockProject } from "./project_access";
+import { loadProject, lockProject, canManageProjects } from "./project_access";
 import { insertProjectMembers } from "./project_repository";
 import { assertActiveMembers, assertProjectActive } from "./project_service";
 import { loadTask, lockOwnTask, lockTask } from "./task_access";
@@ -30,7 +30,8 @@ import {
   selectTaskPage,
   updateTaskFiles,
   updateTaskStatus,
-  upsertTask
+  upsertTask,
+  type TaskScope
 } from "./task_repository";
 import {
   taskKeySchema,
@@ -39,6 +40,12 @@ import {
   type TaskListQuery,
   type TaskRecord
 } from "./task_schemas";
+
+function getTaskScope(member: Member, { projectId, scope }: TaskListQuery): TaskScope {
+  if (projectId) return "project";
+  if (scope === "own") return "own";
+  return canManageProjects(member) ? "business" : "joined";
+}
 
 export async function listTasks(
   context: ServerContext,
@@ -51,7 +58,7 @@ export async function listTasks(
     keySchema: taskKeySchema,
     getKey: task => [task.sortDate, task.createdAt, task.id],
     selectRows: (afterKey, rowLimit) =>
-      selectTaskPage(context.pool, member, query, afterKey, rowLimit)
+      selectTaskPage(context.pool, member, getTaskScope(member, query), query, afterKey, rowLimit)
   });
 }
 

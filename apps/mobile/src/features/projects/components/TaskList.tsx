@@ -1,19 +1,9 @@
 import { TASK_STATUSES } from "@tradehall/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Chips,
-  IconTile,
-  ListRow,
-  NoResultsState,
-  PagedList,
-  SearchField
-} from "../../../components/ui";
-import { useStackNavigation } from "../../../navigation/hooks";
+import { Chips, NoResultsState, PagedList, SearchField } from "../../../components/ui";
 import { useDebouncedValue } from "../../../services/useDebouncedValue";
-import { joinDetails } from "../../documents/documentDisplay";
-import { DueBadge } from "./DueBadge";
-import { TASK_STATUS_STYLES } from "../projectDisplay";
+import { TaskRow } from "./TaskRow";
 import { useTasksQuery } from "../taskQueries";
 
 const STATUS_FILTERS = ["open", ...TASK_STATUSES] as const;
@@ -27,7 +17,6 @@ export function TaskList({
   emptyState: ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>("open");
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
@@ -55,18 +44,7 @@ export function TaskList({
       />
       <PagedList
         query={query}
-        renderItem={task => (
-          <ListRow
-            title={task.title}
-            subtitle={joinDetails([
-              t(`projects.tasks.statuses.${task.status}`),
-              projectId ? (task.assigneeName ?? t("projects.tasks.unassigned")) : task.projectName
-            ])}
-            leading={<IconTile {...TASK_STATUS_STYLES[task.status]} />}
-            trailing={<DueBadge task={task} />}
-            onPress={() => navigation.navigate("Task", { taskId: task.id })}
-          />
-        )}
+        renderItem={task => <TaskRow task={task} isProjectHidden={projectId !== undefined} />}
         emptyState={
           search || status !== "open" ? (
             <NoResultsState search={search} onClear={clearFilters} />

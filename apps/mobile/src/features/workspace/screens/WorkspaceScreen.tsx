@@ -1,7 +1,14 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, QueryContent, Screen, ScrollContent } from "../../../components/ui";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryContent,
+  Screen,
+  ScrollContent
+} from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspaceQuery, WorkspaceContext } from "../../business/workspace";
 import { NotificationButton } from "../../notifications/components/NotificationButton";
@@ -15,6 +22,8 @@ import { ToolGrid } from "../components/ToolGrid";
 import { WorkspaceSwitcher } from "../components/WorkspaceSwitcher";
 
 function WorkspaceHome(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const queryClient = useQueryClient();
   const invitations = useInvitationsQuery().data ?? [];
   return (
@@ -22,7 +31,16 @@ function WorkspaceHome(): ReactElement {
       kind="tab"
       isGrouped
       headerContent={<WorkspaceSwitcher />}
-      actions={<NotificationButton />}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label={t("workspace.search.title")}
+            onPress={() => navigation.navigate("WorkspaceSearch")}
+          />
+          <NotificationButton />
+        </>
+      }
     >
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         <InvitationList invitations={invitations} />
