@@ -67,6 +67,8 @@ CREATE TABLE document_lines (
   -- On an order, the quantity delivered or received. Otherwise what the document itself moved.
   moved_qty numeric NOT NULL DEFAULT 0 CHECK (moved_qty BETWEEN 0 AND qty),
   unit_cost numeric NOT NULL DEFAULT 0,
+  -- Set on a line that withholds (negative) or releases retention, which is not revenue.
+  retention_project_id uuid,
   PRIMARY KEY (document_id, line_number),
   FOREIGN KEY (business_id, document_id) REFERENCES documents (business_id, id) ON DELETE CASCADE,
   FOREIGN KEY (business_id, product_id) REFERENCES products (business_id, id)
@@ -82,6 +84,8 @@ CREATE TABLE deliveries (
   document_id uuid NOT NULL,
   -- An array of { lineNumber, qty }.
   lines jsonb NOT NULL,
+  -- On a goods receipt, an array of { productId, name, previousCost, cost }.
+  cost_changes jsonb NOT NULL DEFAULT '[]',
   created_at timestamptz(3) NOT NULL,
   FOREIGN KEY (business_id, document_id) REFERENCES documents (business_id, id)
 );

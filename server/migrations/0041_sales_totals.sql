@@ -1,15 +1,16 @@
 -- What the source of a journal entry sold, before tax. Refunds and cancellations are negative.
 CREATE VIEW source_sale_lines AS
-  SELECT 'sale' AS source_kind, sale_id AS source_id, product_id, tax_rate, qty, subtotal, tax
+  SELECT 'sale' AS source_kind, sale_id AS source_id, product_id, tax_rate, qty, subtotal, tax,
+    false AS is_retention
   FROM sale_lines
   UNION ALL
-  SELECT 'refund', refund.id, sold.product_id, sold.tax_rate, -line.qty, -line.subtotal, -line.tax
+  SELECT 'refund', refund.id, sold.product_id, sold.tax_rate, -line.qty, -line.subtotal, -line.tax, false
   FROM refunds refund
   JOIN refund_lines line ON line.sale_id = refund.sale_id AND line.refund_id = refund.id
   JOIN sale_lines sold ON sold.sale_id = line.sale_id AND sold.line_number = line.line_number
   UNION ALL
   SELECT event.source_kind, document.id, line.product_id, line.tax_rate,
-    sign * line.qty, sign * line.subtotal, sign * line.tax
+    sign * line.qty, sign * line.subtotal, sign * line.tax, line.retention_project_id IS NOT NULL
   FROM documents document
   JOIN document_lines line ON line.document_id = document.id
   JOIN (VALUES
@@ -24,6 +25,8 @@ CREATE VIEW source_sales AS
   FROM source_sale_lines,
   LATERAL (VALUES ('product', coalesce(product_id::text, '')), ('taxRate', trim_scale(tax_rate)::text))
     AS part (dimension, key)
+  -- Retention changes what is taxed, but not what is sold.
+  WHERE NOT is_retention OR part.dimension = 'taxRate'
   -- A member's quantity counts sales and invoices. A refund reduces the sales of the original seller.
   UNION ALL
   SELECT 'sale', id, 'member', user_id::text, 1, subtotal, tax FROM sales
@@ -32,7 +35,10 @@ CREATE VIEW source_sales AS
   FROM refunds refund JOIN sales sale ON sale.id = refund.sale_id
   UNION ALL
   SELECT event.source_kind, id, 'member', coalesce(issuer_user_id::text, ''),
-    sale_count, sign * subtotal, sign * tax
+    sale_count,
+    sign * (SELECT coalesce(sum(subtotal), 0) FROM document_lines
+            WHERE document_id = document.id AND retention_project_id IS NULL),
+    sign * tax
   FROM documents document
   JOIN (VALUES
     ('document', 'invoice', 1, 1), ('documentCancellation', 'invoice', -1, -1),

@@ -81,15 +81,15 @@ CREATE INDEX ON time_entries (invoice_id) WHERE invoice_id IS NOT NULL;
 
 ALTER TABLE expenses ADD UNIQUE (business_id, id);
 
--- An invoice or an expense that belongs to a project.
+-- An invoice, a supplier's bill or an expense that belongs to a project.
 CREATE TABLE project_links (
   business_id uuid NOT NULL,
   project_id uuid NOT NULL,
-  invoice_id uuid UNIQUE,
+  document_id uuid UNIQUE,
   expense_id uuid UNIQUE,
-  CHECK (num_nonnulls(invoice_id, expense_id) = 1),
+  CHECK (num_nonnulls(document_id, expense_id) = 1),
   FOREIGN KEY (business_id, project_id) REFERENCES projects (business_id, id),
-  FOREIGN KEY (business_id, invoice_id) REFERENCES documents (business_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (business_id, document_id) REFERENCES documents (business_id, id) ON DELETE CASCADE,
   FOREIGN KEY (business_id, expense_id) REFERENCES expenses (business_id, id)
 );
 CREATE INDEX ON project_links (project_id);

@@ -9,13 +9,15 @@ function hasValidCheckDigit(gtin: string): boolean {
   return weightedSum % 10 === 0;
 }
 
+export function isValidGtin(text: string): boolean {
+  return GTIN_PATTERN.test(text) && hasValidCheckDigit(text.padStart(GTIN_LENGTH, "0"));
+}
+
 /**
  * Returns the form in which barcodes are compared. A valid GTIN is padded to 14 digits, because
  * scanners report one UPC-A symbol with 12 or 13 digits. Any other code is only trimmed.
  */
 export function normalizeBarcode(code: string): string {
   const text = code.trim();
-  if (!GTIN_PATTERN.test(text)) return text;
-  const gtin = text.padStart(GTIN_LENGTH, "0");
-  return hasValidCheckDigit(gtin) ? gtin : text;
+  return isValidGtin(text) ? text.padStart(GTIN_LENGTH, "0") : text;
 }

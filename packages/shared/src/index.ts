@@ -25,6 +25,7 @@ export * from "./permissions";
 export * from "./plans";
 export * from "./pricing";
 export * from "./sale_rules";
+export * from "./shelf_labels";
 export * from "./stock";
 export * from "./reports";
 export * from "./inputs/social";

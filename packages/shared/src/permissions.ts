@@ -86,6 +86,7 @@ export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> =
   "openOrders.manage": "products.view",
   "bookings.manage": "contacts.view",
   "billsOfMaterials.manage": "products.view",
+  "progressBilling.manage": "projects.manage",
   "deliveryRuns.manage": "contacts.view",
   "attendanceRegisters.manage": "contacts.view"
 };

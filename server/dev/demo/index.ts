@@ -69,7 +69,7 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoIntegrations(context, demo);
   await createDemoSourcing(context, demo);
   await createDemoBillsOfMaterials(context, demo);
-  await createDemoProgressBilling(context, demo);
+  await createDemoProgressBilling(context);
   await createDemoOpenOrders(context, demo);
   await createDemoBookings(context, demo);
   await createDemoAttendanceRegisters(context, demo);

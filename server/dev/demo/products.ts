@@ -8,7 +8,7 @@ import { createPastContext } from "./past_context";
 
 const OPENING_AGE_DAYS = 14;
 
-type ProductRow = [
+export type ProductRow = [
   name: string,
   category: string,
   icon: ProductIcon,
@@ -56,17 +56,19 @@ function createDemoBarcode(index: number): string {
 export async function createDemoProducts(
   context: ServerContext,
   business: DemoBusiness,
-  rows: ProductRow[]
+  rows: ProductRow[],
+  existingProductCount = 0
 ): Promise<Product[]> {
   const products: Product[] = [];
   for (const [name, category, icon, price, cost, taxRate, openingQuantity, unit = "each"] of rows) {
+    const index = existingProductCount + products.length;
     products.push(
       await addProduct(createPastContext(context, OPENING_AGE_DAYS), business.owner, {
         id: randomUUID(),
-        sku: `${category.slice(0, 3).toUpperCase()}-${101 + products.length}`,
+        sku: `${category.slice(0, 3).toUpperCase()}-${101 + index}`,
         type: openingQuantity ? "good" : "service",
         tracksInventory: openingQuantity !== null,
-        barcode: openingQuantity && unit === "each" ? createDemoBarcode(products.length) : null,
+        barcode: openingQuantity && unit === "each" ? createDemoBarcode(index) : null,
         preferredSupplierId: null,
         photoIds: [],
         reorderLevel: "5",

@@ -9,7 +9,6 @@ import { MARKETPLACE_DATA_RULES } from "./marketplace_data_repository";
 import { PROJECTS_DATA_RULES } from "./projects_data_repository";
 import { INTEGRATIONS_DATA_RULES } from "./integrations_data_repository";
 import { SOURCING_DATA_RULES } from "./sourcing_data_repository";
-import { PROGRESS_BILLING_DATA_RULES } from "./progress_billing_data_repository";
 import { OPEN_ORDERS_DATA_RULES } from "./open_orders_data_repository";
 import { BOOKINGS_DATA_RULES } from "./bookings_data_repository";
 import { ATTENDANCE_REGISTERS_DATA_RULES } from "./attendance_registers_data_repository";
@@ -27,7 +26,6 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...PROJECTS_DATA_RULES,
   ...INTEGRATIONS_DATA_RULES,
   ...SOURCING_DATA_RULES,
-  ...PROGRESS_BILLING_DATA_RULES,
   ...OPEN_ORDERS_DATA_RULES,
   ...BOOKINGS_DATA_RULES,
   ...ATTENDANCE_REGISTERS_DATA_RULES,

@@ -28,6 +28,36 @@ export function selectDocumentFigures(
   );
 }
 
+/** Returns what active invoices have withheld as retention, less what they have released. */
+export async function selectRetentionTotal(
+  database: Database,
+  businessId: string
+): Promise<string> {
+  const { total } = await queryRow<{ total: string }>(
+    database,
+    `SELECT coalesce(-sum(line.subtotal), 0) AS total
+     FROM document_lines line JOIN documents invoice ON invoice.id = document_id
+     WHERE line.business_id = $1 AND retention_project_id IS NOT NULL AND status <> 'cancelled'`,
+    [businessId]
+  );
+  return total;
+}
+
+/** Returns the stages whose active invoices add up to more than their price. */
+export function selectOverbilledStages(
+  database: Database,
+  businessId: string
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    `SELECT id FROM billing_stages stage
+     WHERE business_id = $1 AND price < (
+       SELECT sum(amount) FROM stage_charges charge JOIN documents ON documents.id = document_id
+       WHERE charge.project_id = stage.project_id AND stage_id = stage.id AND status <> 'cancelled')`,
+    [businessId]
+  );
+}
+
 /** Returns what expenses and money movements have posted to the account. */
 export async function selectBookedAmount(
   database: Database,

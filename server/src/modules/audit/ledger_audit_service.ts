@@ -10,7 +10,9 @@ import {
   selectBookedAmount,
   selectDocumentFigures,
   selectMismatchedDebts,
-  selectMismatchedDocuments
+  selectMismatchedDocuments,
+  selectOverbilledStages,
+  selectRetentionTotal
 } from "./document_audit_repository";
 import {
   selectBusinessCurrency,
@@ -35,12 +37,14 @@ async function calculateExpectedBalances(
   const sales = await selectSalesTotals(transaction, businessId);
   const payments = await selectPaymentTotals(transaction, businessId);
   const documents = await selectDocumentFigures(transaction, businessId);
+  const retention = await selectRetentionTotal(transaction, businessId);
   const bookedTax = await selectBookedAmount(transaction, businessId, "taxCollected");
   const bookedCard = await selectBookedAmount(transaction, businessId, "card");
   const wages = await selectWageTotals(transaction, businessId);
   return [
     ["inventory", new Big(stockValue)],
-    ["sales", new Big(sales.subtotal).plus(documents.revenue).neg()],
+    ["sales", new Big(sales.subtotal).plus(documents.revenue).plus(retention).neg()],
+    ["retention", new Big(retention)],
     ["taxCollected", new Big(bookedTax).minus(sales.tax).minus(documents.tax)],
     ["card", new Big(payments.card).plus(documents.card).plus(bookedCard).minus(wages.card)],
     ["wages", new Big(wages.total)],
@@ -71,6 +75,9 @@ export function verifyLedger(pool: Pool, businessId: string): Promise<string[]> 
     }
     for (const { id } of await selectMismatchedDocuments(transaction, businessId)) {
       discrepancies.push(`documentId ${id} disagrees with its lines or its payments`);
+    }
+    for (const { id } of await selectOverbilledStages(transaction, businessId)) {
+      discrepancies.push(`stageId ${id} is billed above its price`);
     }
     for (const { id } of await selectMismatchedPayrollRuns(transaction, businessId)) {
       discrepancies.push(`runId ${id} disagrees with the hours that it locks`);

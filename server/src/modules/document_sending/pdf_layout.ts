@@ -48,10 +48,15 @@ function resolveFontPath(fileName: string): string {
   return createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${fileName}`);
 }
 
-export function createPdf(title: string, author: string): Pdf {
+export function createPdf(
+  title: string,
+  author: string,
+  page: Pick<PDFKit.PDFDocumentOptions, "size" | "margins"> = {}
+): Pdf {
   return new PDFDocument({
     size: "A4",
     margins: { top: PAGE_MARGIN, left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: BOTTOM_MARGIN },
+    ...page,
     bufferPages: true,
     lang: "en",
     info: { Title: title, Author: author, Creator: "Tradehall" }

@@ -1,4 +1,10 @@
-import { documentDateSchema, idSchema, toAmountString, type DocumentSide } from "@tradehall/shared";
+import {
+  documentDateSchema,
+  hasPermission,
+  idSchema,
+  toAmountString,
+  type DocumentSide
+} from "@tradehall/shared";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { runInSnapshot } from "../../db/transaction";
@@ -13,6 +19,7 @@ import {
   type Operation
 } from "./document_access";
 import {
+  selectAwaitedOrderCounts,
   selectDeliveries,
   selectDocumentChain,
   selectDocumentPage,
@@ -20,6 +27,7 @@ import {
   type DocumentKey
 } from "./document_read_repository";
 import type {
+  AwaitedOrderCounts,
   DocumentDetail,
   DocumentListQuery,
   DocumentSummary,
@@ -37,11 +45,14 @@ export function getDocumentDetail(
   return runInSnapshot(context.pool, async transaction => {
     const document = await loadDocument(transaction, business, id, now);
     assertDocumentAccess(member, side, document);
+    const deliveries = await selectDeliveries(transaction, id);
     return {
       ...document,
       chain: await selectDocumentChain(transaction, createReadScope(business, now), id),
       payments: await selectDocumentPayments(transaction, id),
-      deliveries: await selectDeliveries(transaction, id),
+      deliveries: deliveries.map(delivery =>
+        hasPermission(member, "products.viewCost") ? delivery : { ...delivery, costChanges: [] }
+      ),
       contactCredit: toAmountString(await selectCredit(transaction, document), business.currency)
     };
   });
@@ -88,5 +99,17 @@ export function getUnpaidTotals(
     scope,
     side,
     locationId ? [locationId] : getLocationIds(member)
+  );
+}
+
+export function countAwaitedOrders(
+  { pool, clock }: ServerContext,
+  member: Member,
+  locationId: string
+): Promise<AwaitedOrderCounts> {
+  return selectAwaitedOrderCounts(
+    pool,
+    createReadScope(member.business, clock.getNow()),
+    locationId
   );
 }

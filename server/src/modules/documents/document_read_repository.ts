@@ -7,6 +7,7 @@ import {
   type Database
 } from "../../db/query";
 import type {
+  AwaitedOrderCounts,
   Delivery,
   DocumentListQuery,
   DocumentSummary,
@@ -23,6 +24,8 @@ export interface ReadScope {
 const IS_UNPAID =
   "document.kind IN ('invoice', 'bill') AND document.status IN ('sent', 'partlyPaid')";
 const IS_OVERDUE = `${IS_UNPAID} AND document.due_date < $2::date`;
+const IS_AWAITED = `document.kind = 'purchaseOrder' AND document.status IN ('sent', 'accepted') AND NOT is_closed
+  AND EXISTS (SELECT FROM document_lines WHERE document_id = document.id AND moved_qty < qty)`;
 
 const SUMMARY_COLUMNS = `
   document.id, side, document.kind, status, number, location_id, contact_id, contact.name AS contact_name,
@@ -54,7 +57,7 @@ export function selectDocument(
           'description', description, 'qty', qty::text, 'unitsPerPack', units_per_pack::text,
           'unitPrice', unit_price::text, 'taxRate', tax_rate::text, 'discountPct', line.discount_pct::text,
           'subtotal', line.subtotal::text, 'tax', line.tax::text, 'total', (line.subtotal + line.tax)::text,
-          'movedQty', moved_qty::text, 'unitCost', unit_cost::text,
+          'movedQty', moved_qty::text, 'unitCost', unit_cost::text, 'retentionProjectId', retention_project_id,
           'convertedQty', (
             SELECT coalesce(sum(successor_line.qty), 0)::text
             FROM documents successor
@@ -113,6 +116,7 @@ export function selectDocumentPage(
        AND ($7::text IS NULL OR CASE $7
          WHEN 'unpaid' THEN ${IS_UNPAID}
          WHEN 'overdue' THEN ${IS_OVERDUE}
+         WHEN 'awaited' THEN ${IS_AWAITED}
          WHEN 'recurring' THEN EXISTS (SELECT FROM recurring_invoices WHERE document_id = document.id)
          ELSE status = $7 END)
        AND concat_ws(' ', number, contact.name, supplier_reference) ILIKE $8
@@ -151,10 +155,24 @@ export function selectUnpaidTotals(
   );
 }
 
+export function selectAwaitedOrderCounts(
+  database: Database,
+  { businessId, today }: ReadScope,
+  locationId: string
+): Promise<AwaitedOrderCounts> {
+  return queryRow(
+    database,
+    `SELECT count(*)::int AS awaited_count, count(*) FILTER (WHERE due_date <= $2)::int AS due_count
+     FROM documents document
+     WHERE business_id = $1 AND side = 'purchases' AND location_id = $3 AND ${IS_AWAITED}`,
+    [businessId, today, locationId]
+  );
+}
+
 export function selectDeliveries(database: Database, documentId: string): Promise<Delivery[]> {
   return queryRows(
     database,
-    "SELECT id, lines, created_at FROM deliveries WHERE document_id = $1 ORDER BY created_at",
+    "SELECT id, lines, cost_changes, created_at FROM deliveries WHERE document_id = $1 ORDER BY created_at",
     [documentId]
   );
 }

@@ -56,6 +56,10 @@ const documentLineSchema = z
     taxRate: z.string(),
     discountPct: z.string(),
     ...totalsShape,
+    retentionProjectId: z
+      .uuid()
+      .nullable()
+      .describe("Set on a line that withholds (a negative amount) or releases retention."),
     movedQty: z.string().describe("On an order, the quantity delivered or received."),
     convertedQty: z.string().describe("The quantity on active documents made from this line.")
   })
@@ -78,9 +82,20 @@ export type StoredDocument = Omit<z.infer<typeof documentSchema>, "lines"> & {
 export type PostedDocument = StoredDocument & { issuedAt: string };
 export type IssuedDocument = PostedDocument & { number: string };
 
+const costChangeSchema = z.object({
+  productId: z.uuid(),
+  name: z.string(),
+  previousCost: z.string(),
+  cost: z.string()
+});
+export type CostChange = z.infer<typeof costChangeSchema>;
+
 const deliverySchema = z.object({
   id: z.uuid(),
   lines: z.array(lineQuantitySchema),
+  costChanges: z
+    .array(costChangeSchema)
+    .describe("The average costs that a goods receipt changed. Needs products.viewCost."),
   createdAt: z.iso.datetime()
 });
 export type Delivery = z.infer<typeof deliverySchema>;
@@ -98,7 +113,7 @@ export type DocumentDetail = z.infer<typeof documentDetailSchema>;
 export const documentListQuerySchema = pageQuerySchema.extend({
   search: searchSchema,
   kind: z.enum(DOCUMENT_KINDS).optional(),
-  state: z.enum([...DOCUMENT_STATUSES, "unpaid", "overdue", "recurring"]).optional(),
+  state: z.enum([...DOCUMENT_STATUSES, "unpaid", "overdue", "recurring", "awaited"]).optional(),
   contactId: idSchema.optional(),
   locationId: idSchema.optional()
 });
@@ -113,3 +128,11 @@ export const unpaidTotalsSchema = z
   })
   .meta({ id: "UnpaidTotals" });
 export type UnpaidTotals = z.infer<typeof unpaidTotalsSchema>;
+
+export const awaitedOrderCountsSchema = z
+  .object({
+    awaitedCount: z.int().describe("Open purchase orders that have not arrived in full."),
+    dueCount: z.int().describe("Those of them that are expected today or earlier.")
+  })
+  .meta({ id: "AwaitedOrderCounts" });
+export type AwaitedOrderCounts = z.infer<typeof awaitedOrderCountsSchema>;

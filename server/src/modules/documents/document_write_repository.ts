@@ -1,6 +1,6 @@
 import type { DeliveryInput, DocumentStatus } from "@tradehall/shared";
 import { executeStatement, toColumns, type Transaction } from "../../db/query";
-import type { DocumentLine, StoredDocument } from "./document_schemas";
+import type { CostChange, DocumentLine, StoredDocument } from "./document_schemas";
 
 export type DraftLine = Omit<DocumentLine, "lineNumber" | "movedQty" | "convertedQty" | "unitCost">;
 
@@ -51,9 +51,9 @@ export async function upsertDraft(
   await executeStatement(
     transaction,
     `INSERT INTO document_lines (business_id, document_id, source_line_number, product_id, description, qty,
-       units_per_pack, unit_price, tax_rate, discount_pct, subtotal, tax, line_number)
+       units_per_pack, unit_price, tax_rate, discount_pct, subtotal, tax, retention_project_id, line_number)
      SELECT $1, $2, * FROM unnest($3::smallint[], $4::uuid[], $5::text[], $6::numeric[], $7::numeric[],
-       $8::numeric[], $9::numeric[], $10::numeric[], $11::numeric[], $12::numeric[]) WITH ORDINALITY`,
+       $8::numeric[], $9::numeric[], $10::numeric[], $11::numeric[], $12::numeric[], $13::uuid[]) WITH ORDINALITY`,
     [
       businessId,
       draft.id,
@@ -67,7 +67,8 @@ export async function upsertDraft(
         "taxRate",
         "discountPct",
         "subtotal",
-        "tax"
+        "tax",
+        "retentionProjectId"
       ])
     ]
   );
@@ -166,4 +167,15 @@ export async function insertDelivery(
     [businessId, documentId, delivery.id, JSON.stringify(delivery.lines), now]
   );
   return insertedCount > 0;
+}
+
+export async function updateDeliveryCostChanges(
+  transaction: Transaction,
+  deliveryId: string,
+  costChanges: CostChange[]
+): Promise<void> {
+  await executeStatement(transaction, "UPDATE deliveries SET cost_changes = $2 WHERE id = $1", [
+    deliveryId,
+    JSON.stringify(costChanges)
+  ]);
 }

@@ -17,8 +17,12 @@ import { selectUnknownProductId } from "./document_read_repository";
 import { upsertDraft, type Draft } from "./document_write_repository";
 import { applySourceShares, assertFitsSource } from "./source_rules";
 
-export type DraftInput = Omit<NewDocumentInput, "shouldIssue"> &
-  Partial<Pick<Draft, "pricesIncludeTax" | "isOpeningBalance">>;
+export type DraftInputLine = NewDocumentInput["lines"][number] & {
+  retentionProjectId?: string | null;
+};
+
+export type DraftInput = Omit<NewDocumentInput, "shouldIssue" | "lines"> &
+  Partial<Pick<Draft, "pricesIncludeTax" | "isOpeningBalance">> & { lines: DraftInputLine[] };
 
 function resolveDueDate(input: DraftInput, issueDate: string, contact: Contact): string | null {
   if (!input.dueDate)
@@ -46,6 +50,7 @@ function buildDraft({ member, now }: Operation, input: DraftInput, contact: Cont
     ...line,
     discountPct: line.discountPct ?? (isSale ? contact.discountPct : "0"),
     unitsPerPack: isSale ? "1" : line.unitsPerPack,
+    retentionProjectId: isSale ? (line.retentionProjectId ?? null) : null,
     sourceLineNumber: input.sourceDocumentId ? line.sourceLineNumber : null
   }));
   const totals = calculateStatedTotals({ currency, pricesIncludeTax, lines }, statedTax);

@@ -1,13 +1,16 @@
 import { sumDecimals, type DeliveryInput } from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
+import type { Transaction } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import { recordActivity } from "../activity/activity_service";
 import type { Member } from "../businesses/business_schemas";
+import type { LockedStock } from "../inventory/stock_service";
 import { creditAccount, debitAccount, postJournalEntry } from "../ledger/ledger_service";
+import { loadProducts } from "../products/product_service";
 import { lockMemberDocument, runOperation, type Operation } from "./document_access";
 import type { StoredDocument } from "./document_schemas";
-import { updateLineProgress } from "./document_write_repository";
+import { updateDeliveryCostChanges, updateLineProgress } from "./document_write_repository";
 import { markAccepted } from "./issue_service";
 import { recordFulfilment } from "./order_fulfilment";
 import { calculateAccrualChange, getOrderUnitCost, movePurchasedStock } from "./purchase_stock";
@@ -35,6 +38,23 @@ function buildReceiptMoves(order: StoredDocument, input: DeliveryInput): LineMov
   });
 }
 
+/** Stores how the receipt changed the average costs that `stock` was locked with. */
+async function recordCostChanges(
+  transaction: Transaction,
+  stock: LockedStock,
+  receiptId: string,
+  moves: LineMove[]
+): Promise<void> {
+  const productIds = [...new Set(moves.flatMap(move => move.line.productId ?? []))];
+  const getUpdatedProduct = await loadProducts(transaction, stock.business.id, productIds);
+  const costChanges = productIds.flatMap(productId => {
+    const { name, cost } = getUpdatedProduct(productId);
+    const previousCost = stock.getProduct(productId).cost;
+    return new Big(cost).eq(previousCost) ? [] : [{ productId, name, previousCost, cost }];
+  });
+  await updateDeliveryCostChanges(transaction, receiptId, costChanges);
+}
+
 async function postReceipt(
   operation: Operation,
   order: StoredDocument,
@@ -50,6 +70,7 @@ async function postReceipt(
   const stock = await lockDocumentStock(operation, order);
   const stockEvent = { direction: "in", occurredAt, moves } as const;
   const valueChange = await movePurchasedStock(operation, stock, order, stockEvent);
+  await recordCostChanges(transaction, stock, receiptId, moves);
   const accruedValue = sumDecimals(
     moves.map(({ line, qty }) => calculateAccrualChange(business, line, qty))
   );

@@ -25,6 +25,7 @@ import { updateDocumentIssued, updateDocumentStatus } from "./document_write_rep
 import { assertCreditNotOverdrawn, savePayment } from "./payment_service";
 import { purchasePosting } from "./purchase_posting";
 import { deleteRecurrence } from "./recurrence_repository";
+import { assertRetentionHeld } from "./retention_rules";
 import { salesPosting } from "./sales_posting";
 import { emitInvoiceEvent } from "./invoice_events";
 
@@ -125,6 +126,7 @@ async function assertCancellable(operation: Operation, document: IssuedDocument)
   if (new Big(paidAmount).gt(0)) {
     throw new ApiError("DOCUMENT_HAS_PAYMENTS", `documentId ${id} has paidAmount ${paidAmount}`);
   }
+  await assertRetentionHeld(operation.transaction, document);
   if (
     (kind === "order" || kind === "purchaseOrder") &&
     lines.some(line => new Big(line.movedQty).gt(0))

@@ -15,6 +15,7 @@ import {
   upsertRecurrence,
   type Recurrence
 } from "./recurrence_repository";
+import { assertNoRetention } from "./retention_rules";
 
 const GET_DURATION: Record<RecurrenceFrequency, (count: number) => Duration> = {
   weekly: count => ({ weeks: count }),
@@ -48,6 +49,7 @@ export function setRecurrence(
     const invoice = await lockMemberDocument(operation, { side: "sales", id: documentId });
     if (!frequency) return deleteRecurrence(transaction, documentId);
     assertActive(invoice);
+    assertNoRetention(invoice);
     if (invoice.kind !== "invoice" || invoice.isOpeningBalance) {
       throw new ApiError(
         "VALIDATION_FAILED",

@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { creditAccount } from "../ledger/ledger_service";
+import { creditAccount, debitAccount } from "../ledger/ledger_service";
 import { loadSourceDocument, type Operation } from "./document_access";
 import { postDocumentEntry, type PostingEvent, type SidePosting } from "./document_journal";
 import type { DocumentLine, PostedDocument } from "./document_schemas";
@@ -8,6 +8,7 @@ import {
   insertInvoiceIngredients,
   selectInvoiceIngredients
 } from "./invoice_ingredient_repository";
+import { getRetainedAmount } from "./retention_rules";
 import {
   advanceOrderLine,
   allocateSoldIngredients,
@@ -24,8 +25,10 @@ function postRevenue(
   document: PostedDocument,
   event: PostingEvent
 ): Promise<void> {
+  const retainedAmount = getRetainedAmount(document);
   return postDocumentEntry(operation, document, event, [
-    creditAccount("sales", document.subtotal),
+    debitAccount("retention", retainedAmount),
+    creditAccount("sales", retainedAmount.plus(document.subtotal)),
     creditAccount("taxCollected", document.tax)
   ]);
 }

@@ -11,6 +11,7 @@ import { ApiError } from "../../http/api_error";
 import { assertActive } from "./document_access";
 import type { DocumentLine, DocumentSummary, StoredDocument } from "./document_schemas";
 import type { Draft, DraftLine } from "./document_write_repository";
+import { assertNoRetention } from "./retention_rules";
 
 export function findSourceLine(
   source: StoredDocument | null,
@@ -60,6 +61,7 @@ export function assertFitsSource(
   successors: DocumentSummary[]
 ): void {
   assertActive(source);
+  assertNoRetention(source);
   if (NEXT_DOCUMENT_KINDS[source.kind] !== draft.kind) throw createMismatchError("kind", source);
   for (const field of ["contactId", "locationId"] as const) {
     if (draft[field] !== source[field]) throw createMismatchError(field, source);

@@ -4,6 +4,7 @@ import {
   prepareStatement,
   queryRows,
   toColumns,
+  type Database,
   type Transaction
 } from "../../db/query";
 import type { NewProductRecord, ProductRecord } from "./product_schemas";
@@ -79,12 +80,21 @@ export async function updateProductArchived(
   ]);
 }
 
-// Rows are locked in id order so that concurrent transactions cannot deadlock.
-const LOCK_PRODUCTS = prepareStatement(`
+const SELECT_PRODUCTS = `
   SELECT id, sku, name, type, category, icon, unit, price, tax_rate, tracks_inventory,
     reorder_level, barcode, preferred_supplier_id, photo_ids, cost, is_archived
-  FROM products WHERE business_id = $1 AND id = ANY($2)
-  ORDER BY id FOR NO KEY UPDATE`);
+  FROM products WHERE business_id = $1 AND id = ANY($2)`;
+
+export function selectProducts(
+  database: Database,
+  businessId: string,
+  productIds: string[]
+): Promise<ProductRecord[]> {
+  return queryRows(database, SELECT_PRODUCTS, [businessId, productIds]);
+}
+
+// Rows are locked in id order so that concurrent transactions cannot deadlock.
+const LOCK_PRODUCTS = prepareStatement(`${SELECT_PRODUCTS} ORDER BY id FOR NO KEY UPDATE`);
 
 export function selectProductsForUpdate(
   transaction: Transaction,

@@ -1,6 +1,6 @@
 import type { ProductInput } from "@tradehall/shared";
 import Big from "big.js";
-import { isConstraintViolation, type Transaction } from "../../db/query";
+import { isConstraintViolation, type Database, type Transaction } from "../../db/query";
 import { acquireTransactionLock } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
 import { recordActivity } from "../activity/activity_service";
@@ -10,6 +10,7 @@ import { setAttachedImages } from "../uploads/media_service";
 import {
   BARCODE_CONSTRAINT,
   insertProduct,
+  selectProducts,
   selectProductsForUpdate,
   SKU_CONSTRAINT,
   SUPPLIER_CONSTRAINT,
@@ -41,6 +42,15 @@ export function createProductLookup<Product extends ProductRecord>(
       `productId ${productId} does not exist in businessId ${businessId}`
     );
   };
+}
+
+/** Reads without locking, and returns a lookup by id. */
+export async function loadProducts(
+  database: Database,
+  businessId: string,
+  productIds: string[]
+): Promise<(productId: string) => ProductRecord> {
+  return createProductLookup(businessId, await selectProducts(database, businessId, productIds));
 }
 
 export async function lockProducts(

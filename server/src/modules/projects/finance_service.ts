@@ -11,7 +11,8 @@ import type { Database } from "../../db/query";
 import { ApiError } from "../../http/api_error";
 import { assertPermission, getLocationIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import { runOperation } from "../documents/document_access";
+import { lockContactAccount, runOperation, type Operation } from "../documents/document_access";
+import type { DraftInputLine } from "../documents/draft_builder";
 import { createDocument, EMPTY_FIELDS } from "../documents/draft_service";
 import {
   insertProjectLink,
@@ -40,8 +41,9 @@ export async function calculateProjectFinances(
   const postedLinks = links.filter(link => isActiveStatus(link.status));
   const revenue = sumAmounts(postedLinks.filter(link => link.kind === "invoice"));
   const expenseCost = sumAmounts(postedLinks.filter(link => link.kind === "expense"));
+  const billCost = sumAmounts(postedLinks.filter(link => link.kind === "bill"));
   const timeCost = roundAmount(new Big(loggedHours).times(costRate ?? 0), currency);
-  const totalCost = expenseCost.plus(timeCost);
+  const totalCost = sumDecimals([billCost, expenseCost, timeCost]);
   const margin = revenue.minus(totalCost);
   const unbilledAmounts = unbilledTasks.map(({ hours }) =>
     roundAmount(new Big(hours).times(billingRate ?? 0), currency)
@@ -52,9 +54,10 @@ export async function calculateProjectFinances(
     costRate,
     revenue: toAmountString(revenue, currency),
     draftAmount: toAmountString(
-      sumAmounts(links.filter(link => link.status === "draft")),
+      sumAmounts(links.filter(link => link.kind === "invoice" && link.status === "draft")),
       currency
     ),
+    billCost: toAmountString(billCost, currency),
     expenseCost: toAmountString(expenseCost, currency),
     timeCost: toAmountString(timeCost, currency),
     totalCost: toAmountString(totalCost, currency),
@@ -64,6 +67,50 @@ export async function calculateProjectFinances(
     unbilledHours: sumDecimals(unbilledTasks.map(task => task.hours)).toFixed(),
     unbilledAmount: toAmountString(sumDecimals(unbilledAmounts), currency)
   };
+}
+
+export function requireClientId({ id, contactId }: ProjectRecord): string {
+  if (contactId) return contactId;
+  throw new ApiError("PROJECT_WITHOUT_CLIENT", `projectId ${id} has no contactId`);
+}
+
+interface ProjectInvoiceInput {
+  id: string;
+  locationId: string;
+  notes: string;
+  shouldIssue: boolean;
+  /** Free-text lines, priced before tax. */
+  lines: Omit<DraftInputLine, "productId" | "sourceLineNumber" | "unitsPerPack">[];
+}
+
+/** Creates an invoice to the locked project's client, and links it to the project. */
+export async function createProjectInvoice(
+  operation: Operation,
+  project: ProjectRecord,
+  input: ProjectInvoiceInput
+): Promise<void> {
+  const { transaction, member } = operation;
+  const contactId = requireClientId(project);
+  await lockContactAccount(transaction, contactId);
+  if (await selectDocumentExists(transaction, input.id))
+    throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another document`);
+  await createDocument(operation, {
+    ...EMPTY_FIELDS,
+    ...input,
+    kind: "invoice",
+    contactId,
+    pricesIncludeTax: false,
+    lines: input.lines.map(line => ({
+      ...line,
+      productId: null,
+      sourceLineNumber: null,
+      unitsPerPack: "1"
+    }))
+  });
+  await insertProjectLink(transaction, member.business.id, project.id, {
+    kind: "invoice",
+    recordId: input.id
+  });
 }
 
 /** Creates a draft invoice with one line for each task, once for each `input.id`. */
@@ -77,12 +124,10 @@ export function invoiceUnbilledTime(
   const { business } = member;
   return runOperation(context, member, async operation => {
     const { transaction } = operation;
-    const { name, contactId, billingRate } = await lockProject(transaction, member, projectId);
+    const project = await lockProject(transaction, member, projectId);
+    const { name, billingRate } = project;
     if ((await selectLinkedProject(transaction, input.id))?.id === projectId) return;
-    if (await selectDocumentExists(transaction, input.id))
-      throw new ApiError("ID_CONFLICT", `id ${input.id} belongs to another document`);
-    if (!contactId)
-      throw new ApiError("PROJECT_WITHOUT_CLIENT", `projectId ${projectId} has no contactId`);
+    requireClientId(project);
     if (billingRate === null)
       throw new ApiError("PROJECT_WITHOUT_RATE", `projectId ${projectId} has no billingRate`);
     const tasks = (await selectUnbilledTime(transaction, projectId)).slice(
@@ -92,27 +137,16 @@ export function invoiceUnbilledTime(
     if (tasks.length === 0)
       throw new ApiError("NO_UNBILLED_TIME", `projectId ${projectId} has no unbilled time`);
 
-    await createDocument(operation, {
-      ...EMPTY_FIELDS,
+    await createProjectInvoice(operation, project, {
       ...input,
-      kind: "invoice",
-      contactId,
       notes: name,
-      pricesIncludeTax: false,
       shouldIssue: false,
       lines: tasks.map(task => ({
-        productId: null,
-        sourceLineNumber: null,
         description: task.title,
         qty: task.hours,
-        unitsPerPack: "1",
         unitPrice: billingRate,
         taxRate: business.isTaxRegistered ? business.defaultTaxRate : "0"
       }))
-    });
-    await insertProjectLink(transaction, business.id, projectId, {
-      kind: "invoice",
-      recordId: input.id
     });
     await updateEntriesInvoice(
       transaction,

@@ -13,7 +13,10 @@ export interface LinkTarget {
   recordId: string;
 }
 
-/** Selects the invoices and expenses at `locationIds`, newest first. */
+/**
+ * Selects the invoices, bills and expenses at `locationIds`, newest first. A document's amount is
+ * net of its credit notes and ignores retention. It includes only tax that cannot be reclaimed.
+ */
 export function selectProjectLinks(
   database: Database,
   projectId: string,
@@ -21,13 +24,17 @@ export function selectProjectLinks(
 ): Promise<ProjectLink[]> {
   return queryRows(
     database,
-    `SELECT invoice.id, 'invoice' AS kind, coalesce(number, '') AS title, issue_date AS date, status,
-       subtotal - (
-         SELECT coalesce(sum(subtotal), 0) FROM documents
-         WHERE source_document_id = invoice.id AND kind = 'creditNote' AND status NOT IN ('draft', 'cancelled')
+    `SELECT document.id, document.kind, coalesce(number, '') AS title, issue_date AS date, status,
+       (SELECT coalesce(sum(
+           CASE WHEN part.id = document.id THEN 1 ELSE -1 END
+           * (line.subtotal + CASE WHEN part.side = 'purchases' AND NOT is_tax_registered THEN line.tax ELSE 0 END)), 0)
+        FROM documents part JOIN document_lines line ON line.document_id = part.id
+        WHERE retention_project_id IS NULL AND (part.id = document.id
+          OR part.source_document_id = document.id AND part.status NOT IN ('draft', 'cancelled'))
        ) AS amount,
-       EXISTS (SELECT FROM time_entries WHERE invoice_id = invoice.id) AS has_time
-     FROM project_links link JOIN documents invoice ON invoice.id = link.invoice_id
+       EXISTS (SELECT FROM time_entries WHERE invoice_id = document.id) AS has_time
+     FROM project_links link JOIN documents document ON document.id = link.document_id
+     JOIN businesses business ON business.id = link.business_id
      WHERE project_id = $1 AND location_id = ANY($2)
      UNION ALL
      SELECT expense.id, 'expense', description, date,
@@ -39,7 +46,7 @@ export function selectProjectLinks(
   );
 }
 
-/** An opening balance is not revenue, so it cannot be linked. */
+/** An opening balance is neither revenue nor cost, so it cannot be linked. */
 export function selectLinkableRecord(
   database: Database,
   businessId: string,
@@ -50,8 +57,8 @@ export function selectLinkableRecord(
     kind === "expense"
       ? "SELECT location_id FROM expenses WHERE business_id = $1 AND id = $2"
       : `SELECT location_id FROM documents
-         WHERE business_id = $1 AND id = $2 AND kind = 'invoice' AND NOT is_opening_balance`,
-    [businessId, recordId]
+         WHERE business_id = $1 AND id = $2 AND kind = $3 AND NOT is_opening_balance`,
+    kind === "expense" ? [businessId, recordId] : [businessId, recordId, kind]
   );
 }
 
@@ -72,7 +79,7 @@ export function selectLinkedProject(
   return queryOptionalRow(
     database,
     `SELECT id, name FROM project_links JOIN projects ON id = project_id
-     WHERE invoice_id = $1 OR expense_id = $1`,
+     WHERE document_id = $1 OR expense_id = $1`,
     [recordId]
   );
 }
@@ -86,12 +93,12 @@ export async function insertProjectLink(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    `INSERT INTO project_links (business_id, project_id, invoice_id, expense_id)
+    `INSERT INTO project_links (business_id, project_id, document_id, expense_id)
      VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING`,
     [
       businessId,
       projectId,
-      kind === "invoice" ? recordId : null,
+      kind === "expense" ? null : recordId,
       kind === "expense" ? recordId : null
     ]
   );
@@ -104,7 +111,7 @@ export async function deleteProjectLink(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    "DELETE FROM project_links WHERE project_id = $1 AND $2 IN (invoice_id, expense_id)",
+    "DELETE FROM project_links WHERE project_id = $1 AND $2 IN (document_id, expense_id)",
     [projectId, recordId]
   );
 }

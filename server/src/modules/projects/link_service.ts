@@ -1,3 +1,4 @@
+import { PROJECT_LINK_PERMISSIONS } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
@@ -27,14 +28,13 @@ export async function listProjectLinks(
   return selectProjectLinks(context.pool, projectId, getLocationIds(member));
 }
 
-/** Linking reveals the record's amount, so it needs the permission that reads the record. */
 export function linkRecord(
   context: ServerContext,
   member: Member,
   projectId: string,
   target: LinkTarget
 ): Promise<void> {
-  assertPermission(member, target.kind === "invoice" ? "sales.view" : "expenses.manage");
+  assertPermission(member, PROJECT_LINK_PERMISSIONS[target.kind]);
   return runInTransaction(context.pool, async transaction => {
     await lockProject(transaction, member, projectId);
     const record = await selectLinkableRecord(transaction, member.business.id, target);

@@ -39,6 +39,7 @@ export const projectFinancesSchema = projectTermsSchema
   .extend({
     revenue: z.string().describe("Issued invoices less their credit notes, before tax."),
     draftAmount: z.string().describe("Draft invoices, before tax."),
+    billCost: z.string().describe("Issued supplier bills less their credit notes."),
     expenseCost: z.string(),
     timeCost: z.string(),
     totalCost: z.string(),
@@ -69,11 +70,11 @@ export type ProjectListQuery = z.infer<typeof projectListQuerySchema>;
 
 export const projectLinkSchema = z
   .object({
-    id: z.uuid().describe("The invoice's or the expense's id."),
+    id: z.uuid().describe("The id of the invoice, bill or expense."),
     kind: z.enum(PROJECT_LINK_KINDS),
-    title: z.string().describe("An invoice's number or an expense's description. May be empty."),
+    title: z.string().describe("A document's number or an expense's description. May be empty."),
     date: z.iso.date(),
-    amount: z.string().describe("Before tax, and after an invoice's credit notes."),
+    amount: z.string().describe("Before tax, and after a document's credit notes."),
     status: z
       .enum(DOCUMENT_STATUSES)
       .describe("An expense is `paid`, or `cancelled` once it is reversed."),

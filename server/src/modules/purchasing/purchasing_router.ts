@@ -1,8 +1,8 @@
 import { deliveryInputSchema, idSchema } from "@tradehall/shared";
 import { z } from "zod";
 import { defineRoute } from "../../http/route";
-import { getDocumentDetail } from "../documents/document_query_service";
-import { documentDetailSchema } from "../documents/document_schemas";
+import { countAwaitedOrders, getDocumentDetail } from "../documents/document_query_service";
+import { awaitedOrderCountsSchema, documentDetailSchema } from "../documents/document_schemas";
 import { receiveGoods } from "../documents/goods_receipt_service";
 import { reorderProposalsSchema } from "./reorder_schemas";
 import { listReorderProposals } from "./reorder_service";
@@ -20,6 +20,16 @@ export const purchasingRoutes = [
       await receiveGoods(context, member, params.documentId, body);
       return getDocumentDetail(context, member, { side: "purchases", id: params.documentId });
     }
+  }),
+  defineRoute({
+    method: "get",
+    path: "/businesses/{businessId}/awaited-orders",
+    operationId: "countAwaitedOrders",
+    summary: "Count a location's purchase orders that are still to arrive",
+    access: "purchases.view",
+    query: z.object({ locationId: idSchema }),
+    response: awaitedOrderCountsSchema,
+    handle: ({ context, member, query }) => countAwaitedOrders(context, member, query.locationId)
   }),
   defineRoute({
     method: "get",
