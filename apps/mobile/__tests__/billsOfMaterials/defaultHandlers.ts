@@ -1,3 +1,5 @@
+import { BUSINESS_PATH } from "../support/fixtures";
+
 export function buildBillsOfMaterialsDefaultHandlers() {
-  return {};
+  return { [`GET ${BUSINESS_PATH}/production-summary`]: { hasWorkOrders: false } };
 }

@@ -1,3 +1,5 @@
+import { BUSINESS_PATH } from "../support/fixtures";
+
 export function buildProgressBillingDefaultHandlers() {
-  return {};
+  return { [`GET ${BUSINESS_PATH}/billing-schedules/totals`]: { scheduleCount: 0 } };
 }

@@ -43,6 +43,8 @@ export function buildDefaultHandlers() {
     },
     "GET /me/memberships": [buildMember()],
     [`GET ${BUSINESS_PATH}/workspace`]: { dailySales: null, lastWeekTotal: null, lowStockCount: 0 },
+    [`GET ${BUSINESS_PATH}/stock/summary`]: { productCount: 0, lowStockCount: 0, soldOutCount: 0 },
+    [`GET ${BUSINESS_PATH}/awaited-orders`]: { awaitedCount: 0, dueCount: 0 },
     [`GET ${BUSINESS_PATH}/catalog`]: { ...buildPage([buildProduct()]), syncToken: "1" }
   };
 }

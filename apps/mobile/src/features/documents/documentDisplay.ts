@@ -1,4 +1,9 @@
-import { isCreditNoteKind, isPayableKind, type DocumentKind } from "@tradehall/shared";
+import {
+  isCreditNoteKind,
+  isPayableKind,
+  type DocumentKind,
+  type DocumentStatus
+} from "@tradehall/shared";
 import i18next from "i18next";
 import type { IconName } from "../../components/ui";
 import type { Tone } from "../../styles/theme";
@@ -49,9 +54,22 @@ function getShownStatus(document: DocumentSummary): keyof typeof STATUS_TONES {
   return isCreditNoteKind(kind) ? "issued" : "sent";
 }
 
-export function getStatusBadge(document: DocumentSummary): { label: string; tone: Tone } {
-  const status = getShownStatus(document);
+interface Badge {
+  label: string;
+  tone: Tone;
+}
+
+function buildBadge(status: keyof typeof STATUS_TONES): Badge {
   return { label: i18next.t(`documents.statuses.${status}`), tone: STATUS_TONES[status] };
+}
+
+export function getStatusBadge(document: DocumentSummary): Badge {
+  return buildBadge(getShownStatus(document));
+}
+
+/** For an invoice of which only the status is known. */
+export function getInvoiceBadge(status: DocumentStatus): Badge {
+  return buildBadge(status === "sent" ? "unpaid" : status);
 }
 
 export function getDocumentTitle({ kind, number }: DocumentSummary): string {

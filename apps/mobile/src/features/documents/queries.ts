@@ -13,7 +13,7 @@ import { useWorkspace } from "../business/workspace";
 
 export type DocumentSummary = Schemas["DocumentSummary"];
 export type DocumentDetail = Schemas["DocumentDetail"];
-export type DocumentState = DocumentStatus | "unpaid" | "overdue" | "recurring";
+export type DocumentState = DocumentStatus | "unpaid" | "overdue" | "recurring" | "awaited";
 
 export interface DocumentFilter {
   kind?: DocumentKind;

@@ -55,8 +55,10 @@ export function useDocumentSteps(
   const isActive = isActiveStatus(status);
   const isUnpaid = Number(document.openAmount) > 0;
   const hasCredit = isActive && Number(document.contactCredit) > 0;
+  const hasRetention = lines.some(line => line.retentionProjectId);
+  const isRepeatable = !document.isOpeningBalance && !hasRetention;
   const nextKind =
-    isActive && lines.some(line => getUnconvertedQty(document, line).gt(0))
+    isActive && !hasRetention && lines.some(line => getUnconvertedQty(document, line).gt(0))
       ? NEXT_DOCUMENT_KINDS[kind]
       : undefined;
   const paymentParams = { side, contactId, locationId, itemId: documentId };
@@ -164,13 +166,12 @@ export function useDocumentSteps(
     },
     isActive &&
       kind === "invoice" &&
-      !document.isOpeningBalance && {
+      isRepeatable && {
         label: t("documents.recurrence.title"),
         icon: "repeat",
         onPress: openRecurrence
       },
-    !document.isOpeningBalance &&
-      buildFormStep(t("documents.actions.duplicate"), "content-copy", kind),
+    isRepeatable && buildFormStep(t("documents.actions.duplicate"), "content-copy", kind),
     isPayableKind(kind) && {
       label: t("documents.statement.title"),
       icon: "format-list-text",

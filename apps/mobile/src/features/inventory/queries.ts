@@ -10,7 +10,7 @@ export type StockMove = Schemas["StockMove"];
 export type StockOperation = Schemas["StockOperation"];
 export type StockOperationSummary = Schemas["StockOperationSummary"];
 
-export function useStockSummaryQuery(): UseQueryResult<Schemas["StockSummary"]> {
+export function useStockSummaryQuery(isEnabled = true): UseQueryResult<Schemas["StockSummary"]> {
   const api = useApi();
   const { businessId, location } = useWorkspace();
   return useQuery({
@@ -20,7 +20,8 @@ export function useStockSummaryQuery(): UseQueryResult<Schemas["StockSummary"]> 
         path: { businessId },
         query: { locationId: location.id },
         signal
-      })
+      }),
+    enabled: isEnabled
   });
 }
 

@@ -1,16 +1,10 @@
 import Big from "big.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useServices } from "../../services/appRuntime";
 import type { RegisterProduct } from "../pos/catalogStore";
 import { findProductByCode, type ProductsById } from "../pos/productIndex";
+import { useScanResult, type ScanResult } from "../scanner/useScanResult";
 import { useCountDraft } from "./countDraft";
 import { useCountEntry } from "./useCountEntry";
-
-interface ScanResult {
-  isAccepted: boolean;
-  message: string;
-}
 
 /** A scan counts one more item. A product sold by measure goes to `requestQuantity` instead. */
 export function useCountScanning(
@@ -18,15 +12,9 @@ export function useCountScanning(
   requestQuantity: (product: RegisterProduct) => void
 ): { countCode(code: string): void; lastResult: ScanResult | null } {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { getLine } = useCountDraft();
   const enterQuantity = useCountEntry();
-  const [lastResult, setLastResult] = useState<ScanResult | null>(null);
-
-  function reportResult(isAccepted: boolean, message: string): void {
-    haptics.playFeedback(isAccepted ? "success" : "error");
-    setLastResult({ isAccepted, message });
-  }
+  const { lastResult, reportResult } = useScanResult();
 
   function countCode(code: string): void {
     const product = productsById && findProductByCode(productsById, code);

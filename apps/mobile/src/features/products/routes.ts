@@ -4,6 +4,7 @@ import { EditProductScreen } from "./screens/EditProductScreen";
 import { NewProductScreen } from "./screens/NewProductScreen";
 import { ProductDetailScreen } from "./screens/ProductDetailScreen";
 import { ProductListScreen } from "./screens/ProductListScreen";
+import { ShelfLabelsScreen } from "./screens/ShelfLabelsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -11,11 +12,13 @@ declare module "../../navigation/types" {
     NewProduct: { barcode?: string } | undefined;
     ProductDetail: { productId: string };
     EditProduct: { productId: string };
+    ShelfLabels: { productId?: string } | undefined;
   }
 }
 
 export const productRoutes = {
   ProductList: { path: "products", component: ProductListScreen, access: "products.view" },
+  ShelfLabels: { path: "shelf-labels", component: ShelfLabelsScreen, access: "products.view" },
   NewProduct: { path: "products/new", component: NewProductScreen, access: "products.manage" },
   ProductDetail: {
     path: "products/:productId",

@@ -20,6 +20,13 @@ export const PRODUCT_TOOLS: Tool[] = [
     permission: "inventory.count"
   },
   {
+    labelKey: "products.labels.title",
+    icon: "barcode",
+    tone: "orange",
+    route: "ShelfLabels",
+    permission: "inventory.count"
+  },
+  {
     labelKey: "contacts.title",
     icon: "card-account-details-outline",
     tone: "violet",

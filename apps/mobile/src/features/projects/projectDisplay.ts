@@ -14,6 +14,7 @@ export const TASK_STATUS_STYLES: Record<TaskStatus, { icon: IconName; tone: Tone
 
 export const LINK_ICON_STYLES = {
   invoice: { icon: "file-document-outline", tone: "green" },
+  bill: { icon: "cart-outline", tone: "orange" },
   expense: { icon: "wallet-outline", tone: "blue" }
 } as const;
 

@@ -18,3 +18,20 @@ export function useReorderProposalsQuery(): UseQueryResult<Schemas["ReorderPropo
       })
   });
 }
+
+export function useAwaitedOrdersQuery(
+  isEnabled: boolean
+): UseQueryResult<Schemas["AwaitedOrderCounts"]> {
+  const api = useApi();
+  const { businessId, location } = useWorkspace();
+  return useQuery({
+    queryKey: [businessId, "awaitedOrders", location.id],
+    queryFn: ({ signal }) =>
+      api.get("/businesses/{businessId}/awaited-orders", {
+        path: { businessId },
+        query: { locationId: location.id },
+        signal
+      }),
+    enabled: isEnabled
+  });
+}

@@ -5,7 +5,7 @@ import { ReorderScreen } from "./screens/ReorderScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
-    Purchases: undefined;
+    Purchases: { state?: "awaited" } | undefined;
     Reorder: undefined;
     ReceiveGoods: { documentId: string };
   }

@@ -34,6 +34,7 @@ import { DocumentRow } from "./DocumentRow";
 function getStates(kind: DocumentKind | undefined): DocumentState[] {
   if (kind === "invoice") return ["unpaid", "overdue", "paid", "draft", "recurring", "cancelled"];
   if (!kind || isPayableKind(kind)) return ["unpaid", "overdue", "paid", "draft", "cancelled"];
+  if (kind === "purchaseOrder") return ["awaited", "sent", "accepted", "draft", "cancelled"];
   return isCreditNoteKind(kind)
     ? ["draft", "cancelled"]
     : ["sent", "accepted", "draft", "cancelled"];

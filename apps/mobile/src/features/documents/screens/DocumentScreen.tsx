@@ -13,6 +13,7 @@ import type { ScreenProps } from "../../../navigation/types";
 import { DocumentTradeSection } from "../../orders/components/DocumentTradeSection";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { ContactLinkCard } from "../components/ContactLinkCard";
+import { CostChangesSection } from "../components/CostChangesSection";
 import {
   ChainSection,
   DetailsSection,
@@ -61,6 +62,7 @@ function DocumentView({
     >
       <ScrollContent onRefresh={onRefresh}>
         <DocumentSummaryCard document={document} />
+        <CostChangesSection document={document} />
         <DocumentTradeSection document={document} />
         <DocumentSending document={document} />
         <ContactLinkCard record={document} />

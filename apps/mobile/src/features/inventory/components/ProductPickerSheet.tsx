@@ -15,18 +15,21 @@ import { useCatalogQuery, type RegisterProduct } from "../../pos/catalogStore";
 import { ProductPicture } from "../../products/components/ProductPicture";
 import { StockLabel } from "../../products/components/StockLabel";
 import { ScanButton } from "../../scanner/components/ScanButton";
-import { searchTrackedProducts } from "../trackedProducts";
+import { searchAllProducts, searchTrackedProducts } from "../trackedProducts";
 
 const MAX_ROW_COUNT = 40;
 
 interface PickerProps {
   /** The location whose stock is shown. */
   locationId: string;
+  /** Also offers services and products that are made to order. */
+  includesUntracked?: boolean;
   onSelect(product: RegisterProduct): void;
 }
 
-export function LevelLabel({ product }: { product: RegisterProduct }): ReactElement {
+export function LevelLabel({ product }: { product: RegisterProduct }): ReactElement | null {
   const { business } = useWorkspace();
+  if (!product.tracksInventory) return null;
   return (
     <StockLabel
       product={product}
@@ -35,11 +38,12 @@ export function LevelLabel({ product }: { product: RegisterProduct }): ReactElem
   );
 }
 
-function ProductPicker({ locationId, onSelect }: PickerProps): ReactElement {
+function ProductPicker({ locationId, includesUntracked, onSelect }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const query = useCatalogQuery(useWorkspace().businessId, locationId);
   const [search, setSearch] = useState("");
-  const products = query.data && searchTrackedProducts(query.data, search);
+  const searchProducts = includesUntracked ? searchAllProducts : searchTrackedProducts;
+  const products = query.data && searchProducts(query.data, search);
   return (
     <>
       <SearchField
@@ -66,7 +70,11 @@ function ProductPicker({ locationId, onSelect }: PickerProps): ReactElement {
                 {rows.length === 0 &&
                   (search
                     ? t("common.states.noResultsTitle", { search })
-                    : t("inventory.noTrackedProducts"))}
+                    : t(
+                        includesUntracked
+                          ? "products.empty.active.title"
+                          : "inventory.noTrackedProducts"
+                      ))}
                 {rows.length > MAX_ROW_COUNT && t("inventory.searchForMore")}
               </Text>
             </Gutter>
@@ -77,11 +85,11 @@ function ProductPicker({ locationId, onSelect }: PickerProps): ReactElement {
   );
 }
 
-/** Finds a product that tracks stock. Choosing one calls `onClose`, then `onSelect`. */
+/** Finds a product. Choosing one calls `onClose`, then `onSelect`. */
 export function ProductPickerSheet({
-  locationId,
   onSelect,
-  onClose
+  onClose,
+  ...pickerProps
 }: PickerProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   function selectProduct(product: RegisterProduct): void {
@@ -90,7 +98,7 @@ export function ProductPickerSheet({
   }
   return (
     <Sheet title={t("inventory.chooseProduct")} isTall onClose={onClose}>
-      <ProductPicker locationId={locationId} onSelect={selectProduct} />
+      <ProductPicker {...pickerProps} onSelect={selectProduct} />
     </Sheet>
   );
 }

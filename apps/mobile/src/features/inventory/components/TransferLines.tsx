@@ -3,21 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useFieldArray, useFormState, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormDecimalField } from "../../../components/form";
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  IconButton,
-  Row,
-  Section,
-  Text
-} from "../../../components/ui";
+import { Banner, Button, Section } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { useCatalogQuery } from "../../pos/catalogStore";
-import { ProductPicture } from "../../products/components/ProductPicture";
 import { useQuantityFormatters } from "../../products/useQuantityFormatters";
-import { LevelLabel, ProductPickerSheet } from "./ProductPickerSheet";
+import { ProductLineCard } from "./ProductLineCard";
+import { ProductPickerSheet } from "./ProductPickerSheet";
 
 export function TransferLines({ control }: { control: Control<StockTransferInput> }): ReactElement {
   const { t } = useTranslation();
@@ -38,19 +29,7 @@ export function TransferLines({ control }: { control: Control<StockTransferInput
         const product = productsById?.get(line.productId);
         const name = product?.name ?? t("common.loading");
         return (
-          <Card key={line.id}>
-            <Row gap="md">
-              <ProductPicture product={product ?? { icon: "box" }} />
-              <Column isFlexible>
-                <Text variant="rowTitle">{name}</Text>
-                {product && <LevelLabel product={product} />}
-              </Column>
-              <IconButton
-                icon="close"
-                label={t("inventory.transfer.removeLine", { name })}
-                onPress={() => remove(index)}
-              />
-            </Row>
+          <ProductLineCard key={line.id} product={product} onRemove={() => remove(index)}>
             <FormDecimalField
               control={control}
               name={`lines.${index}.qty`}
@@ -58,7 +37,7 @@ export function TransferLines({ control }: { control: Control<StockTransferInput
               aria-label={t("inventory.transfer.quantityOf", { name })}
               suffix={product && formatUnit(product.unit)}
             />
-          </Card>
+          </ProductLineCard>
         );
       })}
       {fields.length === 0 && errors.lines && <Banner message={t("inventory.transfer.noLines")} />}

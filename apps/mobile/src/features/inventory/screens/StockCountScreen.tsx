@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Banner,
   Button,
   Chips,
   Column,
@@ -20,6 +19,7 @@ import { useWorkspace } from "../../business/workspace";
 import { useCatalogQuery, type RegisterProduct } from "../../pos/catalogStore";
 import { findProductByCode } from "../../pos/productIndex";
 import { BarcodeScannerView } from "../../scanner/components/BarcodeScannerView";
+import { ScanResultBanner } from "../../scanner/components/ScanResultBanner";
 import { CountProductList } from "../components/CountProductList";
 import { CountQuantitySheet } from "../components/CountQuantitySheet";
 import { useCountDraft } from "../countDraft";
@@ -99,12 +99,7 @@ export function StockCountScreen({ navigation }: ScreenProps<"StockCount">): Rea
           {isScanning && (
             <BarcodeScannerView onScan={countCode} isPaused={selectedProduct !== null} />
           )}
-          {lastResult && (
-            <Banner
-              message={lastResult.message}
-              {...(lastResult.isAccepted && { tone: "green", icon: "check" })}
-            />
-          )}
+          {lastResult && <ScanResultBanner result={lastResult} />}
         </Gutter>
       )}
       <Chips

@@ -10,6 +10,7 @@ import {
   ScrollContent
 } from "../../../components/ui";
 import type { ScreenProps } from "../../../navigation/types";
+import { ProductBillLink } from "../../billsOfMaterials/components/ProductBillLink";
 import { useWorkspace } from "../../business/workspace";
 import { RecentStockMoves } from "../../inventory/components/RecentStockMoves";
 import { StockActionButtons } from "../../inventory/components/StockActionButtons";
@@ -34,14 +35,24 @@ export function ProductDetailScreen({
       title={t("products.detailTitle")}
       isGrouped
       actions={
-        canEdit && (
-          <IconButton
-            icon="pencil-outline"
-            label={t("products.editTitle")}
-            requiresConnection
-            onPress={() => navigation.navigate("EditProduct", route.params)}
-          />
-        )
+        <>
+          {query.data?.type === "good" && (
+            <IconButton
+              icon="printer-outline"
+              label={t("products.labels.printForProduct")}
+              requiresConnection
+              onPress={() => navigation.navigate("ShelfLabels", route.params)}
+            />
+          )}
+          {canEdit && (
+            <IconButton
+              icon="pencil-outline"
+              label={t("products.editTitle")}
+              requiresConnection
+              onPress={() => navigation.navigate("EditProduct", route.params)}
+            />
+          )}
+        </>
       }
     >
       <QueryContent query={query}>
@@ -59,6 +70,9 @@ export function ProductDetailScreen({
               {product.tracksInventory && <ProductStockSection product={product} />}
               <ProductFacts product={product} />
               {hasPermission("marketplace.sell") && <ProductListingLink productId={product.id} />}
+              {hasPermission("billsOfMaterials.manage") && (
+                <ProductBillLink productId={product.id} />
+              )}
               {product.tracksInventory && <RecentStockMoves product={product} />}
               {canEdit && (
                 <Button

@@ -14,7 +14,13 @@ import { useProjectsQuery, type ProjectSummary } from "../queries";
 
 type ProjectChoice = Pick<ProjectSummary, "id" | "name"> | null;
 
-function ProjectPicker({ onSelect }: { onSelect(project: ProjectChoice): void }): ReactElement {
+interface ProjectPickerProps {
+  /** A row above the projects. */
+  header: ReactElement;
+  onSelect(project: ProjectSummary): void;
+}
+
+export function ProjectPicker({ header, onSelect }: ProjectPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
@@ -27,13 +33,7 @@ function ProjectPicker({ onSelect }: { onSelect(project: ProjectChoice): void })
       />
       <PagedList
         query={useProjectsQuery(undefined, search)}
-        header={
-          <ListRow
-            title={t("projects.library.noProject")}
-            trailing={null}
-            onPress={() => onSelect(null)}
-          />
-        }
+        header={header}
         renderItem={project => (
           <ListRow
             title={project.name}
@@ -76,7 +76,16 @@ export function FormProjectField({
       />
       {isOpen && (
         <Sheet title={t("projects.project")} isTall onClose={() => setIsOpen(false)}>
-          <ProjectPicker onSelect={selectProject} />
+          <ProjectPicker
+            header={
+              <ListRow
+                title={t("projects.library.noProject")}
+                trailing={null}
+                onPress={() => selectProject(null)}
+              />
+            }
+            onSelect={selectProject}
+          />
         </Sheet>
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ProjectLinkKind } from "@tradehall/shared";
+import { getDocumentSide, type ProjectLinkKind } from "@tradehall/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -23,18 +23,23 @@ interface PickerProps {
   onSelect(recordId: string): void;
 }
 
-function InvoicePicker({ search, emptyState, onSelect }: PickerProps): ReactElement {
+function DocumentPicker({
+  kind,
+  search,
+  emptyState,
+  onSelect
+}: PickerProps & { kind: "invoice" | "bill" }): ReactElement {
   const { formatMoney, formatDay } = useWorkspace();
   return (
     <PagedList
-      query={useDocumentListQuery("sales", { kind: "invoice" }, search)}
+      query={useDocumentListQuery(getDocumentSide(kind), { kind }, search)}
       emptyState={emptyState}
-      renderItem={invoice => (
+      renderItem={document => (
         <ListRow
-          title={invoice.contactName}
-          subtitle={joinDetails([getDocumentTitle(invoice), formatDay(invoice.issueDate)])}
-          trailing={<Text variant="rowTitle">{formatMoney(invoice.total)}</Text>}
-          onPress={() => onSelect(invoice.id)}
+          title={document.contactName}
+          subtitle={joinDetails([getDocumentTitle(document), formatDay(document.issueDate)])}
+          trailing={<Text variant="rowTitle">{formatMoney(document.total)}</Text>}
+          onPress={() => onSelect(document.id)}
         />
       )}
     />
@@ -72,7 +77,16 @@ function LinkPicker({ kind, onSelect }: LinkPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
-  const Picker = kind === "invoice" ? InvoicePicker : ExpensePicker;
+  const emptyState = search ? (
+    <NoResultsState search={search} onClear={() => setSearchText("")} />
+  ) : (
+    <EmptyState
+      {...LINK_ICON_STYLES[kind]}
+      title={t("projects.links.emptyTitle")}
+      message={t(`projects.links.${kind}.emptyMessage`)}
+    />
+  );
+  const pickerProps = { search, emptyState, onSelect };
   return (
     <>
       <SearchField
@@ -80,21 +94,11 @@ function LinkPicker({ kind, onSelect }: LinkPickerSheetProps): ReactElement {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <Picker
-        search={search}
-        onSelect={onSelect}
-        emptyState={
-          search ? (
-            <NoResultsState search={search} onClear={() => setSearchText("")} />
-          ) : (
-            <EmptyState
-              {...LINK_ICON_STYLES[kind]}
-              title={t("projects.links.emptyTitle")}
-              message={t(`projects.links.${kind}.emptyMessage`)}
-            />
-          )
-        }
-      />
+      {kind === "expense" ? (
+        <ExpensePicker {...pickerProps} />
+      ) : (
+        <DocumentPicker kind={kind} {...pickerProps} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ProjectLinkKind } from "@tradehall/shared";
+import { getDocumentSide, PROJECT_LINK_PERMISSIONS, type ProjectLinkKind } from "@tradehall/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -23,7 +23,7 @@ interface LinkSectionProps {
   links: ProjectLink[];
 }
 
-/** The project's invoices or its expenses. */
+/** The project's invoices, supplier bills or expenses. */
 export function LinkSection({ projectId, kind, links }: LinkSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -33,14 +33,14 @@ export function LinkSection({ projectId, kind, links }: LinkSectionProps): React
   const unlinkRecord = useUnlinkRecord(projectId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [menuLink, setMenuLink] = useState<ProjectLink | null>(null);
-  const canRead = hasPermission(kind === "invoice" ? "sales.view" : "expenses.manage");
+  const canRead = hasPermission(PROJECT_LINK_PERMISSIONS[kind]);
   const getTitle = (link: ProjectLink): string =>
     link.title || t(`projects.links.${kind}.untitled`);
   if (!canRead && links.length === 0) return null;
 
   function openRecord({ id }: ProjectLink): void {
-    if (kind === "invoice") navigation.navigate("Document", { side: "sales", documentId: id });
-    else navigation.navigate("ExpenseDetail", { expenseId: id });
+    if (kind === "expense") navigation.navigate("ExpenseDetail", { expenseId: id });
+    else navigation.navigate("Document", { side: getDocumentSide(kind), documentId: id });
   }
 
   function selectRecord(recordId: string): void {

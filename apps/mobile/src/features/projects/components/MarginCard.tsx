@@ -56,6 +56,7 @@ export function MarginCard({ finances }: { finances: ProjectFinances }): ReactEl
       </Row>
       <Column gap="sm">
         <ValueRow label={t("projects.finances.revenue")} value={formatMoney(finances.revenue)} />
+        <ValueRow label={t("projects.finances.bills")} value={formatMoney(finances.billCost)} />
         <ValueRow
           label={t("projects.finances.expenses")}
           value={formatMoney(finances.expenseCost)}

@@ -1,3 +1,4 @@
+import { PROJECT_LINK_KINDS } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -16,6 +17,8 @@ import {
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { ProjectAgreementsSection } from "../../agreements/components/ProjectAgreementsSection";
+import { useWorkspace } from "../../business/workspace";
+import { ProjectBillingLink } from "../../progressBilling/components/ProjectBillingLink";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { LinkSection } from "./LinkSection";
 import { MarginCard } from "./MarginCard";
@@ -30,7 +33,7 @@ function ManagerSections({ projectId }: { projectId: string }): ReactElement {
     <>
       <QueryContent query={useProjectLinksQuery(projectId)}>
         {links =>
-          (["invoice", "expense"] as const).map(kind => (
+          PROJECT_LINK_KINDS.map(kind => (
             <LinkSection
               key={kind}
               projectId={projectId}
@@ -61,6 +64,7 @@ export function ProjectOverview({
 }): ReactElement {
   const { t } = useTranslation();
   const { showErrorToast } = useFeedback();
+  const { hasPermission } = useWorkspace();
   const runConfirmed = useConfirmedAction();
   const setStatus = useSetProjectStatus(project.id);
   const { finances, people } = project;
@@ -84,6 +88,7 @@ export function ProjectOverview({
         <Banner message={t("projects.completedBanner")} tone="green" icon="check-circle-outline" />
       )}
       {finances && <MarginCard finances={finances} />}
+      {hasPermission("progressBilling.manage") && <ProjectBillingLink projectId={project.id} />}
       {finances && !isInternal && Number(finances.unbilledHours) > 0 && (
         <UnbilledTimeCard project={project} finances={finances} />
       )}

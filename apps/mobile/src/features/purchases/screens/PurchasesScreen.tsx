@@ -3,11 +3,14 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "../../../navigation/types";
 import { DocumentList } from "../../documents/components/DocumentList";
 
-export function PurchasesScreen({ navigation }: ScreenProps<"Purchases">): ReactElement {
+export function PurchasesScreen({ navigation, route }: ScreenProps<"Purchases">): ReactElement {
   const { t } = useTranslation();
   return (
     <DocumentList
       side="purchases"
+      initialFilter={
+        route.params?.state === "awaited" ? { kind: "purchaseOrder", state: "awaited" } : undefined
+      }
       extraActions={[
         {
           label: t("purchases.reorder.title"),

@@ -1,10 +1,8 @@
-import { isActiveStatus, quantitySchema, type LineQuantity } from "@tradehall/shared";
+import { isActiveStatus, type LineQuantity } from "@tradehall/shared";
 import Big from "big.js";
-import i18next from "i18next";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { FormDecimalField, FormScreen, useSchemaForm } from "../../../components/form";
 import { Banner, Card, EmptyState, Screen, useFeedback } from "../../../components/ui";
 import { useGoBack } from "../../../navigation/hooks";
@@ -19,23 +17,8 @@ import {
 } from "../../documents/queries";
 import { useTradeLinkQuery } from "../../orders/queries";
 import { QueryScreen } from "../../settings/components/QueryScreen";
-
-const receiptFormSchema = z.object({
-  items: z.array(
-    z
-      .object({
-        lineNumber: z.int(),
-        name: z.string(),
-        remainingQty: z.string(),
-        qty: quantitySchema.nullable()
-      })
-      .superRefine(({ name, remainingQty, qty }, context) => {
-        if (!(Number(qty) > Number(remainingQty))) return;
-        const message = i18next.t("errors.RECEIPT_EXCEEDS_ORDER", { name, remainingQty });
-        context.addIssue({ code: "custom", path: ["qty"], input: qty, params: { message } });
-      })
-  )
-});
+import { ReceiptScanner } from "../components/ReceiptScanner";
+import { receiptFormSchema, type ReceiptFormValues } from "../receiptForm";
 
 interface ReceiptFormProps {
   order: DocumentDetail;
@@ -47,16 +30,18 @@ function ReceiptForm({ order, shippedLines }: ReceiptFormProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { showToast } = useFeedback();
-  const { formatNumber } = useWorkspace();
+  const { formatNumber, hasPermission } = useWorkspace();
   const id = useGeneratedId();
   const { mutateAsync } = useDocumentMutation();
   const [items] = useState(() =>
-    order.lines.flatMap(({ lineNumber, description: name, unitsPerPack, ...line }) => {
+    order.lines.flatMap(({ lineNumber, productId, description: name, unitsPerPack, ...line }) => {
       const remainingQty = new Big(line.qty).minus(line.movedQty).toFixed();
       const shippedQty = shippedLines?.find(other => other.lineNumber === lineNumber)?.qty ?? 0;
       const expectedQty = new Big(shippedLines ? shippedQty : line.qty).minus(line.movedQty);
       const qty = expectedQty.gt(0) ? expectedQty.toFixed() : "0";
-      return remainingQty === "0" ? [] : { lineNumber, name, unitsPerPack, remainingQty, qty };
+      return remainingQty === "0"
+        ? []
+        : { lineNumber, productId, name, unitsPerPack, remainingQty, qty };
     })
   );
   const form = useSchemaForm(receiptFormSchema, { items });
@@ -66,7 +51,7 @@ function ReceiptForm({ order, shippedLines }: ReceiptFormProps): ReactElement {
   const title = t("purchases.receipt.title");
   const subtitle = joinDetails([getDocumentTitle(order), order.contactName]);
 
-  async function saveReceipt(values: z.infer<typeof receiptFormSchema>): Promise<void> {
+  async function saveReceipt(values: ReceiptFormValues): Promise<void> {
     const lines = values.items.flatMap(({ lineNumber, qty }) =>
       qty && Number(qty) > 0 ? { lineNumber, qty } : []
     );
@@ -113,6 +98,9 @@ function ReceiptForm({ order, shippedLines }: ReceiptFormProps): ReactElement {
           name: order.contactName
         })}
       />
+      {hasPermission("products.view") && items.some(item => item.productId) && (
+        <ReceiptScanner form={form} locationId={order.locationId} />
+      )}
       <Card>
         {items.map((item, index) => (
           <FormDecimalField

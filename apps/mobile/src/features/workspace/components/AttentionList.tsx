@@ -9,8 +9,6 @@ import { useJobsAttentionItems } from "../../jobs/workspaceEntries";
 import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
-import { useBillsOfMaterialsAttentionItems } from "../../billsOfMaterials/workspaceEntries";
-import { useProgressBillingAttentionItems } from "../../progressBilling/workspaceEntries";
 import { useOpenOrdersAttentionItems } from "../../openOrders/workspaceEntries";
 import { useBookingsAttentionItems } from "../../bookings/workspaceEntries";
 import { useAttendanceRegistersAttentionItems } from "../../attendanceRegisters/workspaceEntries";
@@ -26,8 +24,6 @@ export function AttentionList(): ReactElement | null {
     ...usePosAttentionItems(),
     ...useMarketplaceAttentionItems(),
     ...useDocumentAttentionItems(),
-    ...useBillsOfMaterialsAttentionItems(),
-    ...useProgressBillingAttentionItems(),
     ...useOpenOrdersAttentionItems(),
     ...useBookingsAttentionItems(),
     ...useAttendanceRegistersAttentionItems(),

@@ -7,12 +7,14 @@ import { useAttendanceRegistersTodayFigures } from "../../attendanceRegisters/wo
 import { useBillsOfMaterialsTodayFigures } from "../../billsOfMaterials/workspaceEntries";
 import { useBookingsTodayFigures } from "../../bookings/workspaceEntries";
 import { useDeliveryRunsTodayFigures } from "../../deliveryRuns/workspaceEntries";
+import { useRetailTodayFigures } from "../../inventory/useRetailTodayFigures";
 import { useOpenOrdersTodayFigures } from "../../openOrders/workspaceEntries";
 import { useProgressBillingTodayFigures } from "../../progressBilling/workspaceEntries";
 
 export function TodayCard(): ReactElement | null {
   const { t } = useTranslation();
   const figures = [
+    ...useRetailTodayFigures(),
     ...useOpenOrdersTodayFigures(),
     ...useBookingsTodayFigures(),
     ...useAttendanceRegistersTodayFigures(),
