@@ -70,8 +70,8 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoSourcing(context, demo);
   await createDemoBillsOfMaterials(context, demo);
   await createDemoProgressBilling(context);
-  await createDemoOpenOrders(context, demo);
+  await createDemoOpenOrders(context);
   await createDemoBookings(context, demo);
   await createDemoAttendanceRegisters(context, demo);
-  await createDemoDeliveryRuns(context, demo);
+  await createDemoDeliveryRuns(context);
 }

@@ -13,6 +13,7 @@ export type ValidationRule =
   | "otherAccount"
   | "printable"
   | "required"
+  | "unique"
   | "slug"
   | "currency"
   | "timeZone";

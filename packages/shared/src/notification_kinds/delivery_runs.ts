@@ -1,1 +1,1 @@
-export const DELIVERY_RUNS_NOTIFICATION_KINDS = [] as const;
+export const DELIVERY_RUNS_NOTIFICATION_KINDS = ["deliveryRunAssigned", "deliveryFailed"] as const;

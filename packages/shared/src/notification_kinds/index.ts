@@ -10,7 +10,6 @@ import { FORMS_NOTIFICATION_KINDS } from "./forms";
 import { CALENDAR_NOTIFICATION_KINDS } from "./calendar";
 import { SOURCING_NOTIFICATION_KINDS } from "./sourcing";
 import { AGREEMENTS_NOTIFICATION_KINDS } from "./agreements";
-import { OPEN_ORDERS_NOTIFICATION_KINDS } from "./open_orders";
 import { BOOKINGS_NOTIFICATION_KINDS } from "./bookings";
 import { ATTENDANCE_REGISTERS_NOTIFICATION_KINDS } from "./attendance_registers";
 import { DELIVERY_RUNS_NOTIFICATION_KINDS } from "./delivery_runs";
@@ -37,7 +36,6 @@ export const NOTIFICATION_KINDS_BY_GROUP = {
   work: [...HR_NOTIFICATION_KINDS, ...JOBS_NOTIFICATION_KINDS],
   planning: [
     ...PROJECTS_NOTIFICATION_KINDS,
-    ...OPEN_ORDERS_NOTIFICATION_KINDS,
     ...BOOKINGS_NOTIFICATION_KINDS,
     ...ATTENDANCE_REGISTERS_NOTIFICATION_KINDS,
     ...DELIVERY_RUNS_NOTIFICATION_KINDS,

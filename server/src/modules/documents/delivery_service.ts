@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { sumDecimals, type DeliveryInput } from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
@@ -63,6 +64,19 @@ export async function recordDelivery(
   const progress = moves.map(move => advanceOrderLine(move, getCurrentCost(stock, move.line)));
   await updateLineProgress(transaction, order.id, progress);
   await markAccepted(transaction, order);
+}
+
+/** Delivers whatever an invoice or an earlier delivery of the locked sales order has not moved. */
+export async function recordRemainingDelivery(
+  operation: Operation,
+  order: StoredDocument
+): Promise<void> {
+  const lines = order.lines.flatMap(({ lineNumber, ...line }) => {
+    const qty = new Big(line.qty).minus(line.movedQty);
+    return qty.gt(0) ? { lineNumber, qty: qty.toFixed() } : [];
+  });
+  if (lines.length > 0 && !order.isClosed)
+    await recordDelivery(operation, order, { id: randomUUID(), lines });
 }
 
 export function deliverOrder(

@@ -3,6 +3,7 @@ import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
 import { findMember, hasLocationAccess } from "../businesses/access_service";
 import { canReadChatFile } from "../chat/chat_file_access";
+import { canReadStopPhoto } from "../delivery_runs/run_access";
 import { canReadPostFile } from "../feed/post_file_access";
 import { isProductVisible } from "../marketplace/listing_service";
 import type { AttachedMedia, AttachmentKind, MediaRecord } from "../uploads/media_schemas";
@@ -47,6 +48,7 @@ const READ_CHECKS: Record<AttachmentKind, ReadCheck> = {
   businessLogo: async () => true,
   product: canReadProduct,
   expense: canReadExpense,
+  deliveryStop: canReadStopPhoto,
   cv: canReadCv,
   task: canReadTaskFile,
   libraryFile: canReadLibraryFile,

@@ -7,7 +7,7 @@ import { ApiError } from "../../http/api_error";
 import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { findOrCreateLinkedContact } from "../contacts/linked_contact_service";
-import { recordDelivery } from "../documents/delivery_service";
+import { recordRemainingDelivery } from "../documents/delivery_service";
 import {
   assertActive,
   loadDocument,
@@ -137,6 +137,22 @@ function requireSalesOrderId(order: OrderRecord): string {
 }
 
 /** Takes out of stock whatever an invoice or a delivery of the sales order has not moved already. */
+export async function shipLockedOrder(
+  context: ServerContext,
+  operation: Operation,
+  order: OrderRecord,
+  trackingNote: string
+): Promise<void> {
+  const { transaction } = operation;
+  assertStatusStep(order, "shipped");
+  const reference = { side: "sales", id: requireSalesOrderId(order) } as const;
+  const salesOrder = await lockMemberDocument(operation, reference);
+  assertActive(salesOrder);
+  await recordRemainingDelivery(operation, salesOrder);
+  await updateTrackingNote(transaction, order.id, trackingNote);
+  await recordStatus(transaction, context, order, { status: "shipped", party: "seller", note: "" });
+}
+
 export function shipOrder(
   context: ServerContext,
   member: Member,
@@ -144,25 +160,19 @@ export function shipOrder(
   trackingNote: string
 ): Promise<void> {
   return runOperation(context, member, async operation => {
-    const { transaction } = operation;
-    const order = await lockSellerOrder(transaction, member, orderId);
-    assertStatusStep(order, "shipped");
-    const reference = { side: "sales", id: requireSalesOrderId(order) } as const;
-    const salesOrder = await lockMemberDocument(operation, reference);
-    assertActive(salesOrder);
-    const lines = salesOrder.lines.flatMap(({ lineNumber, ...line }) => {
-      const qty = new Big(line.qty).minus(line.movedQty);
-      return qty.gt(0) ? { lineNumber, qty: qty.toFixed() } : [];
-    });
-    if (lines.length > 0 && !salesOrder.isClosed)
-      await recordDelivery(operation, salesOrder, { id: randomUUID(), lines });
-    await updateTrackingNote(transaction, orderId, trackingNote);
-    await recordStatus(transaction, context, order, {
-      status: "shipped",
-      party: "seller",
-      note: ""
-    });
+    const order = await lockSellerOrder(operation.transaction, member, orderId);
+    await shipLockedOrder(context, operation, order, trackingNote);
   });
+}
+
+export async function setTrackingNote(
+  transaction: Transaction,
+  context: ServerContext,
+  order: OrderRecord,
+  trackingNote: string
+): Promise<void> {
+  await updateTrackingNote(transaction, order.id, trackingNote);
+  await publishOrderChange(transaction, context, order);
 }
 
 export function changeTrackingNote(
@@ -174,8 +184,7 @@ export function changeTrackingNote(
   return runOperation(context, member, async ({ transaction }) => {
     const order = await lockSellerOrder(transaction, member, orderId);
     assertStatusStep(order, "delivered");
-    await updateTrackingNote(transaction, orderId, trackingNote);
-    await publishOrderChange(transaction, context, order);
+    await setTrackingNote(transaction, context, order, trackingNote);
   });
 }
 

@@ -11,6 +11,7 @@ export type AttachmentKind =
   | "post"
   | "message"
   | "conversation"
+  | "deliveryStop"
   | "cv"
   | "task"
   | "libraryFile"

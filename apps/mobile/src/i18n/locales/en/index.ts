@@ -96,7 +96,6 @@ const notificationKinds = {
   ...calendar.notificationKinds,
   ...sourcing.notificationKinds,
   ...agreements.notificationKinds,
-  ...openOrders.notificationKinds,
   ...bookings.notificationKinds,
   ...attendanceRegisters.notificationKinds,
   ...deliveryRuns.notificationKinds

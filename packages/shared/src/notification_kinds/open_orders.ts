@@ -1,1 +1,0 @@
-export const OPEN_ORDERS_NOTIFICATION_KINDS = [] as const;
