@@ -1,16 +1,16 @@
 import { Fragment, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
 import {
   Button,
+  Divider,
   ListSkeleton,
   NoResultsState,
   QueryContent,
-  RowGroup,
-  ScrollContent,
-  Section,
   Text
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
+import { spacing } from "../../../styles/theme";
 import { ContactKindBadge } from "../../contacts/components/ContactKindBadge";
 import { ContactRow } from "../../contacts/components/ContactRow";
 import { DocumentRow } from "../../documents/components/DocumentRow";
@@ -37,23 +37,29 @@ function ResultSection<Item extends { id: string }>({
   const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   const hiddenCount = items.length - shownItems.length;
   return (
-    <Section title={t(`workspace.search.groups.${name}`)}>
-      <RowGroup>
-        {shownItems.map(item => (
-          <Fragment key={item.id}>{renderRow(item)}</Fragment>
-        ))}
-        {hiddenCount > 0 && (
-          <Button
-            variant="plain"
-            label={t("workspace.showMore", { hiddenCount })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </RowGroup>
-      {isExpanded && nextCursor && (
-        <Text variant="secondary">{t("workspace.search.moreMatches")}</Text>
+    <View>
+      <Text variant="label" role="heading" style={styles.caption}>
+        {t(`workspace.search.groups.${name}`)}
+      </Text>
+      {shownItems.map((item, index) => (
+        <Fragment key={item.id}>
+          {index > 0 && <Divider isInset />}
+          {renderRow(item)}
+        </Fragment>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          label={t("workspace.showMore", { hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
-    </Section>
+      {isExpanded && nextCursor && (
+        <Text variant="secondary" style={styles.caption}>
+          {t("workspace.search.moreMatches")}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -72,7 +78,7 @@ export function SearchResultList({
         Object.values(results).every(group => group.items.length === 0) ? (
           <NoResultsState search={search} onClear={onClear} />
         ) : (
-          <ScrollContent>
+          <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
             <ResultSection
               name="products"
               group={results.products}
@@ -102,9 +108,13 @@ export function SearchResultList({
               group={results.tasks}
               renderRow={task => <TaskRow task={task} />}
             />
-          </ScrollContent>
+          </ScrollView>
         )
       }
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: spacing.lg, paddingTop: spacing.md }
+});
