@@ -10,6 +10,7 @@ CREATE TABLE businesses (
   industry text NOT NULL,
   currency text NOT NULL,
   time_zone text NOT NULL,
+  locale text NOT NULL,
   plan text NOT NULL DEFAULT 'free' CHECK (plan IN ('free', 'pro')),
   active_modules text[] NOT NULL,
   is_tax_registered boolean NOT NULL,

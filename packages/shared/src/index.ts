@@ -68,3 +68,4 @@ export * from "./inputs/progress_billing";
 export * from "./progress_billing_rules";
 export * from "./inputs/delivery_runs";
 export * from "./delivery_runs_rules";
+export * from "./languages";

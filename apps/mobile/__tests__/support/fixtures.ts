@@ -45,6 +45,7 @@ export function buildMember(roleKind = "owner", businessOverrides = {}) {
       address: "",
       taxNumber: "",
       receiptFooter: "",
+      locale: "en-GB",
       invoiceFooter: "",
       industry: "retail",
       currency: "GBP",

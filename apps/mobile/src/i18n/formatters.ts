@@ -2,6 +2,7 @@ import { getCurrencyDigits, type DecimalSeparator } from "@tradehall/shared";
 import Big from "big.js";
 import { useMemo } from "react";
 import { useServices } from "../services/appRuntime";
+import { useLocale } from "./language";
 
 type FormatDecimal = (value: Big.BigSource) => string;
 type FormatTime = (time: string | Date) => string;
@@ -82,6 +83,7 @@ export function createMoneyFormatters(locale: string, currency: string): MoneyFo
 
 /** Formats in the device's time zone. Business screens use the workspace's formatters instead. */
 export function useFormatters(): Formatters {
-  const { locale, timeZone } = useServices().device;
+  const { timeZone } = useServices().device;
+  const locale = useLocale();
   return useMemo(() => createFormatters(locale, timeZone), [locale, timeZone]);
 }

@@ -1,4 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { getLanguage, type Language } from "@tradehall/shared";
+import i18next from "i18next";
 import { createContext, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import type { StoreApi } from "zustand";
@@ -12,6 +14,7 @@ import { createPersistedStore } from "./storedState";
 
 export interface DevicePreferences {
   appearance: "system" | "light" | "dark";
+  language: "system" | Language;
 }
 
 /** What exists for as long as the app runs, whoever is signed in. */
@@ -33,6 +36,17 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
   const sendRequest = createTransport(services.apiUrl, services.connectivity, clock);
   const publicApi = createApiClient(sendRequest);
   const sessions = createSessionManager(services, publicApi, deviceStorage);
+  const preferences = createPersistedStore<DevicePreferences>(deviceStorage, "preferences", {
+    appearance: "system",
+    language: "system"
+  });
+
+  function applyLanguage({ language }: DevicePreferences): void {
+    const appliedLanguage = language === "system" ? getLanguage(services.device.locale) : language;
+    if (appliedLanguage !== i18next.language) void i18next.changeLanguage(appliedLanguage);
+  }
+  applyLanguage(preferences.getState());
+  preferences.subscribe(applyLanguage);
 
   return {
     services,
@@ -40,9 +54,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
     sendRequest,
     publicApi,
     sessions,
-    preferences: createPersistedStore<DevicePreferences>(deviceStorage, "preferences", {
-      appearance: "system"
-    }),
+    preferences,
     start() {
       sessions.restoreSession().catch(error => {
         services.crashReporter.reportError(error);

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { isCurrencyCode } from "../currencies";
+import { localeSchema } from "../languages";
 import { INDUSTRIES } from "../modules";
 import { DEFAULT_NUMBER_PREFIXES, type NumberedKind } from "../numbering";
 import { createTextSchema, idSchema, nameSchema, taxRateSchema } from "./primitives";
@@ -36,6 +37,9 @@ export const newBusinessInputSchema = z.object({
   industry: z.enum(INDUSTRIES),
   currency: currencySchema,
   timeZone: timeZoneSchema,
+  locale: localeSchema
+    .optional()
+    .describe("For documents, emails and public pages. The default is en-GB."),
   isTaxRegistered: z.boolean(),
   pricesIncludeTax: z.boolean(),
   defaultTaxRate: taxRateSchema,
@@ -65,6 +69,7 @@ export const businessSettingsInputSchema = newBusinessInputSchema
     defaultTaxRate: true
   })
   .extend({
+    locale: localeSchema,
     logoMediaId: idSchema.nullable(),
     description: createTextSchema(1000),
     address: createTextSchema(300),

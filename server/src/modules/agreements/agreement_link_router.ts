@@ -7,6 +7,7 @@ import { ApiError } from "../../http/api_error";
 import { readFormBody } from "../../http/form_body";
 import type { RateLimit } from "../../http/rate_limit";
 import { defineRoute } from "../../http/route";
+import { getTranslator } from "../../i18n/translator";
 import { sendMissingPage, sendNarrowPage } from "../forms/public_layout";
 import { sendMedia } from "../uploads/media_response";
 import { getMediaRecord } from "../uploads/media_service";
@@ -26,19 +27,19 @@ eta.loadTemplate(
   `<% const { agreement, token } = it %>
 <section class="form">
   <div><h2><%= agreement.title %></h2><% if (agreement.message) { %><p class="secondary"><%= agreement.message %></p><% } %></div>
-  <% if (agreement.isCancelled) { %><p class="notice" role="status"><%= agreement.businessName %> has withdrawn this agreement.</p><% } else { %>
-  <p><a href="<%= agreement.id %>/file?token=<%= token %>">Download the document</a></p>
+  <% if (agreement.isCancelled) { %><p class="notice" role="status"><%= it.t("agreement.withdrawn", { name: agreement.businessName }) %></p><% } else { %>
+  <p><a href="<%= agreement.id %>/file?token=<%= token %>"><%= it.t("agreement.download") %></a></p>
   <% if (it.problem) { %><p class="error" role="alert"><%= it.problem %></p><% } %>
-  <% for (const signature of it.signatures) { %><p class="notice" role="status">Signed by <%= signature %></p><% } %>
+  <% for (const signature of it.signatures) { %><p class="notice" role="status"><%= it.t("agreement.signedBy", { signature }) %></p><% } %>
   <% if (it.canSign) { %>
   <form method="post" action="?token=<%= token %>">
     <input type="hidden" name="fileHash" value="<%= agreement.fileHash %>">
-    <div class="question"><label for="name">Your full name</label><input id="name" name="signerName" value="<%= agreement.recipientName %>" maxlength="120" autocomplete="name" required></div>
-    <label class="option"><input type="checkbox" name="isAgreed" required>I have read the document and agree to it</label>
-    <button>Sign</button>
+    <div class="question"><label for="name"><%= it.t("agreement.fullName") %></label><input id="name" name="signerName" value="<%= agreement.recipientName %>" maxlength="120" autocomplete="name" required></div>
+    <label class="option"><input type="checkbox" name="isAgreed" required><%= it.t("agreement.consent") %></label>
+    <button><%= it.t("agreement.sign") %></button>
   </form>
   <% } %>
-  <small>SHA-256 of the file: <%= agreement.fileHash %></small>
+  <small><%= it.t("agreement.fileHash", { hash: agreement.fileHash }) %></small>
   <% } %>
 </section>`
 );
@@ -47,14 +48,23 @@ function sendAgreementPage(
   response: Response,
   agreement: AgreementRecord,
   token: string,
-  problem?: string
+  problem?: "incomplete" | "changed"
 ): void {
+  const t = getTranslator(agreement.locale);
   const signatures = agreement.signatures.map(signature => describeSignature(agreement, signature));
   const canSign = !agreement.signatures.some(signature => signature.side === "recipient");
   sendNarrowPage(
     response,
+    agreement.locale,
     agreement.businessName,
-    eta.render("@agreement", { agreement, token, signatures, canSign, problem })
+    eta.render("@agreement", {
+      agreement,
+      token,
+      signatures,
+      canSign,
+      t,
+      problem: problem && t(`agreement.problems.${problem}`)
+    })
   );
 }
 
@@ -91,24 +101,13 @@ export const agreementLinkRoutes = [
       const agreement = await findLinkedAgreement(context, params.agreementId, token);
       if (!agreement) return sendMissingPage(response);
       const { data: signing } = signingSchema.safeParse(await readFormBody(request, response));
-      if (!signing)
-        return sendAgreementPage(
-          response.status(422),
-          agreement,
-          token,
-          "Enter your name and tick the box to sign."
-        );
+      if (!signing) return sendAgreementPage(response.status(422), agreement, token, "incomplete");
       try {
         await signAsRecipient(context, agreement.id, { ...signing, token });
         response.redirect(303, `?token=${token}`);
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
-        sendAgreementPage(
-          response.status(error.problem.status),
-          agreement,
-          token,
-          "The agreement changed while you were reading. Please read it again."
-        );
+        sendAgreementPage(response.status(error.problem.status), agreement, token, "changed");
       }
     }
   }),

@@ -1,8 +1,7 @@
-import { TZDate } from "@date-fns/tz";
-import { format } from "date-fns";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
+import { getTranslator } from "../../i18n/translator";
 import { addJob, defineJobHandler, type JobType } from "../../jobs/job";
 import type { Mail } from "../../mail/mailer";
 import { createSignature } from "../../signing";
@@ -32,35 +31,47 @@ export function createLinkToken(
 }
 
 export function describeSignature(
-  { timeZone }: AgreementRecord,
+  { locale, timeZone }: AgreementRecord,
   { signerName, signerEmail, signedAt }: Signature
 ): string {
-  return `${signerName} (${signerEmail}), ${format(new TZDate(signedAt, timeZone), "d MMM yyyy, HH:mm O")}`;
+  const time = new Date(signedAt).toLocaleString(locale, {
+    timeZone,
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+    hour: "2-digit",
+    minute: "2-digit",
+    timeZoneName: "shortOffset"
+  });
+  return `${signerName} (${signerEmail}), ${time}`;
 }
 
 function composeMail(context: ServerContext, agreement: AgreementRecord): Mail {
   const { id, title, businessName, recipientName, signatures } = agreement;
   const url = `${context.config.PUBLIC_URL}/agreements/${id}?token=${createLinkToken(context, agreement)}`;
+  const t = getTranslator(agreement.locale);
+  const subject = t(
+    isFullySigned(agreement) ? "agreement.signedSubject" : "agreement.requestSubject",
+    { title, name: businessName }
+  );
   const paragraphs = isFullySigned(agreement)
     ? [
-        `Both sides have signed ${title}:`,
+        t("agreement.bothSigned", { title }),
         signatures.map(signature => describeSignature(agreement, signature)).join("\n"),
-        `SHA-256 of the file: ${agreement.fileHash}`,
-        `Download your copy:\n${url}`
+        t("agreement.fileHash", { hash: agreement.fileHash }),
+        t("agreement.copyLink", { url })
       ]
     : [
-        `${businessName} asks you to read and sign ${title}.`,
+        t("agreement.request", { name: businessName, title }),
         agreement.message,
-        `This link is for you alone, so please don’t forward it:\n${url}`
+        t("agreement.privateLink", { url })
       ];
   return {
     to: agreement.recipientEmail,
-    subject:
-      `${isFullySigned(agreement) ? "Signed" : "Please sign"}: ${title}, from ${businessName}`.replace(
-        /\s+/g,
-        " "
-      ),
-    text: [`Dear ${recipientName},`, ...paragraphs].filter(Boolean).join("\n\n")
+    subject: subject.replace(/\s+/g, " "),
+    text: [t("agreement.greeting", { name: recipientName }), ...paragraphs]
+      .filter(Boolean)
+      .join("\n\n")
   };
 }
 

@@ -11,7 +11,7 @@ import type { AgreementRecord, AgreementSummary, Signature } from "./agreement_s
 import type { TimeKey } from "../../http/pagination";
 
 const SELECT_AGREEMENTS = `
-  SELECT agreement.*, business.name AS business_name, business.time_zone,
+  SELECT agreement.*, business.name AS business_name, business.time_zone, business.locale,
     (SELECT name FROM projects WHERE id = project_id) AS project_name,
     (SELECT status FROM agreement_emails WHERE agreement_id = agreement.id ORDER BY id DESC LIMIT 1) AS mail_status,
     (SELECT coalesce(json_agg(json_build_object(

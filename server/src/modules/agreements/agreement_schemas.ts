@@ -34,6 +34,7 @@ export type Agreement = z.infer<typeof agreementSchema>;
 export interface AgreementRecord extends AgreementSummary {
   businessId: string;
   businessName: string;
+  locale: string;
   timeZone: string;
 }
 

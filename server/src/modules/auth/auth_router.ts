@@ -1,8 +1,8 @@
-import { signInEmailInputSchema } from "@tradehall/shared";
 import type { Config } from "../../config";
 import type { RateLimit } from "../../http/rate_limit";
 import { defineRoute } from "../../http/route";
 import {
+  codeRequestSchema,
   refreshTokenInputSchema,
   signInInputSchema,
   signInResultSchema,
@@ -23,8 +23,8 @@ export const authRoutes = [
     summary: "Email a sign-in code",
     access: "public",
     getRateLimit: getSignInRateLimit,
-    body: signInEmailInputSchema,
-    handle: ({ context, body }) => requestSignInCode(context, body.email)
+    body: codeRequestSchema,
+    handle: ({ context, body }) => requestSignInCode(context, body)
   }),
   defineRoute({
     method: "post",

@@ -1,14 +1,20 @@
 import { randomInt } from "node:crypto";
-import { SIGN_IN_CODE_LENGTH, signInEmailInputSchema } from "@tradehall/shared";
+import { SIGN_IN_CODE_LENGTH } from "@tradehall/shared";
 import { addMinutes, subHours } from "date-fns";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/query";
 import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError } from "../../http/api_error";
+import { getTranslator } from "../../i18n/translator";
 import { addJob, type JobType } from "../../jobs/job";
 import { createSignature, isSameSignature } from "../../signing";
 import { assertNotSuspended, findOrCreateUser, getCurrentUser } from "../users/user_service";
-import type { SignInInput, SignInResult } from "./auth_schemas";
+import {
+  codeRequestSchema,
+  type CodeRequest,
+  type SignInInput,
+  type SignInResult
+} from "./auth_schemas";
 import { createSession } from "./session_service";
 import {
   countSignInEvents,
@@ -25,9 +31,9 @@ const MAX_FAILURES_PER_CODE = 5;
 const MAX_FAILURES_PER_ADDRESS = 20;
 const FAILURE_WINDOW_HOURS = 24;
 
-export const sendSignInCodeJob: JobType<{ email: string }> = {
+export const sendSignInCodeJob: JobType<CodeRequest> = {
   name: "send_sign_in_code",
-  payloadSchema: signInEmailInputSchema,
+  payloadSchema: codeRequestSchema,
   // The attempts span about 90 seconds; a user who waits longer requests another code.
   maxAttempts: 5
 };
@@ -37,7 +43,10 @@ function hashCode(context: ServerContext, email: string, code: string): string {
 }
 
 /** Behaves the same whether or not an account has `email`. */
-export async function requestSignInCode(context: ServerContext, email: string): Promise<void> {
+export async function requestSignInCode(
+  context: ServerContext,
+  { email, language }: CodeRequest
+): Promise<void> {
   const now = context.clock.getNow();
   const limit = context.config.SIGN_IN_CODES_PER_ADDRESS_PER_HOUR;
   await runInTransaction(context.pool, async transaction => {
@@ -47,24 +56,28 @@ export async function requestSignInCode(context: ServerContext, email: string): 
     }
     await insertSignInEvent(transaction, email, "codeRequested", now);
     await deleteSignInCode(transaction, email);
-    await addJob(transaction, sendSignInCodeJob, { email }, { jobKey: `signIn:${email}` });
+    await addJob(
+      transaction,
+      sendSignInCodeJob,
+      { email, language },
+      { jobKey: `signIn:${email}` }
+    );
   });
 }
 
 /** The job generates the code, so that the job queue never stores one in plain text. */
 export async function sendSignInCode(
   context: ServerContext,
-  { email }: { email: string }
+  { email, language }: CodeRequest
 ): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
   const expiresAt = addMinutes(context.clock.getNow(), CODE_LIFETIME_MINUTES);
   await upsertSignInCode(context.pool, email, hashCode(context, email, code), expiresAt);
+  const t = getTranslator(language);
   await context.mailer.sendMail({
     to: email,
-    subject: `${code} is your Tradehall code`,
-    text:
-      `Your Tradehall sign-in code is ${code}.\n\n` +
-      `It works once, within ${CODE_LIFETIME_MINUTES} minutes. If you didn't ask for it, you can ignore this email.`
+    subject: t("signIn.subject", { code }),
+    text: t("signIn.text", { code, minutes: CODE_LIFETIME_MINUTES })
   });
 }
 

@@ -7,6 +7,8 @@ import {
 import { executeStatement, queryRow, type Transaction } from "../../db/query";
 
 /** Returns false if a business with `business.id` exists. */
+const DEFAULT_LOCALE = "en-GB";
+
 export async function insertBusiness(
   transaction: Transaction,
   business: NewBusinessInput,
@@ -16,8 +18,8 @@ export async function insertBusiness(
   const insertedCount = await executeStatement(
     transaction,
     `INSERT INTO businesses (id, name, industry, currency, time_zone, is_tax_registered,
-       prices_include_tax, default_tax_rate, active_modules, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       prices_include_tax, default_tax_rate, active_modules, created_at, locale)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      ON CONFLICT DO NOTHING`,
     [
       business.id,
@@ -29,7 +31,8 @@ export async function insertBusiness(
       business.pricesIncludeTax,
       business.defaultTaxRate,
       activeModules,
-      createdAt
+      createdAt,
+      business.locale ?? DEFAULT_LOCALE
     ]
   );
   return insertedCount === 1;

@@ -26,6 +26,7 @@ export const businessSchema = z
     industry: z.enum(INDUSTRIES),
     currency: z.string(),
     timeZone: z.string(),
+    locale: z.string(),
     plan: z.enum(PLANS),
     activeModules: z.array(z.enum(OPTIONAL_MODULES)),
     isTaxRegistered: z.boolean(),

@@ -24,7 +24,7 @@ const MEMBER_SELECT = `
     business.plan, business.active_modules, business.is_tax_registered, business.prices_include_tax,
     business.default_tax_rate, business.allows_negative_stock, business.number_prefixes,
     business.logo_media_id, business.description, business.address, business.tax_number,
-    business.receipt_footer, business.invoice_footer,
+    business.receipt_footer, business.invoice_footer, business.locale,
     (SELECT coalesce(json_agg(
         json_build_object('id', id, 'name', name, 'address', address, 'isArchived', is_archived)
         ORDER BY created_at, id), '[]')

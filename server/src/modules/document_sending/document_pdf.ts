@@ -1,4 +1,6 @@
 import { buffer } from "node:stream/consumers";
+import type { TFunction } from "i18next";
+import { getTranslator } from "../../i18n/translator";
 import type {
   DocumentView,
   PageView,
@@ -96,12 +98,13 @@ type TableRow<Row> = Record<keyof Row, string> & { description: string; detail?:
 
 function drawTable<Row extends TableRow<Row>>(
   pdf: Pdf,
+  t: TFunction,
   { descriptionWidth, figureColumns, rows }: Table<Row>
 ): void {
   const descriptionColumn = { x: PAGE_MARGIN, width: descriptionWidth };
 
   function drawTableHeader(): void {
-    drawCell(pdf, "Description", TEXT_STYLES.label, descriptionColumn);
+    drawCell(pdf, t("document.description"), TEXT_STYLES.label, descriptionColumn);
     for (const column of figureColumns) drawCell(pdf, column.label, TEXT_STYLES.label, column);
     pdf.y += 15;
     drawRule(pdf, FULL_WIDTH, COLORS.text);
@@ -123,9 +126,13 @@ function drawTable<Row extends TableRow<Row>>(
   }
 }
 
-function drawTaxRates(pdf: Pdf, { taxRates }: PageView): void {
+function drawTaxRates(pdf: Pdf, { taxRates, locale }: PageView): void {
   if (taxRates.length === 0) return;
-  const rows = [{ rate: "Tax rate", net: "Net", tax: "Tax" }, ...taxRates];
+  const t = getTranslator(locale);
+  const rows = [
+    { rate: t("document.taxRate"), net: t("document.net"), tax: t("document.tax") },
+    ...taxRates
+  ];
   rows.forEach((row, index) => {
     const style = index === 0 ? TEXT_STYLES.label : TEXT_STYLES.secondary;
     reserveHeight(pdf, SUMMARY_ROW_HEIGHT);
@@ -167,70 +174,87 @@ function drawParagraph(pdf: Pdf, label: string, text: string): void {
   drawText(pdf, text, label ? TEXT_STYLES.body : TEXT_STYLES.secondary, FULL_WIDTH);
 }
 
-function drawPageNumbers(pdf: Pdf, view: PageView): void {
+function drawPageNumbers(pdf: Pdf, t: TFunction, view: PageView): void {
   const { count } = pdf.bufferedPageRange();
   for (let index = 0; index < count; index++) {
     pdf.switchToPage(index);
     pdf.y = pdf.page.height - PAGE_MARGIN + 6;
     const reference = `${view.title} ${view.number}`;
     drawCell(pdf, reference, TEXT_STYLES.secondary, { x: PAGE_MARGIN, width: 400 });
-    drawCell(pdf, `Page ${index + 1} of ${count}`, TEXT_STYLES.secondary, AMOUNT_COLUMN);
+    drawCell(
+      pdf,
+      t("document.page", { pageNumber: index + 1, pageCount: count }),
+      TEXT_STYLES.secondary,
+      AMOUNT_COLUMN
+    );
   }
 }
 
 /** Renders A4 pages. A line is never split from its figures, and each page repeats the header. */
 function renderPdf<Row extends TableRow<Row>>(view: PageView, table: Table<Row>): Promise<Buffer> {
-  const pdf = createPdf(`${view.title} ${view.number}`, view.issuer.name);
+  const t = getTranslator(view.locale);
+  const pdf = createPdf({
+    title: `${view.title} ${view.number}`,
+    author: view.issuer.name,
+    locale: view.locale
+  });
   drawHeader(pdf, view);
   pdf.y += SECTION_GAP;
   drawParties(pdf, [view.issuer, ...view.recipients]);
   pdf.y += SECTION_GAP;
   drawFacts(pdf, view);
   pdf.y += SECTION_GAP;
-  drawTable(pdf, table);
+  drawTable(pdf, t, table);
   pdf.y += SECTION_GAP - ROW_PADDING;
   drawSummary(pdf, view);
-  drawParagraph(pdf, "Notes", view.notes);
+  drawParagraph(pdf, t("document.notes"), view.notes);
   drawParagraph(pdf, "", view.footer);
-  drawPageNumbers(pdf, view);
+  drawPageNumbers(pdf, t, view);
   pdf.end();
   return buffer(pdf);
 }
 
 export function renderDocumentPdf(view: DocumentView): Promise<Buffer> {
+  const t = getTranslator(view.locale);
   const priceEdge = view.hasTax ? 362 : 411;
-  const taxColumn = { label: "Tax", key: "taxRate", ...createRightColumn(411, 42) } as const;
+  const taxColumn = {
+    label: t("document.tax"),
+    key: "taxRate",
+    ...createRightColumn(411, 42)
+  } as const;
   return renderPdf(view, {
     descriptionWidth: priceEdge - 136,
     figureColumns: [
-      { label: "Qty", key: "quantity", ...createRightColumn(priceEdge - 78, 50) },
-      { label: "Price", key: "unitPrice", ...createRightColumn(priceEdge, 70) },
+      { label: t("document.quantity"), key: "quantity", ...createRightColumn(priceEdge - 78, 50) },
+      { label: t("document.price"), key: "unitPrice", ...createRightColumn(priceEdge, 70) },
       ...(view.hasTax ? [taxColumn] : []),
-      { label: "Amount", key: "amount", ...AMOUNT_COLUMN }
+      { label: t("document.amount"), key: "amount", ...AMOUNT_COLUMN }
     ],
     rows: view.lines
   });
 }
 
 export function renderStatementPdf(view: StatementView): Promise<Buffer> {
+  const t = getTranslator(view.locale);
   return renderPdf(view, {
     descriptionWidth: 240,
     figureColumns: [
-      { label: "Date", key: "date", ...createRightColumn(320, 72) },
-      { label: "Amount", key: "amount", ...createRightColumn(411, 80) },
-      { label: "Balance", key: "balance", ...AMOUNT_COLUMN }
+      { label: t("document.date"), key: "date", ...createRightColumn(320, 72) },
+      { label: t("document.amount"), key: "amount", ...createRightColumn(411, 80) },
+      { label: t("statement.balance"), key: "balance", ...AMOUNT_COLUMN }
     ],
     rows: view.entries
   });
 }
 
 export function renderPayslipPdf(view: PayslipView): Promise<Buffer> {
+  const t = getTranslator(view.locale);
   return renderPdf(view, {
     descriptionWidth: 240,
     figureColumns: [
-      { label: "Hours", key: "hours", ...createRightColumn(330, 82) },
-      { label: "Hourly rate", key: "rate", ...createRightColumn(411, 72) },
-      { label: "Amount", key: "amount", ...AMOUNT_COLUMN }
+      { label: t("payslip.hours"), key: "hours", ...createRightColumn(330, 82) },
+      { label: t("payslip.rate"), key: "rate", ...createRightColumn(411, 72) },
+      { label: t("document.amount"), key: "amount", ...AMOUNT_COLUMN }
     ],
     rows: view.lines
   });

@@ -23,6 +23,7 @@ export interface LineView {
 
 /** Everything around the table of a document or statement, as display text. */
 export interface PageView {
+  locale: string;
   title: string;
   number: string;
   /** Such as "Paid" or "Cancelled". */

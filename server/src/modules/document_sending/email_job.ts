@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { ServerContext } from "../../context";
+import { getTranslator } from "../../i18n/translator";
 import { defineJobHandler, type JobType } from "../../jobs/job";
 import type { Mail } from "../../mail/mailer";
 import type { DocumentView } from "./document_view";
@@ -16,12 +17,15 @@ export const SEND_DOCUMENT_EMAIL: JobType<{ emailId: string }> = {
 };
 
 function composeText(email: StoredEmail, view: DocumentView, linkUrl: string | null): string {
-  const summary = [...view.facts, view.finalTotal].map(({ label, value }) => `${label}: ${value}`);
+  const t = getTranslator(view.locale);
+  const summary = [...view.facts, view.finalTotal].map(({ label, value }) =>
+    t("documentMail.fact", { label, value })
+  );
   return [
     email.message,
     [`${view.title} ${view.number}`, ...summary].join("\n"),
-    linkUrl && `View it online:\n${linkUrl}`,
-    `The PDF is attached. Reply to this email to reach ${view.issuer.name}.`
+    linkUrl && t("documentMail.link", { url: linkUrl }),
+    t("documentMail.closing", { name: view.issuer.name })
   ]
     .filter(Boolean)
     .join("\n\n");
@@ -29,11 +33,14 @@ function composeText(email: StoredEmail, view: DocumentView, linkUrl: string | n
 
 async function composeMail(context: ServerContext, email: StoredEmail): Promise<Mail> {
   const view = await loadDocumentView(context, await loadOwnedDocument(context, email));
-  const subject = `${view.title} ${view.number} from ${view.issuer.name}`.replace(/\s+/g, " ");
+  const subject = getTranslator(view.locale)(
+    email.kind === "reminder" ? "documentMail.reminderSubject" : "documentMail.subject",
+    { document: `${view.title} ${view.number}`, name: view.issuer.name }
+  );
   return {
     to: email.recipient,
     replyTo: email.senderAddress ?? undefined,
-    subject: email.kind === "reminder" ? `Reminder: ${subject}` : subject,
+    subject: subject.replace(/\s+/g, " "),
     text: composeText(email, view, email.token && toLinkUrl(context, email.token)),
     attachments: [await createPdfFile(view)]
   };

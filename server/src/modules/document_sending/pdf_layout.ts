@@ -49,8 +49,7 @@ function resolveFontPath(fileName: string): string {
 }
 
 export function createPdf(
-  title: string,
-  author: string,
+  { title, author, locale }: { title: string; author: string; locale: string },
   page: Pick<PDFKit.PDFDocumentOptions, "size" | "margins"> = {}
 ): Pdf {
   return new PDFDocument({
@@ -58,7 +57,7 @@ export function createPdf(
     margins: { top: PAGE_MARGIN, left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: BOTTOM_MARGIN },
     ...page,
     bufferPages: true,
-    lang: "en",
+    lang: locale,
     info: { Title: title, Author: author, Creator: "Tradehall" }
   })
     .registerFont("regular", resolveFontPath("DejaVuSansCondensed.ttf"))

@@ -1,4 +1,5 @@
 import { Eta } from "eta";
+import { getTranslator } from "../../i18n/translator";
 import type { DocumentView } from "./document_view";
 import { PUBLIC_PAGE_STYLES } from "./public_page_styles";
 
@@ -7,7 +8,7 @@ export interface PublicPage {
   pdfUrl: string;
   /** Where the form posts, or null if the document cannot be accepted. */
   acceptanceUrl: string | null;
-  notice: string | null;
+  notice: "accepted" | "expired" | null;
 }
 
 // Templates are strings so that the bundle holds them. `<%= %>` escapes; `<%~ %>` does not.
@@ -16,7 +17,7 @@ const eta = new Eta();
 eta.loadTemplate(
   "@layout",
   `<!doctype html>
-<html lang="en">
+<html lang="<%= it.locale %>">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -25,7 +26,7 @@ eta.loadTemplate(
   <title><%= it.pageTitle %></title>
   <style>${PUBLIC_PAGE_STYLES}</style>
 </head>
-<body><main><%~ it.body %><footer class="secondary">Sent with Tradehall</footer></main></body>
+<body><main><%~ it.body %><footer class="secondary"><%= it.t("documentPage.footer") %></footer></main></body>
 </html>`
 );
 
@@ -46,7 +47,7 @@ eta.loadTemplate(
     <% for (const fact of view.facts) { %><div><dt><%= fact.label %></dt><dd><%= fact.value %></dd></div><% } %>
   </dl>
   <% if (it.notice) { %><p class="notice" role="status"><%= it.notice %></p><% } %>
-  <a class="button" href="<%= it.pdfUrl %>">Download PDF</a>
+  <a class="button" href="<%= it.pdfUrl %>"><%= it.t("documentPage.download") %></a>
 </section>
 <section class="columns">
   <% for (const party of [view.issuer, ...view.recipients]) { %>
@@ -62,7 +63,7 @@ eta.loadTemplate(
   <div class="row line">
     <div>
       <strong class="multiline"><%= line.description %></strong>
-      <p class="secondary"><%= [line.quantity + " × " + line.unitPrice, line.detail, view.hasTax && line.taxRate + " tax"].filter(Boolean).join(" · ") %></p>
+      <p class="secondary"><%= [line.quantity + " × " + line.unitPrice, line.detail, view.hasTax && it.t("documentPage.lineTax", { rate: line.taxRate })].filter(Boolean).join(" · ") %></p>
     </div>
     <span class="figure"><%= line.amount %></span>
   </div>
@@ -72,20 +73,20 @@ eta.loadTemplate(
   <% } %>
   <strong class="row"><%= view.finalTotal.label %><span class="figure"><%= view.finalTotal.value %></span></strong>
   <% for (const row of view.taxRates) { %>
-  <p class="row secondary">Tax at <%= row.rate %> on <%= row.net %><span class="figure"><%= row.tax %></span></p>
+  <p class="row secondary"><%= it.t("documentPage.taxAtRate", row) %><span class="figure"><%= row.tax %></span></p>
   <% } %>
 </section>
 <% if (view.notes || view.footer) { %>
 <section>
-  <% if (view.notes) { %><div><h2>Notes</h2><p class="multiline"><%= view.notes %></p></div><% } %>
+  <% if (view.notes) { %><div><h2><%= it.t("document.notes") %></h2><p class="multiline"><%= view.notes %></p></div><% } %>
   <% if (view.footer) { %><p class="secondary multiline"><%= view.footer %></p><% } %>
 </section>
 <% } %>
 <% if (it.acceptanceUrl) { %>
 <section>
   <form method="post" action="<%= it.acceptanceUrl %>">
-    <p>Happy with this quotation? <%= view.issuer.name %> is told as soon as you accept.</p>
-    <button class="button">Accept quotation</button>
+    <p><%= it.t("documentPage.acceptPrompt", { name: view.issuer.name }) %></p>
+    <button class="button"><%= it.t("documentPage.accept") %></button>
   </form>
 </section>
 <% } %>`
@@ -96,15 +97,23 @@ eta.loadTemplate(
   `<% layout("@layout") %>
 <section>
   <h1><%= it.pageTitle %></h1>
-  <p>Check that you have the whole link, or ask the sender for a new one.</p>
+  <p><%= it.t("documentPage.invalidMessage") %></p>
 </section>`
 );
 
 export function renderPublicPage(page: PublicPage): string {
-  const { title, number, issuer } = page.view;
-  return eta.render("@document", { ...page, pageTitle: `${title} ${number} · ${issuer.name}` });
+  const { title, number, issuer, locale } = page.view;
+  const t = getTranslator(locale);
+  return eta.render("@document", {
+    ...page,
+    t,
+    locale,
+    notice: page.notice && t(`documentPage.notices.${page.notice}`),
+    pageTitle: `${title} ${number} · ${issuer.name}`
+  });
 }
 
-export function renderInvalidLinkPage(): string {
-  return eta.render("@invalidLink", { pageTitle: "This link doesn’t work" });
+export function renderInvalidLinkPage(locale: string): string {
+  const t = getTranslator(locale);
+  return eta.render("@invalidLink", { t, locale, pageTitle: t("documentPage.invalidTitle") });
 }

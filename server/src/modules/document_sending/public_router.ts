@@ -2,6 +2,7 @@ import type { Response } from "express";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { defineRoute, type Route, type RouteContract } from "../../http/route";
+import { getVisitorLanguage } from "../../i18n/translator";
 import {
   acceptLinkedQuotation,
   findLinkOrigin,
@@ -16,12 +17,6 @@ const PAGE_HEADERS = {
   "Content-Security-Policy":
     "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
   "X-Robots-Tag": "noindex, nofollow"
-};
-
-const QUOTATION_NOTICES = {
-  open: null,
-  accepted: "Thank you. This quotation has been accepted.",
-  expired: "This quotation has expired. Ask the sender for a new one."
 };
 
 interface LinkRequest {
@@ -48,7 +43,10 @@ function defineLinkRoute(
     async handle({ context, response, query: { token } }) {
       response.set(PAGE_HEADERS);
       const origin = await findLinkOrigin(context, token);
-      if (!origin) return void response.status(404).send(renderInvalidLinkPage());
+      if (!origin)
+        return void response
+          .status(404)
+          .send(renderInvalidLinkPage(getVisitorLanguage(response.req)));
       const urls = { page: `document?token=${token}`, pdf: `document.pdf?token=${token}` };
       await respond({ context, response, origin, urls });
     }
@@ -72,7 +70,7 @@ export const publicRoutes = [
           view: await loadDocumentView(context, ownedDocument),
           pdfUrl: urls.pdf,
           acceptanceUrl: quotationState === "open" ? urls.page : null,
-          notice: quotationState && QUOTATION_NOTICES[quotationState]
+          notice: quotationState === "open" ? null : quotationState
         })
       );
     }

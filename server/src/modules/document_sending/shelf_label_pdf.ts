@@ -9,7 +9,7 @@ import {
   type Pdf,
   type TextStyle
 } from "./pdf_layout";
-import { SHELF_LABEL_TEXT } from "./shelf_label_text";
+import { getTranslator } from "../../i18n/translator";
 
 export interface LabelView {
   name: string;
@@ -23,6 +23,7 @@ export interface LabelView {
 
 export interface LabelSheet {
   author: string;
+  locale: string;
   layout: LabelLayout;
   /** The positions at the start of the first sheet that stay empty. */
   skippedCount: number;
@@ -99,14 +100,18 @@ function drawLabel(pdf: Pdf, label: LabelView, box: Box, isTall: boolean): void 
 
 export function renderLabelSheets({
   author,
+  locale,
   layout,
   skippedCount,
   labels
 }: LabelSheet): Promise<Buffer> {
-  const pdf = createPdf(SHELF_LABEL_TEXT.title, author, {
-    size: layout.paper,
-    margins: { top: 0, right: 0, bottom: 0, left: 0 }
-  });
+  const pdf = createPdf(
+    { title: getTranslator(locale)("shelfLabels.title"), author, locale },
+    {
+      size: layout.paper,
+      margins: { top: 0, right: 0, bottom: 0, left: 0 }
+    }
+  );
   labels.forEach((label, index) => {
     const position = (skippedCount + index) % countLabelsPerSheet(layout);
     if (position === 0 && index > 0) pdf.addPage();

@@ -7,13 +7,12 @@ import {
 import Big from "big.js";
 import type { ServerContext } from "../../context";
 import { ApiError } from "../../http/api_error";
+import { createLocalizer, type Localizer } from "../../i18n/localizer";
 import type { Business, Member } from "../businesses/business_schemas";
 import type { ProductRecord } from "../products/product_schemas";
 import { loadProducts } from "../products/product_service";
 import { encodeBarcode } from "./barcode_symbol";
 import { renderLabelSheets, type LabelView } from "./shelf_label_pdf";
-import { SHELF_LABEL_TEXT } from "./shelf_label_text";
-import { createMoneyFormatter } from "./view_formatting";
 
 interface LabelRequest {
   items: LabelItem[];
@@ -21,13 +20,20 @@ interface LabelRequest {
   skippedCount: number;
 }
 
-function buildLabelView(business: Business, product: ProductRecord): LabelView {
+function buildLabelView(
+  business: Business,
+  { t, formatMoney }: Localizer,
+  product: ProductRecord
+): LabelView {
   const addsTax =
     business.isTaxRegistered && !business.pricesIncludeTax && new Big(product.taxRate).gt(0);
-  const notes = [SHELF_LABEL_TEXT.perUnit[product.unit], addsTax && SHELF_LABEL_TEXT.beforeTax];
+  const notes = [
+    product.unit !== "each" && t(`perUnit.${product.unit}`),
+    addsTax && t("shelfLabels.plusTax")
+  ];
   return {
     name: product.name,
-    price: createMoneyFormatter(business.currency)(product.price),
+    price: formatMoney(product.price),
     priceNote: notes.filter(Boolean).join(", "),
     sku: product.sku,
     symbols: [product.barcode ?? "", product.sku].flatMap(code => encodeBarcode(code) ?? [])
@@ -49,8 +55,15 @@ export async function getShelfLabelPdf(
     business.id,
     items.map(item => item.productId)
   );
+  const localizer = createLocalizer(business);
   const labels = items.flatMap(({ productId, copyCount }) =>
-    Array<LabelView>(copyCount).fill(buildLabelView(business, getProduct(productId)))
+    Array<LabelView>(copyCount).fill(buildLabelView(business, localizer, getProduct(productId)))
   );
-  return renderLabelSheets({ author: business.name, layout, skippedCount, labels });
+  return renderLabelSheets({
+    author: business.name,
+    locale: business.locale,
+    layout,
+    skippedCount,
+    labels
+  });
 }

@@ -1,25 +1,18 @@
 import type { DocumentSide } from "@tradehall/shared";
 import Big from "big.js";
+import type { TFunction } from "i18next";
 import type { ServerContext } from "../../context";
+import { createLocalizer } from "../../i18n/localizer";
 import type { Member } from "../businesses/business_schemas";
 import { getContact } from "../contacts/contact_service";
 import type { StatementEntry } from "../documents/payment_schemas";
 import { getStatement } from "../documents/statement_service";
 import { renderStatementPdf } from "./document_pdf";
-import { WORDING_BY_KIND } from "./view_builder";
-import { buildParty, createMoneyFormatter, formatDay } from "./view_formatting";
+import { buildParty } from "./party_view";
 import { loadLogoPng } from "./view_service";
 
-const ENTRY_WORDING: Record<StatementEntry["kind"], { title: string }> = {
-  ...WORDING_BY_KIND,
-  payment: { title: "Payment" },
-  creditRefund: { title: "Credit refunded" },
-  sale: { title: "Sale on account" },
-  saleRefund: { title: "Refund to account" }
-};
-
-function describeEntry({ kind, reference, isCorrection }: StatementEntry): string {
-  return [ENTRY_WORDING[kind].title, reference, isCorrection && "(cancelled)"]
+function describeEntry(t: TFunction, { kind, reference, isCorrection }: StatementEntry): string {
+  return [t(`document.titles.${kind}`), reference, isCorrection && t("statement.cancelled")]
     .filter(Boolean)
     .join(" ");
 }
@@ -31,26 +24,27 @@ export async function getStatementPdf(
 ): Promise<Buffer> {
   const { business } = member;
   const { openingBalance, entries, closingBalance } = await getStatement(context, member, query);
-  const formatMoney = createMoneyFormatter(business.currency);
+  const { t, locale, formatMoney, formatDay } = createLocalizer(business);
   const openingEntry = {
-    description: "Opening balance",
+    description: t("statement.openingBalance"),
     date: formatDay(query.from),
     amount: "",
     balance: formatMoney(openingBalance)
   };
   return renderStatementPdf({
-    title: "Statement",
+    locale,
+    title: t("statement.title"),
     number: `${formatDay(query.from)} – ${formatDay(query.to)}`,
     statusLabel: null,
     isStatusAdverse: false,
     logoPng: await loadLogoPng(context, business),
-    issuer: buildParty("From", business),
-    recipients: [buildParty("For", await getContact(context, member, query.contactId))],
+    issuer: buildParty(t, "from", business),
+    recipients: [buildParty(t, "for", await getContact(context, member, query.contactId))],
     facts: [],
     entries: [
       openingEntry,
       ...entries.map(entry => ({
-        description: describeEntry(entry),
+        description: describeEntry(t, entry),
         date: formatDay(entry.date),
         amount: formatMoney(entry.amount),
         balance: formatMoney(entry.balance)
@@ -59,7 +53,7 @@ export async function getStatementPdf(
     taxRates: [],
     subtotals: [],
     finalTotal: {
-      label: new Big(closingBalance).lt(0) ? "In credit" : "Balance due",
+      label: t(new Big(closingBalance).lt(0) ? "statement.inCredit" : "statement.balanceDue"),
       value: formatMoney(new Big(closingBalance).abs())
     },
     notes: "",

@@ -1,17 +1,10 @@
 import { isPayableKind, sumDecimals, type DocumentKind } from "@tradehall/shared";
 import Big from "big.js";
+import { createLocalizer, type Localizer } from "../../i18n/localizer";
 import type { Business } from "../businesses/business_schemas";
 import type { DocumentView, LabelledValue, LineView } from "./document_view";
 import type { PrintableDocument, PrintableLine } from "./printable_document";
-import {
-  buildParty,
-  createMoneyFormatter,
-  formatDay,
-  formatNumber,
-  formatPercent,
-  type FormatDecimal,
-  type Party
-} from "./view_formatting";
+import { buildParty, type Party, type PartyRole } from "./party_view";
 
 export interface ViewSource {
   business: Business;
@@ -23,48 +16,47 @@ export interface ViewSource {
   logoPng: Buffer | null;
 }
 
-export const WORDING_BY_KIND: Record<
+const LABELS_BY_KIND: Record<
   DocumentKind,
-  { title: string; contact: string; dueDate: string }
+  { contact: PartyRole; dueDate: "validUntil" | "delivery" | "due" }
 > = {
-  quote: { title: "Quotation", contact: "For", dueDate: "Valid until" },
-  order: { title: "Order", contact: "For", dueDate: "Delivery date" },
-  invoice: { title: "Invoice", contact: "Bill to", dueDate: "Due date" },
-  creditNote: { title: "Credit note", contact: "For", dueDate: "Due date" },
-  purchaseOrder: { title: "Purchase order", contact: "Supplier", dueDate: "Delivery date" },
-  bill: { title: "Bill", contact: "Supplier", dueDate: "Due date" },
-  supplierCreditNote: { title: "Supplier credit", contact: "Supplier", dueDate: "Due date" }
+  quote: { contact: "for", dueDate: "validUntil" },
+  order: { contact: "for", dueDate: "delivery" },
+  invoice: { contact: "billTo", dueDate: "due" },
+  creditNote: { contact: "for", dueDate: "due" },
+  purchaseOrder: { contact: "supplier", dueDate: "delivery" },
+  bill: { contact: "supplier", dueDate: "due" },
+  supplierCreditNote: { contact: "supplier", dueDate: "due" }
 };
 
-const STATUS_LABELS = {
-  draft: "Draft",
-  sent: null,
-  accepted: "Accepted",
-  partlyPaid: "Partly paid",
-  paid: "Paid",
-  cancelled: "Cancelled"
-};
-
-function buildFacts({ document, sourceNumber }: ViewSource): LabelledValue[] {
+function buildFacts(
+  { document, sourceNumber }: ViewSource,
+  { t, formatDay }: Localizer
+): LabelledValue[] {
   const { issueDate, dueDate, kind, supplierReference } = document;
   return [
-    { label: "Date", value: formatDay(issueDate) },
-    { label: WORDING_BY_KIND[kind].dueDate, value: dueDate ? formatDay(dueDate) : "" },
-    { label: "Refers to", value: sourceNumber ?? "" },
-    { label: "Supplier’s reference", value: supplierReference }
+    { label: t("document.date"), value: formatDay(issueDate) },
+    {
+      label: t(`document.dates.${LABELS_BY_KIND[kind].dueDate}`),
+      value: dueDate ? formatDay(dueDate) : ""
+    },
+    { label: t("document.source"), value: sourceNumber ?? "" },
+    { label: t("document.supplierReference"), value: supplierReference }
   ].filter(fact => fact.value);
 }
 
 function buildLine(
   document: PrintableDocument,
   line: PrintableLine,
-  formatMoney: FormatDecimal
+  { t, formatMoney, formatNumber, formatPercent }: Localizer
 ): LineView {
   const discountAmount = new Big(line.discountAmount ?? 0);
   const details = [
-    !new Big(line.unitsPerPack).eq(1) && `Pack of ${formatNumber(line.unitsPerPack)}`,
-    new Big(line.discountPct).gt(0) && `${formatNumber(line.discountPct)}% discount`,
-    discountAmount.gt(0) && `${formatMoney(discountAmount)} discount`
+    !new Big(line.unitsPerPack).eq(1) &&
+      t("document.pack", { size: formatNumber(line.unitsPerPack) }),
+    new Big(line.discountPct).gt(0) &&
+      t("document.discount", { discount: formatPercent(new Big(line.discountPct).div(100)) }),
+    discountAmount.gt(0) && t("document.discount", { discount: formatMoney(discountAmount) })
   ];
   return {
     description: line.description,
@@ -78,7 +70,7 @@ function buildLine(
 
 function buildTaxRates(
   lines: PrintableLine[],
-  formatMoney: FormatDecimal
+  { formatMoney, formatPercent }: Localizer
 ): DocumentView["taxRates"] {
   const rates = [...new Set(lines.map(line => new Big(line.taxRate).toFixed()))];
   return rates
@@ -96,7 +88,7 @@ function buildTaxRates(
 function buildTotals(
   document: PrintableDocument,
   hasTax: boolean,
-  formatMoney: FormatDecimal
+  { t, formatMoney }: Localizer
 ): Pick<DocumentView, "subtotals" | "finalTotal"> {
   const buildRow = (label: string, amount: Big.BigSource): LabelledValue => ({
     label,
@@ -104,11 +96,17 @@ function buildTotals(
   });
   const subtotals = hasTax
     ? [
-        buildRow(document.pricesIncludeTax ? "Before tax" : "Subtotal", document.subtotal),
-        buildRow(document.pricesIncludeTax ? "Tax included" : "Tax", document.tax)
+        buildRow(
+          t(document.pricesIncludeTax ? "document.beforeTax" : "document.subtotal"),
+          document.subtotal
+        ),
+        buildRow(
+          t(document.pricesIncludeTax ? "document.taxIncluded" : "document.tax"),
+          document.tax
+        )
       ]
     : [];
-  const total = buildRow("Total", document.total);
+  const total = buildRow(t("document.total"), document.total);
   if (!isPayableKind(document.kind) || new Big(document.paidAmount).eq(0)) {
     return { subtotals, finalTotal: total };
   }
@@ -116,36 +114,38 @@ function buildTotals(
     subtotals: [
       ...subtotals,
       total,
-      buildRow("Paid or credited", new Big(document.paidAmount).neg())
+      buildRow(t("document.paid"), new Big(document.paidAmount).neg())
     ],
-    finalTotal: buildRow("Left to pay", document.openAmount)
+    finalTotal: buildRow(t("document.leftToPay"), document.openAmount)
   };
 }
 
 export function buildDocumentView(source: ViewSource): DocumentView {
   const { business, document, contact, location, logoPng } = source;
-  const formatMoney = createMoneyFormatter(business.currency);
-  const wording = WORDING_BY_KIND[document.kind];
+  const localizer = createLocalizer(business);
+  const { t, locale } = localizer;
+  const status = document.overdueDayCount > 0 ? "overdue" : document.status;
   const hasTax = business.isTaxRegistered || new Big(document.tax).gt(0);
   const issuer = { ...business, address: business.address || location.address };
   const isSale = document.side === "sales";
   const isOrder = document.kind === "purchaseOrder";
   return {
-    title: wording.title,
+    locale,
+    title: t(`document.titles.${document.kind}`),
     number: document.number ?? "",
-    statusLabel: document.overdueDayCount > 0 ? "Overdue" : STATUS_LABELS[document.status],
-    isStatusAdverse: document.overdueDayCount > 0 || document.status === "cancelled",
+    statusLabel: status === "sent" ? null : t(`document.statuses.${status}`),
+    isStatusAdverse: status === "overdue" || status === "cancelled",
     logoPng,
-    issuer: buildParty(isSale || isOrder ? "From" : "Buyer", issuer),
+    issuer: buildParty(t, isSale || isOrder ? "from" : "buyer", issuer),
     recipients: [
-      buildParty(wording.contact, contact),
-      ...(isOrder ? [buildParty("Deliver to", location)] : [])
+      buildParty(t, LABELS_BY_KIND[document.kind].contact, contact),
+      ...(isOrder ? [buildParty(t, "deliverTo", location)] : [])
     ],
-    facts: buildFacts(source),
-    lines: document.lines.map(line => buildLine(document, line, formatMoney)),
+    facts: buildFacts(source, localizer),
+    lines: document.lines.map(line => buildLine(document, line, localizer)),
     hasTax,
-    taxRates: hasTax ? buildTaxRates(document.lines, formatMoney) : [],
-    ...buildTotals(document, hasTax, formatMoney),
+    taxRates: hasTax ? buildTaxRates(document.lines, localizer) : [],
+    ...buildTotals(document, hasTax, localizer),
     notes: document.notes,
     footer: isSale ? business.invoiceFooter : ""
   };

@@ -1,5 +1,6 @@
 import { MAX_ANSWER_LENGTHS } from "@tradehall/shared";
 import { Eta } from "eta";
+import { getTranslator } from "../../i18n/translator";
 import { HONEYPOT_FIELD, type FormView } from "./visitor_submission";
 
 const INPUT_ATTRIBUTES = {
@@ -8,12 +9,6 @@ const INPUT_ATTRIBUTES = {
   date: 'type="date"',
   email: 'type="email" autocomplete="email"',
   phone: 'type="tel" autocomplete="tel"'
-};
-
-const NOTICES = {
-  sent: "Thank you. Your answers have been sent.",
-  closed: "This form is no longer taking answers.",
-  busy: "This form has had too many answers today. Please try again later."
 };
 
 export const FORM_STYLES = `
@@ -39,7 +34,7 @@ const eta = new Eta();
 
 eta.loadTemplate(
   "@label",
-  `<%= it.label %><% if (!it.isRequired) { %> <small>Optional</small><% } %>`
+  `<%= it.label %><% if (!it.isRequired) { %> <small><%= it.t("form.optional") %></small><% } %>`
 );
 
 eta.loadTemplate(
@@ -81,14 +76,15 @@ eta.loadTemplate(
     <% for (const field of view.fields) { %>
     <%~ include("@question", { field, answer: view.answers[field.id], error: view.errorsByFieldId[field.id], inputAttributes: it.attributesByType[field.type] }) %>
     <% } %>
-    <button<%~ it.actionUrl ? "" : " disabled" %>>Send</button>
+    <button<%~ it.actionUrl ? "" : " disabled" %>><%= it.t("form.send") %></button>
   </form>
   <% } %>
 </section>`
 );
 
 /** A null `actionUrl` shows a form that cannot be sent. */
-export function renderFormHtml(view: FormView, actionUrl: string | null): string {
-  const notice = view.status !== "open" && NOTICES[view.status];
-  return eta.render("@form", { view, actionUrl, notice, attributesByType: INPUT_ATTRIBUTES });
+export function renderFormHtml(view: FormView, actionUrl: string | null, locale: string): string {
+  const t = getTranslator(locale);
+  const notice = view.status !== "open" && t(`form.notices.${view.status}`);
+  return eta.render("@form", { t, view, actionUrl, notice, attributesByType: INPUT_ATTRIBUTES });
 }

@@ -20,7 +20,12 @@ const linkQuerySchema = z.object({
 });
 
 function sendFormPage(response: Response, form: FormRecord, view: FormView): void {
-  sendNarrowPage(response, form.businessName, renderFormHtml(view, `?token=${form.linkToken}`));
+  sendNarrowPage(
+    response,
+    form.locale,
+    form.businessName,
+    renderFormHtml(view, `?token=${form.linkToken}`, form.locale)
+  );
 }
 
 export const formLinkRoutes = [

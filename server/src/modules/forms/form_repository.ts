@@ -9,7 +9,7 @@ import {
 import type { FormRecord } from "./form_schemas";
 
 const SELECT_FORMS = `
-  SELECT form.id, business_id, business.name AS business_name, title, form.description, form.version, fields,
+  SELECT form.id, business_id, business.name AS business_name, business.locale, title, form.description, form.version, fields,
     is_open, creates_lead, link_token,
     is_open AND business.closed_at IS NULL AND 'forms' = ANY(business.active_modules) AS is_accepting,
     'crm' = ANY(business.active_modules) AS is_crm_active

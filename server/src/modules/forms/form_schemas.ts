@@ -5,6 +5,7 @@ export interface FormRecord extends FormInput {
   id: string;
   businessId: string;
   businessName: string;
+  locale: string;
   version: number;
   linkToken: string | null;
   /** The form is open, its module is on and its business exists. */

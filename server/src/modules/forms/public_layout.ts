@@ -1,6 +1,7 @@
 import { SITE_ACCENT_COLORS, type SiteAccent } from "@tradehall/shared";
 import { Eta } from "eta";
 import type { Response } from "express";
+import { getTranslator, getVisitorLanguage } from "../../i18n/translator";
 import { FORM_STYLES } from "./form_html";
 
 const CONTENT_SECURITY_POLICY =
@@ -30,7 +31,7 @@ const eta = new Eta();
 eta.loadTemplate(
   "@page",
   `<!doctype html>
-<html lang="en" style="--accent: <%= it.accentColor %>">
+<html lang="<%= it.locale %>" style="--accent: <%= it.accentColor %>">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -47,7 +48,10 @@ eta.loadTemplate(
   `<main class="narrow"><h1><%= it.heading %></h1><%~ it.contentHtml %></main>`
 );
 
+eta.loadTemplate("@missing", `<p class="secondary"><%= it.t("site.missingMessage") %></p>`);
+
 interface PublicPage {
+  locale: string;
   title: string;
   accent: SiteAccent;
   /** Without it, search engines are told to skip the page. */
@@ -62,8 +66,14 @@ export function sendPublicPage(response: Response, page: PublicPage): void {
     .send(eta.render("@page", { ...page, accentColor: SITE_ACCENT_COLORS[page.accent] }));
 }
 
-export function sendNarrowPage(response: Response, heading: string, contentHtml: string): void {
+export function sendNarrowPage(
+  response: Response,
+  locale: string,
+  heading: string,
+  contentHtml: string
+): void {
   sendPublicPage(response, {
+    locale,
     title: heading,
     accent: "green",
     bodyHtml: eta.render("@narrow", { heading, contentHtml })
@@ -71,9 +81,12 @@ export function sendNarrowPage(response: Response, heading: string, contentHtml:
 }
 
 export function sendMissingPage(response: Response): void {
+  const language = getVisitorLanguage(response.req);
+  const t = getTranslator(language);
   sendNarrowPage(
     response.status(404),
-    "There’s nothing here",
-    '<p class="secondary">This page has moved or is no longer public. Check the address.</p>'
+    language,
+    t("site.missingTitle"),
+    eta.render("@missing", { t })
   );
 }

@@ -7,12 +7,14 @@ import {
 } from "@tradehall/shared";
 import { subHours } from "date-fns";
 import type { Request, Response } from "express";
+import type { TFunction } from "i18next";
 import type { z } from "zod";
 import type { Config } from "../../config";
 import type { ServerContext } from "../../context";
 import { parseInput } from "../../http/api_error";
 import { readFormBody } from "../../http/form_body";
 import type { RateLimit } from "../../http/rate_limit";
+import { getTranslator } from "../../i18n/translator";
 import type { FormQuestions, FormRecord } from "./form_schemas";
 import { selectVisitorResponseCount } from "./response_repository";
 import { getVersionFields, recordResponse } from "./response_service";
@@ -44,11 +46,9 @@ function readAnswer({ id, type }: FormField, body: Record<string, unknown>): Ans
   return type === "checkbox" ? values.length > 0 : (values[0]?.replaceAll("\r\n", "\n") ?? null);
 }
 
-function describeIssue(issue: z.core.$ZodIssue): string {
-  if (issue.input === null) return "Please answer this question.";
-  return issue.code === "too_big"
-    ? `Please use at most ${issue.maximum} characters.`
-    : "Please check this answer.";
+function describeIssue(t: TFunction, issue: z.core.$ZodIssue): string {
+  if (issue.input === null) return t("form.required");
+  return issue.code === "too_big" ? t("form.tooLong", { limit: issue.maximum }) : t("form.invalid");
 }
 
 /** Records a posted HTML form. Unless the result is `sent`, it holds what the visitor typed. */
@@ -78,7 +78,7 @@ export async function submitVisitorForm(
     return {
       ...view,
       errorsByFieldId: Object.fromEntries(
-        error.issues.map(issue => [issue.path[0], describeIssue(issue)])
+        error.issues.map(issue => [issue.path[0], describeIssue(getTranslator(form.locale), issue)])
       )
     };
   const recentCount = await selectVisitorResponseCount(

@@ -11,13 +11,14 @@ import type { JournalExport } from "./integration_schemas";
 export interface ExportRecord extends JournalExport {
   businessId: string;
   businessName: string;
+  locale: string;
   currency: string;
   timeZone: string;
   lastEntryId: string;
 }
 
 const SELECT_EXPORTS = `
-  SELECT export.*, business.name AS business_name, business.currency, business.time_zone
+  SELECT export.*, business.name AS business_name, business.locale, business.currency, business.time_zone
   FROM journal_exports export JOIN businesses business ON business.id = export.business_id`;
 
 const IS_DUE = `business.closed_at IS NULL AND 'integrations' = ANY(business.active_modules)

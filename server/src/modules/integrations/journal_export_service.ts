@@ -1,6 +1,6 @@
 import { toAmountString } from "@tradehall/shared";
 import Big from "big.js";
-import { format, parseISO, startOfMonth, subMonths } from "date-fns";
+import { startOfMonth, subMonths } from "date-fns";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
@@ -24,6 +24,7 @@ import {
   type ExportRecord,
   type JournalRow
 } from "./journal_export_repository";
+import { createLocalizer } from "../../i18n/localizer";
 
 const CSV_FIELDS = [
   "Date",
@@ -62,14 +63,15 @@ async function mailJournal(
   range: { month: string; afterEntryId: string; lastEntryId: string }
 ): Promise<void> {
   const rows = await selectJournalRows(database, record, range);
-  const monthName = format(parseISO(range.month), "MMMM yyyy");
-  const lateEntryNote = rows.some(row => row.date < range.month)
-    ? " It also holds entries for earlier months that were recorded after the last export."
-    : "";
+  const { t, formatMonth } = createLocalizer(record);
+  const values = { month: formatMonth(range.month), name: record.businessName };
+  const hasLateEntries = rows.some(row => row.date < range.month);
   await context.mailer.sendMail({
     to: record.email,
-    subject: `Journal for ${monthName}: ${record.businessName}`.replace(/\s+/g, " "),
-    text: `The journal of ${record.businessName} for ${monthName} is attached.${lateEntryNote}`,
+    subject: t("journalMail.subject", values).replace(/\s+/g, " "),
+    text: [t("journalMail.text", values), hasLateEntries && t("journalMail.lateEntries")]
+      .filter(Boolean)
+      .join(" "),
     attachments: [
       {
         filename: `journal-${range.month.slice(0, 7)}.csv`,

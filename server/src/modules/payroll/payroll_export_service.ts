@@ -1,10 +1,12 @@
 import Big from "big.js";
+import type { TFunction } from "i18next";
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
 import { formatCsv } from "../../http/csv";
+import { createLocalizer } from "../../i18n/localizer";
 import type { Member } from "../businesses/business_schemas";
 import { renderPayslipPdf } from "../document_sending/document_pdf";
-import { buildParty, createMoneyFormatter, formatDay } from "../document_sending/view_formatting";
+import { buildParty } from "../document_sending/party_view";
 import { loadLogoPng } from "../document_sending/view_service";
 import { getStaffMember } from "../hr/staff_service";
 import { buildPayrollLines, sumCarriedMinutes, sumMinutes, sumPay } from "./pay_calculation";
@@ -17,19 +19,25 @@ export function toDecimalHours(minutes: number): string {
   return new Big(minutes).div(60).round(4).toFixed();
 }
 
-function formatDuration(minutes: number): string {
-  return `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+function formatDuration(t: TFunction, minutes: number): string {
+  return t("payslip.duration", { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
-function describeLine({ workedMinutes, leaveMinutes }: PayrollLine): {
+function describeLine(
+  t: TFunction,
+  { workedMinutes, leaveMinutes }: PayrollLine
+): {
   description: string;
   detail: string;
 } {
-  if (leaveMinutes === 0) return { description: "Hours worked", detail: "" };
-  if (workedMinutes === 0) return { description: "Paid leave", detail: "" };
+  if (leaveMinutes === 0) return { description: t("payslip.worked"), detail: "" };
+  if (workedMinutes === 0) return { description: t("payslip.leave"), detail: "" };
   return {
-    description: "Hours worked and paid leave",
-    detail: `${formatDuration(workedMinutes)} worked, ${formatDuration(leaveMinutes)} of paid leave`
+    description: t("payslip.workedAndLeave"),
+    detail: t("payslip.workedAndLeaveDetail", {
+      worked: formatDuration(t, workedMinutes),
+      leave: formatDuration(t, leaveMinutes)
+    })
   };
 }
 
@@ -71,28 +79,31 @@ export async function getPayslipPdf(
     item => item.membershipId === membershipId
   );
   requireRecord(items[0], `payslip of membershipId ${membershipId} in runId ${runId}`);
-  const formatMoney = createMoneyFormatter(business.currency);
+  const { t, locale, formatMoney, formatDay } = createLocalizer(business);
   const carriedMinutes = sumCarriedMinutes(items);
   return renderPayslipPdf({
-    title: "Payslip",
+    locale,
+    title: t("payslip.title"),
     number: `${formatDay(run.startDate)} – ${formatDay(run.endDate)}`,
-    statusLabel: run.paidDate && `Paid ${formatDay(run.paidDate)}`,
+    statusLabel: run.paidDate && t("payslip.paid", { date: formatDay(run.paidDate) }),
     isStatusAdverse: false,
     logoPng: await loadLogoPng(context, business),
-    issuer: buildParty("Employer", { name: business.name, address: business.address }),
-    recipients: [buildParty("Employee", { name, address: "" })],
+    issuer: buildParty(t, "employer", { name: business.name, address: business.address }),
+    recipients: [buildParty(t, "employee", { name, address: "" })],
     facts: [],
     lines: buildPayrollLines(items, business.currency).map(line => ({
-      ...describeLine(line),
-      hours: formatDuration(line.workedMinutes + line.leaveMinutes),
+      ...describeLine(t, line),
+      hours: formatDuration(t, line.workedMinutes + line.leaveMinutes),
       rate: formatMoney(line.rate ?? 0),
       amount: formatMoney(line.gross)
     })),
     taxRates: [],
-    subtotals: [{ label: "Total hours", value: formatDuration(sumMinutes(items)) }],
-    finalTotal: { label: "Gross pay", value: formatMoney(sumPay(items, business.currency)) },
+    subtotals: [{ label: t("payslip.totalHours"), value: formatDuration(t, sumMinutes(items)) }],
+    finalTotal: { label: t("payslip.gross"), value: formatMoney(sumPay(items, business.currency)) },
     notes:
-      carriedMinutes > 0 ? `Includes ${formatDuration(carriedMinutes)} from earlier periods.` : "",
-    footer: "This is gross pay. No tax or other deductions have been taken off."
+      carriedMinutes > 0
+        ? t("payslip.carried", { duration: formatDuration(t, carriedMinutes) })
+        : "",
+    footer: t("payslip.footer")
   });
 }

@@ -23,7 +23,7 @@ export async function updateBusinessSettings(
     `UPDATE businesses SET name = $2, logo_media_id = $3, description = $4, address = $5,
        tax_number = $6, time_zone = $7, is_tax_registered = $8, prices_include_tax = $9,
        default_tax_rate = $10, allows_negative_stock = $11, number_prefixes = $12,
-       receipt_footer = $13, invoice_footer = $14
+       receipt_footer = $13, invoice_footer = $14, locale = $15
      WHERE id = $1`,
     [
       businessId,
@@ -39,7 +39,8 @@ export async function updateBusinessSettings(
       settings.allowsNegativeStock,
       settings.numberPrefixes,
       settings.receiptFooter,
-      settings.invoiceFooter
+      settings.invoiceFooter,
+      settings.locale
     ]
   );
 }

@@ -1,5 +1,6 @@
 import { Eta } from "eta";
 import type { Response } from "express";
+import { getTranslator } from "../../i18n/translator";
 import { renderFormHtml } from "../forms/form_html";
 import { sendPublicPage } from "../forms/public_layout";
 import type { FormView } from "../forms/visitor_submission";
@@ -28,13 +29,13 @@ eta.loadTemplate(
 eta.loadTemplate(
   "@body",
   `<% const { frame, page, getPagePath, getPicturePath } = it; const hasHeadline = page.blocks[0]?.type === "heading" %>
-<% if (it.isPreview) { %><p class="banner">This is a preview. Visitors don’t see it until you publish.</p><% } %>
+<% if (it.isPreview) { %><p class="banner"><%= it.t("site.preview") %></p><% } %>
 <header class="wide">
   <a class="brand" href="<%= getPagePath(frame.links[0]?.slug) %>">
     <% if (it.logoPath) { %><img alt="" src="<%= it.logoPath %>"><% } else { %><span class="monogram" aria-hidden="true"><%= [...frame.name][0] %></span><% } %>
     <%= frame.name %>
   </a>
-  <% if (frame.links.length > 1) { %><nav aria-label="Pages">
+  <% if (frame.links.length > 1) { %><nav aria-label="<%= it.t("site.pages") %>">
     <% for (const link of frame.links) { %><a href="<%= getPagePath(link.slug) %>"<%~ link.slug === page.slug ? ' aria-current="page"' : "" %>><%= link.title %></a><% } %>
   </nav><% } %>
 </header>
@@ -56,10 +57,10 @@ eta.loadTemplate(
   </div>
 </main>
 <footer><div class="wide">
-  <% if (it.locations.length > 0) { %><h2>Find us</h2><div class="locations">
+  <% if (it.locations.length > 0) { %><h2><%= it.t("site.locations") %></h2><div class="locations">
     <% for (const location of it.locations) { %><address><strong><%= location.name %></strong><p class="secondary"><%= location.address %></p></address><% } %>
   </div><% } %>
-  <p class="secondary"><%= frame.name %> · Made with Tradehall</p>
+  <p class="secondary"><%= frame.name %> · <%= it.t("site.footer") %></p>
 </div></footer>`
 );
 
@@ -79,14 +80,17 @@ export function sendSitePage(response: Response, view: SiteView): void {
   const title = page.slug === frame.links[0]?.slug ? frame.name : `${page.title} · ${frame.name}`;
   const data = {
     ...view,
+    t: getTranslator(frame.locale),
     title,
     logoPath: frame.logoMediaId && view.getPicturePath(frame.logoMediaId, "thumbnail"),
     coverId: listPictureIds(page)[0] ?? frame.logoMediaId,
     locations: frame.locations.filter(location => location.address),
-    formHtml: form && renderFormHtml(form, isPreview ? null : view.getPagePath(page.slug))
+    formHtml:
+      form && renderFormHtml(form, isPreview ? null : view.getPagePath(page.slug), frame.locale)
   };
   sendPublicPage(response, {
     title,
+    locale: frame.locale,
     accent: frame.accent,
     styles: SITE_STYLES,
     headHtml: isPreview ? undefined : eta.render("@head", data),

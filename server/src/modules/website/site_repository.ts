@@ -1,4 +1,4 @@
-import type { ProductIcon, SiteInput, SitePageInput } from "@tradehall/shared";
+import type { ProductUnit, ProductIcon, SiteInput, SitePageInput } from "@tradehall/shared";
 import {
   executeStatement,
   prepareStatement,
@@ -100,7 +100,7 @@ export interface GridProduct {
   id: string;
   name: string;
   icon: ProductIcon;
-  unit: string;
+  unit: ProductUnit;
   price: string;
   isTaxed: boolean;
   photoId: string | null;
@@ -121,7 +121,7 @@ export function selectGridProducts(
 }
 
 const FRAME_COLUMNS = `
-  site.business_id, site.slug, site.accent, business.name, business.logo_media_id,
+  site.business_id, site.slug, site.accent, business.name, business.locale, business.logo_media_id,
   (SELECT coalesce(json_agg(json_build_object('name', name, 'address', address) ORDER BY created_at, name), '[]')
    FROM locations WHERE business_id = site.business_id AND NOT is_archived) AS locations,
   (SELECT coalesce(json_agg(json_build_object('slug', published_slug, 'title', snapshot ->> 'title') ORDER BY position), '[]')

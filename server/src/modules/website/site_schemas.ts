@@ -41,6 +41,7 @@ export interface SiteFrame {
   businessId: string;
   slug: string;
   accent: SiteAccent;
+  locale: string;
   name: string;
   logoMediaId: string | null;
   locations: { name: string; address: string }[];

@@ -1,8 +1,8 @@
 import type { PageBlock } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
+import { createLocalizer, type Localizer } from "../../i18n/localizer";
 import type { Business } from "../businesses/business_schemas";
-import { createMoneyFormatter } from "../document_sending/view_formatting";
 import { findBusinessForm } from "../forms/form_service";
 import { loadMediaById } from "../uploads/media_service";
 import { selectGridProducts, type GridProduct } from "./site_repository";
@@ -10,7 +10,7 @@ import type { PageRecord, Snapshot, SnapshotBlock } from "./site_schemas";
 
 export type PricingSettings = Pick<
   Business,
-  "id" | "currency" | "isTaxRegistered" | "pricesIncludeTax"
+  "id" | "locale" | "currency" | "isTaxRegistered" | "pricesIncludeTax"
 >;
 
 export function listImageIds(blocks: readonly (PageBlock | SnapshotBlock)[]): string[] {
@@ -27,12 +27,16 @@ export function listPictureIds({ blocks }: Snapshot): string[] {
   return [...listImageIds(blocks), ...products.flatMap(product => product.photoId ?? [])];
 }
 
-function formatPrice(business: PricingSettings, { price, unit, isTaxed }: GridProduct): string {
+function formatPrice(
+  business: PricingSettings,
+  { t, formatMoney }: Localizer,
+  { price, unit, isTaxed }: GridProduct
+): string {
   const isTaxAdded = isTaxed && business.isTaxRegistered && !business.pricesIncludeTax;
   return [
-    createMoneyFormatter(business.currency)(price),
-    unit !== "each" && `per ${unit}`,
-    isTaxAdded && "+ tax"
+    formatMoney(price),
+    unit !== "each" && t(`perUnit.${unit}`),
+    isTaxAdded && t("site.plusTax")
   ]
     .filter(Boolean)
     .join(" ");
@@ -45,6 +49,7 @@ export async function buildSnapshot(
   business: PricingSettings,
   page: PageRecord
 ): Promise<Snapshot> {
+  const localizer = createLocalizer(business);
   const imagesById = await loadMediaById(context, listImageIds(page.blocks), database);
   const products = await selectGridProducts(database, business.id, listProductIds(page.blocks));
   const formBlock = page.blocks.find(block => block.type === "form");
@@ -63,7 +68,7 @@ export async function buildSnapshot(
           .flatMap(productId => products.find(product => product.id === productId) ?? [])
           .map(product => ({
             name: product.name,
-            priceText: formatPrice(business, product),
+            priceText: formatPrice(business, localizer, product),
             photoId: product.photoId
           }));
         return gridProducts.length > 0 ? [{ type: block.type, products: gridProducts }] : [];

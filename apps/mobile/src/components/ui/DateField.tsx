@@ -6,6 +6,7 @@ import { useServices } from "../../services/appRuntime";
 import { Icon } from "./Icon";
 import { PickerField } from "./SelectField";
 import type { FieldProps } from "./TextField";
+import { useLocale } from "../../i18n/language";
 
 export interface DateFieldProps extends FieldProps, Pick<DatePickerProps, "minDate" | "maxDate"> {
   /** A calendar day, as "YYYY-MM-DD". */
@@ -58,8 +59,9 @@ interface TimeFieldProps extends FieldProps {
 }
 
 export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): ReactElement {
-  const { datePicker, device } = useServices();
-  const { formatTime } = useMemo(() => createFormatters(device.locale, "UTC"), [device.locale]);
+  const { datePicker } = useServices();
+  const locale = useLocale();
+  const { formatTime } = useMemo(() => createFormatters(locale, "UTC"), [locale]);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectTime(time: string): void {

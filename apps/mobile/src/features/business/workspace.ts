@@ -13,6 +13,7 @@ import type { Schemas } from "../../services/api/types";
 import { useRequiredContext } from "../../services/requiredContext";
 import { createPersistedStore } from "../../services/storedState";
 import { useMembershipsQuery, type Member } from "./queries";
+import { useLocale } from "../../i18n/language";
 
 /** The selected business and location, with formatters for its currency and time zone. */
 export interface Workspace extends Formatters, MoneyFormatters {
@@ -64,7 +65,7 @@ function createWorkspace(
 /** `data` is null for a user without a business. */
 export function useWorkspaceQuery(): QueryState<Workspace | null> {
   const account = useAccount();
-  const { locale } = account.runtime.services.device;
+  const locale = useLocale();
   const selection = useStore(getSelectionStore(account));
   const { data: members, error, isPaused, refetch } = useMembershipsQuery();
   const data = useMemo(

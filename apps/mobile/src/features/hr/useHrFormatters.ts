@@ -1,9 +1,9 @@
 import type { DateRange } from "@tradehall/shared";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useServices } from "../../services/appRuntime";
 import { useWorkspace } from "../business/workspace";
 import { useReportFormatters } from "../reports/useReportFormatters";
+import { useLocale } from "../../i18n/language";
 
 interface HrFormatters {
   /** "12 h 40 min" */
@@ -19,7 +19,7 @@ interface HrFormatters {
 
 export function useHrFormatters(): HrFormatters {
   const { t } = useTranslation();
-  const { locale } = useServices().device;
+  const locale = useLocale();
   const { formatTime, toCalendarDay } = useWorkspace();
   const { formatPeriod } = useReportFormatters();
   const formats = useMemo(() => {

@@ -2,8 +2,8 @@ import type { ProductUnit } from "@tradehall/shared";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { createMoneyFormatters, useFormatters, type Formatters } from "../../i18n/formatters";
-import { useServices } from "../../services/appRuntime";
 import type { ListingSummary } from "./queries";
+import { useLocale } from "../../i18n/language";
 
 interface TradeFormatters extends Formatters {
   formatMoney(amount: string): string;
@@ -15,7 +15,7 @@ interface TradeFormatters extends Formatters {
 /** Formats in a seller's currency. It needs no workspace, since a buyer may have no business. */
 export function useTradeFormatters(currency: string): TradeFormatters {
   const { t } = useTranslation();
-  const { locale } = useServices().device;
+  const locale = useLocale();
   const formatters = useFormatters();
   const { formatMoney } = useMemo(
     () => createMoneyFormatters(locale, currency),

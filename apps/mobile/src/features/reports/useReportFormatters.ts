@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useServices } from "../../services/appRuntime";
 import { useWorkspace } from "../business/workspace";
 import type { Period } from "./periods";
 import type { ReportRow } from "./queries";
+import { useLocale } from "../../i18n/language";
 
 export const EXPENSE_PREFIX = "expense:";
 
@@ -18,7 +18,7 @@ interface ReportFormatters {
 
 export function useReportFormatters(): ReportFormatters {
   const { t } = useTranslation();
-  const { locale } = useServices().device;
+  const locale = useLocale();
   const { formatDay, formatPercent, formatRoundMoney, toCalendarDay } = useWorkspace();
   const formats = useMemo(() => {
     const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>

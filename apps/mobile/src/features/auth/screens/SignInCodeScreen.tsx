@@ -19,12 +19,14 @@ import { useAppRuntime } from "../../../services/appRuntime";
 import { typography } from "../../../styles/theme";
 import { SubmitButton } from "../components/SubmitButton";
 import type { SignInRouteParams } from "../routes";
+import { useLanguage } from "../../../i18n/language";
 
 export function SignInCodeScreen({
   route
 }: NativeStackScreenProps<SignInRouteParams, "SignInCode">): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation();
+  const language = useLanguage();
   const { publicApi, sessions } = useAppRuntime();
   const { showToast, showErrorToast } = useFeedback();
   const [isResending, setIsResending] = useState(false);
@@ -38,7 +40,7 @@ export function SignInCodeScreen({
   async function resendCode(): Promise<void> {
     setIsResending(true);
     await publicApi
-      .post("/auth/codes", { body: { email } })
+      .post("/auth/codes", { body: { email, language } })
       .then(() => showToast(t("auth.resent")), showErrorToast);
     setIsResending(false);
   }

@@ -8,6 +8,7 @@ import { useAppRuntime } from "../../../services/appRuntime";
 import { BrandHeader } from "../components/BrandHeader";
 import { SubmitButton } from "../components/SubmitButton";
 import type { SignInRouteParams } from "../routes";
+import { useLanguage } from "../../../i18n/language";
 
 export function SignInScreen({
   navigation,
@@ -15,9 +16,10 @@ export function SignInScreen({
 }: NativeStackScreenProps<SignInRouteParams, "SignIn"> & { footer?: ComponentType }): ReactElement {
   const { t } = useTranslation();
   const { publicApi } = useAppRuntime();
+  const language = useLanguage();
   const form = useSchemaForm(signInEmailInputSchema, { email: "" });
   const submission = useFormSubmission(form, async body => {
-    await publicApi.post("/auth/codes", { body });
+    await publicApi.post("/auth/codes", { body: { ...body, language } });
     navigation.navigate("SignInCode", body);
   });
 

@@ -1,5 +1,7 @@
 import {
+  buildLocale,
   businessSettingsInputSchema,
+  LANGUAGES,
   MAX_NUMBER_PREFIX_LENGTH,
   NUMBERED_KINDS,
   type BusinessSettingsInput
@@ -14,6 +16,7 @@ import {
   useSchemaForm
 } from "../../../components/form";
 import { Card, Section, Text, useFeedback } from "../../../components/ui";
+import { LANGUAGE_NAMES } from "../../../i18n/language";
 import { useGoBack } from "../../../navigation/hooks";
 import { AvatarPicker } from "../../media/components/AvatarPicker";
 import { ignoreHiddenTaxFields, TaxFields } from "../components/TaxFields";
@@ -81,6 +84,16 @@ export function BusinessDetailsScreen(): ReactElement {
           label={t("business.details.timeZone")}
           hint={t("business.details.timeZoneHint")}
           options={[...timeZones].map(value => ({ value, label: value.replaceAll("_", " ") }))}
+        />
+        <FormSelect
+          control={control}
+          name="locale"
+          label={t("business.details.language")}
+          hint={t("business.details.languageHint")}
+          options={LANGUAGES.map(language => ({
+            value: buildLocale(language, business.locale),
+            label: LANGUAGE_NAMES[language]
+          }))}
         />
       </Card>
       <Section title={t("business.taxSection")}>

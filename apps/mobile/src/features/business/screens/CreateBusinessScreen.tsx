@@ -1,4 +1,5 @@
 import {
+  buildLocale,
   CURRENCIES,
   INDUSTRIES,
   isCurrencyCode,
@@ -9,6 +10,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormScreen, FormSelect, FormTextField, useSchemaForm } from "../../../components/form";
 import { Card, Section } from "../../../components/ui";
+import { useLanguage } from "../../../i18n/language";
 import type { ScreenProps } from "../../../navigation/types";
 import { useGeneratedId, useServices } from "../../../services/appRuntime";
 import { ignoreHiddenTaxFields, TaxFields } from "../components/TaxFields";
@@ -33,6 +35,7 @@ export function CreateBusinessScreen({ navigation }: ScreenProps<"CreateBusiness
     industry: "retail",
     currency: device.currency && isCurrencyCode(device.currency) ? device.currency : undefined,
     timeZone: device.timeZone,
+    locale: buildLocale(useLanguage(), device.locale),
     isTaxRegistered: false,
     pricesIncludeTax: false,
     location: { name: "", address: "" }

@@ -20,11 +20,11 @@ import {
 import { createFormatters } from "../../../i18n/formatters";
 import { useGoBack, useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
-import { useServices } from "../../../services/appRuntime";
 import { useHrFormatters } from "../../hr/useHrFormatters";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { useEvent, useRemoveEvent, type CalendarEvent } from "../queries";
+import { useLocale } from "../../../i18n/language";
 
 interface EventDetailProps {
   event: CalendarEvent;
@@ -39,7 +39,7 @@ function EventSummary({
   const { t } = useTranslation();
   const { formatShortDay } = useHrFormatters();
   // The event's times are already the business's wall clock, so no zone may shift them.
-  const { formatTime, formatDay } = createFormatters(useServices().device.locale, "UTC");
+  const { formatTime, formatDay } = createFormatters(useLocale(), "UTC");
   const endDate = addCalendarDays(startDate, countCalendarDays(event) - 1);
   const times = [event.startTime, event.endTime].map(time => formatTime(`${startDate}T${time}Z`));
   return (

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, RowGroup, Section } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
-import { useServices } from "../../../services/appRuntime";
 import { SettingsRow } from "../../settings/components/SettingsRow";
 import type { BusinessProfile } from "../../social/businessQueries";
 import { useVacancySearchQuery } from "../queries";
 import { describePay } from "../vacancyLabels";
+import { useLocale } from "../../../i18n/language";
 
 const COLLAPSED_COUNT = 3;
 
@@ -17,7 +17,7 @@ export function BusinessVacanciesSection({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { locale } = useServices().device;
+  const locale = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
   const query = useVacancySearchQuery("", { employerId: business.id });
   const vacancies = query.data ?? [];

@@ -12,10 +12,10 @@ import {
   useFeedback
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
-import { useServices } from "../../../services/appRuntime";
 import { spacing } from "../../../styles/theme";
 import { useSetVacancySaved, type Vacancy } from "../queries";
 import { describePay } from "../vacancyLabels";
+import { useLocale } from "../../../i18n/language";
 
 export function VacancyBadges({ vacancy }: { vacancy: Vacancy }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function VacancyBadges({ vacancy }: { vacancy: Vacancy }): ReactElement {
 
 export function VacancyPay({ vacancy }: { vacancy: Vacancy }): ReactElement {
   const { t } = useTranslation();
-  const pay = describePay(useServices().device.locale, vacancy);
+  const pay = describePay(useLocale(), vacancy);
   return pay ? (
     <Text variant="label" color="textPrimary">
       {pay}

@@ -25,6 +25,7 @@ import { getCountQueue } from "../../inventory/countQueue";
 import { toReceipt } from "../receipt";
 import { isHeldSale, getSaleQueue, useQueuedSales, type LocalSale } from "../saleQueue";
 import { useOfflineMessage } from "../useOfflineMessage";
+import { useLocale } from "../../../i18n/language";
 
 type QueuedSale = QueuedItem<LocalSale>;
 
@@ -35,10 +36,7 @@ function QueuedSaleRow({ item }: { item: QueuedSale }): ReactElement {
   const { formatDateTime } = useFormatters();
   const workspace = useWorkspaceQuery().data;
   const { payload: sale, problem } = item;
-  const { formatMoney } = createMoneyFormatters(
-    account.runtime.services.device.locale,
-    sale.currency
-  );
+  const { formatMoney } = createMoneyFormatters(useLocale(), sale.currency);
   const canOpen = workspace?.businessId === sale.businessId && workspace.hasPermission("pos.sell");
   return (
     <>

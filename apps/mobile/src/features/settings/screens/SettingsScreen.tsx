@@ -5,6 +5,7 @@ import { Card, Chips, RowGroup, Screen, ScrollContent, Section } from "../../../
 import type { ScreenProps } from "../../../navigation/types";
 import { useAppRuntime } from "../../../services/appRuntime";
 import { DataDownloadRow } from "../components/DataDownloadRow";
+import { LanguageRow } from "../components/LanguageRow";
 import { SettingsRow } from "../components/SettingsRow";
 
 const APPEARANCES = ["system", "light", "dark"] as const;
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
             subtitle={t("settings.notificationsSummary")}
             onPress={() => navigation.navigate("NotificationSettings")}
           />
+          <LanguageRow />
           <SettingsRow
             icon="cellphone-lock"
             tone="blue"

@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Avatar, Button, Column, Row, RowGroup, StatusBadge, Text } from "../../../components/ui";
 import { createMoneyFormatters, useFormatters } from "../../../i18n/formatters";
 import { useStackNavigation } from "../../../navigation/hooks";
-import { useServices } from "../../../services/appRuntime";
 import { spacing } from "../../../styles/theme";
 import { joinDetails } from "../../documents/documentDisplay";
 import { RatingLabel } from "../../marketplace/components/Stars";
 import type { RequestDetail } from "../queries";
 import { compareQuotations, hasOneCurrency, type ComparedQuotation } from "../quotationComparison";
 import { formatLeadTime, getComparisonBadges } from "../sourcingDisplay";
+import { useLocale } from "../../../i18n/language";
 
 // Two columns fit a phone; a third shows in part, and the table scrolls.
 const COLUMN_WIDTH = 132;
@@ -20,7 +20,7 @@ const COLUMN_WIDTH = 132;
 export function ComparisonTable({ request }: { request: RequestDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { locale } = useServices().device;
+  const locale = useLocale();
   const { formatDay, formatNumber } = useFormatters();
   const quotations = compareQuotations(request);
   const formatMoney = (amount: string, { currency }: ComparedQuotation): string =>
