@@ -40,6 +40,15 @@ describe("GET /businesses/{businessId}/catalog", () => {
     const { rows } = await context.pool.query(
       "SELECT pg_current_xact_id()::text AS transaction_id"
     );
-    expect((await getCatalog(business, rows[0].transaction_id)).items).toEqual([]);
+    const [epoch] = (await getCatalog(business)).syncToken.split(".");
+    expect((await getCatalog(business, `${epoch}.${rows[0].transaction_id}`)).items).toEqual([]);
+  });
+
+  it("returns every product for a token from before a restore", async () => {
+    const business = await createTestBusiness();
+    const product = await createTestProduct(business);
+    expect((await getCatalog(business, "16384-1700000000.999999999")).items).toMatchObject([
+      { id: product.id }
+    ]);
   });
 });

@@ -7,7 +7,7 @@ import {
   type Database
 } from "../../db/query";
 import type { ProductRecord } from "../products/product_schemas";
-import type { ProductListQuery, RegisterCatalogQuery, RegisterProduct } from "./catalog_schemas";
+import type { ProductListQuery, RegisterProduct } from "./catalog_schemas";
 
 const PRODUCT_COLUMNS = `
   product.id, product.sku, product.name, product.type, product.category, product.icon, product.unit,
@@ -72,19 +72,30 @@ export function selectProductPage(
   );
 }
 
-/** Every transaction that is still running, or starts later, has an id at or above the result. */
-export async function selectOldestRunningTransactionId(database: Database): Promise<string> {
-  const row = await queryRow<{ transactionId: string }>(
-    database,
-    "SELECT pg_snapshot_xmin(pg_current_snapshot())::text AS transaction_id"
-  );
-  return row.transactionId;
+export interface SyncPosition {
+  /** Changes when the database restarts or is restored, after which transaction ids can repeat. */
+  epoch: string;
+  /** Every transaction that is still running, or starts later, has an id at or above this one. */
+  transactionId: string;
 }
 
+export function selectSyncPosition(database: Database): Promise<SyncPosition> {
+  return queryRow(
+    database,
+    `SELECT oid || '-' || extract(epoch FROM pg_postmaster_start_time())::bigint AS epoch,
+       pg_snapshot_xmin(pg_current_snapshot())::text AS transaction_id
+     FROM pg_database WHERE datname = current_database()`
+  );
+}
+
+// Rows restored from another cluster's dump can carry ids that this cluster has not reached.
+const IS_CHANGED = "change_xid >= $3 AND change_xid < pg_snapshot_xmax(pg_current_snapshot())";
+
+/** A null `sinceTransactionId` selects every product. */
 export function selectChangedRegisterProducts(
   database: Database,
   businessId: string,
-  query: RegisterCatalogQuery,
+  { locationId, sinceTransactionId }: { locationId: string; sinceTransactionId: string | null },
   afterId: string | null,
   rowLimit: number
 ): Promise<RegisterProductRow[]> {
@@ -95,13 +106,13 @@ export function selectChangedRegisterProducts(
      FROM products product
      LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = $2
      WHERE product.business_id = $1
-       AND ($3 = '0'::xid8 OR product.id = ANY(ARRAY(
-         SELECT id FROM products WHERE business_id = $1 AND change_xid >= $3
+       AND ($3::xid8 IS NULL OR product.id = ANY(ARRAY(
+         SELECT id FROM products WHERE business_id = $1 AND ${IS_CHANGED}
          UNION
-         SELECT product_id FROM stock_levels WHERE location_id = $2 AND change_xid >= $3)))
+         SELECT product_id FROM stock_levels WHERE location_id = $2 AND ${IS_CHANGED})))
        AND ($4::uuid IS NULL OR product.id > $4)
      ORDER BY product.id
      LIMIT $5`,
-    [businessId, query.locationId, query.since, afterId, rowLimit]
+    [businessId, locationId, sinceTransactionId, afterId, rowLimit]
   );
 }

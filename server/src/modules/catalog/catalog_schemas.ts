@@ -51,8 +51,8 @@ export const registerCatalogQuerySchema = z.object({
   locationId: idSchema,
   since: z
     .string()
-    .regex(/^\d{1,19}$/)
-    .default("0")
+    .regex(/^[\w-]{1,60}\.\d{1,19}$/)
+    .optional()
     .describe("The `syncToken` of the previous sync's first page."),
   cursor: pageQuerySchema.shape.cursor
 });

@@ -5,7 +5,7 @@ import type { Member } from "../businesses/business_schemas";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import {
   selectChangedRegisterProducts,
-  selectOldestRunningTransactionId,
+  selectSyncPosition,
   type RegisterProductRow
 } from "./catalog_repository";
 import type { RegisterCatalogPage, RegisterCatalogQuery } from "./catalog_schemas";
@@ -18,19 +18,24 @@ export async function getRegisterCatalogPage(
   member: Member,
   query: RegisterCatalogQuery
 ): Promise<RegisterCatalogPage> {
-  const syncToken = await selectOldestRunningTransactionId(context.pool);
+  const { epoch, transactionId } = await selectSyncPosition(context.pool);
+  const [sinceEpoch, sinceTransactionId = null] = query.since?.split(".") ?? [];
+  const filter = {
+    locationId: query.locationId,
+    sinceTransactionId: sinceEpoch === epoch ? sinceTransactionId : null
+  };
   const page = await loadPage<RegisterProductRow, string>(
     { cursor: query.cursor, limit: PAGE_SIZE },
     {
       keySchema: idSchema,
       getKey: product => product.id,
       selectRows: (afterId, rowLimit) =>
-        selectChangedRegisterProducts(context.pool, member.business.id, query, afterId, rowLimit)
+        selectChangedRegisterProducts(context.pool, member.business.id, filter, afterId, rowLimit)
     }
   );
   const items = page.items.map(row => ({
     ...row,
     thumbnailUrl: createThumbnailUrl(context, row.photoId)
   }));
-  return { ...page, items, syncToken };
+  return { ...page, items, syncToken: `${epoch}.${transactionId}` };
 }
