@@ -6,5 +6,13 @@ export const MAX_EVENT_DAYS = 31;
 export const MAX_EVENT_ATTENDEE_COUNT = 500;
 export const MAX_CALENDAR_DAYS = 62;
 
-export const CALENDAR_ITEM_KINDS = ["event", "shift", "leave", "meeting", "task"] as const;
+export const CALENDAR_ITEM_KINDS = [
+  "event",
+  "shift",
+  "leave",
+  "meeting",
+  "task",
+  "lesson",
+  "visit"
+] as const;
 export type CalendarItemKind = (typeof CALENDAR_ITEM_KINDS)[number];

@@ -71,7 +71,7 @@ export async function loadDemoDataOnce(context: ServerContext): Promise<void> {
   await createDemoBillsOfMaterials(context, demo);
   await createDemoProgressBilling(context);
   await createDemoOpenOrders(context);
-  await createDemoBookings(context, demo);
-  await createDemoAttendanceRegisters(context, demo);
+  await createDemoBookings(context);
+  await createDemoAttendanceRegisters(context);
   await createDemoDeliveryRuns(context);
 }

@@ -11,8 +11,6 @@ import { buildProjectsDefaultHandlers } from "../projects/defaultHandlers";
 import { buildBillsOfMaterialsDefaultHandlers } from "../billsOfMaterials/defaultHandlers";
 import { buildProgressBillingDefaultHandlers } from "../progressBilling/defaultHandlers";
 import { buildOpenOrdersDefaultHandlers } from "../openOrders/defaultHandlers";
-import { buildBookingsDefaultHandlers } from "../bookings/defaultHandlers";
-import { buildAttendanceRegistersDefaultHandlers } from "../attendanceRegisters/defaultHandlers";
 import { buildDeliveryRunsDefaultHandlers } from "../deliveryRuns/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
@@ -29,8 +27,6 @@ export function buildDefaultHandlers() {
     ...buildBillsOfMaterialsDefaultHandlers(),
     ...buildProgressBillingDefaultHandlers(),
     ...buildOpenOrdersDefaultHandlers(),
-    ...buildBookingsDefaultHandlers(),
-    ...buildAttendanceRegistersDefaultHandlers(),
     ...buildDeliveryRunsDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],

@@ -12,7 +12,7 @@ export const dateRangeInputSchema = z.object({
 export const clockTimeSchema = z.iso.time({ precision: -1 });
 
 /** Wall-clock times in the business's time zone. */
-const workTimesSchema = z.object({
+export const workTimesSchema = z.object({
   date: workDateSchema,
   startTime: clockTimeSchema,
   endTime: clockTimeSchema,

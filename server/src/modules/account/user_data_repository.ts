@@ -10,8 +10,6 @@ import { PROJECTS_DATA_RULES } from "./projects_data_repository";
 import { INTEGRATIONS_DATA_RULES } from "./integrations_data_repository";
 import { SOURCING_DATA_RULES } from "./sourcing_data_repository";
 import { OPEN_ORDERS_DATA_RULES } from "./open_orders_data_repository";
-import { BOOKINGS_DATA_RULES } from "./bookings_data_repository";
-import { ATTENDANCE_REGISTERS_DATA_RULES } from "./attendance_registers_data_repository";
 import { DELIVERY_RUNS_DATA_RULES } from "./delivery_runs_data_repository";
 
 /** A test compares this list with the database's foreign keys. The statements run in this order. */
@@ -27,8 +25,6 @@ export const USER_DATA_RULES: UserDataRule[] = [
   ...INTEGRATIONS_DATA_RULES,
   ...SOURCING_DATA_RULES,
   ...OPEN_ORDERS_DATA_RULES,
-  ...BOOKINGS_DATA_RULES,
-  ...ATTENDANCE_REGISTERS_DATA_RULES,
   ...DELIVERY_RUNS_DATA_RULES,
   {
     reference: "media.owner_id",

@@ -15,7 +15,8 @@ export const calendarRoutes = [
     method: "get",
     path: "/businesses/{businessId}/calendar",
     operationId: "listCalendarItems",
-    summary: "List the caller's events, shifts, leave, due tasks and meetings in up to 62 days",
+    summary:
+      "List the caller's events, shifts, leave, due tasks, meetings, lessons and visits in up to 62 days",
     access: "member",
     query: calendarQuerySchema,
     response: z.array(calendarItemSchema),

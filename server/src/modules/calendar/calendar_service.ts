@@ -6,6 +6,7 @@ import {
 } from "@tradehall/shared";
 import { subMilliseconds } from "date-fns";
 import type { ServerContext } from "../../context";
+import { listMemberSessions } from "../attendance_registers/session_query_service";
 import { assertModuleActive, assertPermission } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
 import { toBusinessDate, toInstant } from "../businesses/business_time";
@@ -116,8 +117,28 @@ const listTaskItems: ItemSource = async ({ pool }, member, query) => {
   }));
 };
 
+const listSessionItems: ItemSource = async ({ pool }, member, query) => {
+  // A night visit that began the day before reaches into the range.
+  const range = { ...query, startDate: addCalendarDays(query.startDate, -1) };
+  const sessions = await listMemberSessions(pool, member, range);
+  return sessions.map(({ id, kind, title, startsAt, endsAt }) => ({
+    id,
+    kind,
+    subjectId: id,
+    title,
+    detail: "",
+    ...toTimedSpan(member.business, startsAt, endsAt)
+  }));
+};
+
 /** A source may return items outside the range. */
-const ITEM_SOURCES = [listEventItems, listWorkItems, listMeetingItems, listTaskItems];
+const ITEM_SOURCES = [
+  listEventItems,
+  listWorkItems,
+  listMeetingItems,
+  listTaskItems,
+  listSessionItems
+];
 
 function getSortKey({ startDate, startsAt, id }: CalendarItem): string {
   return `${startDate} ${startsAt ?? ""} ${id}`;

@@ -45,13 +45,13 @@ export function resolveWorkTimes(business: Business, times: WorkTimes): TimeRang
   return { startsAt, endsAt };
 }
 
-export function assertDateRange(range: DateRange, maxDayCount: number): void {
-  const description = `endDate ${range.endDate} with startDate ${range.startDate}`;
+export function assertDateRange(range: DateRange, maxDayCount: number, field = "endDate"): void {
+  const description = `${field} ${range.endDate} with startDate ${range.startDate}`;
   if (range.endDate < range.startDate)
-    throw new ApiError("END_BEFORE_START", `${description} is earlier`, { field: "endDate" });
+    throw new ApiError("END_BEFORE_START", `${description} is earlier`, { field });
   if (countCalendarDays(range) > maxDayCount) {
     throw new ApiError("PERIOD_TOO_LONG", `${description} exceeds ${maxDayCount} days`, {
-      field: "endDate",
+      field,
       parameters: { limit: String(maxDayCount) }
     });
   }

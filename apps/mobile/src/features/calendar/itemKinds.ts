@@ -1,6 +1,7 @@
 import type { CalendarItemKind } from "@tradehall/shared";
 import type { IconName } from "../../components/ui";
 import type { Tone } from "../../styles/theme";
+import { SESSION_ICON_STYLES } from "../attendanceRegisters/sessionDisplay";
 import type { Navigation } from "../notifications/notificationKindDefinition";
 import type { CalendarItem } from "./queries";
 
@@ -8,6 +9,10 @@ interface ItemKind {
   icon: IconName;
   tone: Tone;
   openItem(navigation: Navigation, item: CalendarItem): void;
+}
+
+function openSession(navigation: Navigation, item: CalendarItem): void {
+  navigation.navigate("Session", { sessionId: item.subjectId });
 }
 
 export const ITEM_KINDS: Record<CalendarItemKind, ItemKind> = {
@@ -37,5 +42,7 @@ export const ITEM_KINDS: Record<CalendarItemKind, ItemKind> = {
     icon: "checkbox-marked-circle-outline",
     tone: "blue",
     openItem: (navigation, item) => navigation.navigate("Task", { taskId: item.subjectId })
-  }
+  },
+  lesson: { ...SESSION_ICON_STYLES.lesson, openItem: openSession },
+  visit: { ...SESSION_ICON_STYLES.visit, openItem: openSession }
 };

@@ -22,7 +22,7 @@ export const DOCUMENT_ICON_STYLES: Record<DocumentKind, { icon: IconName; tone: 
   supplierCreditNote: { icon: "file-undo-outline", tone: "amber" }
 };
 
-const STATUS_TONES = {
+export const STATUS_TONES = {
   draft: "violet",
   sent: "blue",
   unpaid: "blue",

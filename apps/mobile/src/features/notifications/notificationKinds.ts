@@ -12,8 +12,6 @@ import { FORMS_NOTIFICATIONS } from "../forms/notificationKinds";
 import { CALENDAR_NOTIFICATIONS } from "../calendar/notificationKinds";
 import { SOURCING_NOTIFICATIONS } from "../sourcing/notificationKinds";
 import { AGREEMENTS_NOTIFICATIONS } from "../agreements/notificationKinds";
-import { BOOKINGS_NOTIFICATIONS } from "../bookings/notificationKinds";
-import { ATTENDANCE_REGISTERS_NOTIFICATIONS } from "../attendanceRegisters/notificationKinds";
 import { DELIVERY_RUNS_NOTIFICATIONS } from "../deliveryRuns/notificationKinds";
 
 function openWorkspace(navigation: Navigation): void {
@@ -41,8 +39,6 @@ export const NOTIFICATION_KIND_DEFINITIONS: Record<NotificationKind, Notificatio
   ...CALENDAR_NOTIFICATIONS,
   ...SOURCING_NOTIFICATIONS,
   ...AGREEMENTS_NOTIFICATIONS,
-  ...BOOKINGS_NOTIFICATIONS,
-  ...ATTENDANCE_REGISTERS_NOTIFICATIONS,
   ...DELIVERY_RUNS_NOTIFICATIONS,
   invitationReceived: {
     icon: "email-open-outline",

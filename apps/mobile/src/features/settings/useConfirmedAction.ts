@@ -6,6 +6,7 @@ interface ConfirmedAction {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   run(): Promise<unknown>;
 }

@@ -1,7 +1,6 @@
-import { getIsoWeekday, getWeekRange, listCalendarDays, type LeaveInput } from "@tradehall/shared";
+import { getIsoWeekday, getWeekRange, listCalendarDays } from "@tradehall/shared";
 import type { ReactElement } from "react";
-import { useController, type Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useController, type Control, type Path } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { FieldFrame, Row, Text, Touchable } from "../../../components/ui";
 import { radius, size } from "../../../styles/theme";
@@ -9,19 +8,25 @@ import { useTheme } from "../../../styles/ThemeProvider";
 import { useHrFormatters } from "../useHrFormatters";
 import { useToday } from "../../business/useToday";
 
-export function WeekdayField({ control }: { control: Control<LeaveInput> }): ReactElement {
-  const { t } = useTranslation();
+export function WeekdayField<Values extends { weekdays: number[] }>({
+  control,
+  label
+}: {
+  control: Control<Values>;
+  label: string;
+}): ReactElement {
   const { colors } = useTheme();
   const { formatShortWeekday } = useHrFormatters();
-  const { field, fieldState } = useController({ control, name: "weekdays" });
+  const { field, fieldState } = useController({ control, name: "weekdays" as Path<Values> });
+  const weekdays = field.value as number[];
   const dates = listCalendarDays(getWeekRange(useToday()));
   return (
-    <FieldFrame label={t("hr.leave.weekdays")} error={fieldState.error?.message}>
+    <FieldFrame label={label} error={fieldState.error?.message}>
       <Row style={styles.days}>
         {dates.map(date => {
           const weekday = getIsoWeekday(date);
-          const isChecked = field.value.includes(weekday);
-          const otherWeekdays = field.value.filter(value => value !== weekday);
+          const isChecked = weekdays.includes(weekday);
+          const otherWeekdays = weekdays.filter(value => value !== weekday);
           return (
             <Touchable
               key={weekday}

@@ -71,7 +71,7 @@ export function NewLeaveScreen(): ReactElement {
         />
         {isPaid && (
           <>
-            <WeekdayField control={control} />
+            <WeekdayField control={control} label={t("hr.leave.weekdays")} />
             <FormDecimalField
               control={control}
               name="dailyHours"

@@ -10,8 +10,6 @@ import { useCrmAttentionItems } from "../../crm/workspaceEntries";
 import { useMarketplaceAttentionItems } from "../../marketplace/workspaceEntries";
 import { useProjectsAttentionItems } from "../../projects/workspaceEntries";
 import { useOpenOrdersAttentionItems } from "../../openOrders/workspaceEntries";
-import { useBookingsAttentionItems } from "../../bookings/workspaceEntries";
-import { useAttendanceRegistersAttentionItems } from "../../attendanceRegisters/workspaceEntries";
 import { useDeliveryRunsAttentionItems } from "../../deliveryRuns/workspaceEntries";
 
 // A longer list would push the tools off the screen.
@@ -25,8 +23,6 @@ export function AttentionList(): ReactElement | null {
     ...useMarketplaceAttentionItems(),
     ...useDocumentAttentionItems(),
     ...useOpenOrdersAttentionItems(),
-    ...useBookingsAttentionItems(),
-    ...useAttendanceRegistersAttentionItems(),
     ...useDeliveryRunsAttentionItems(),
     ...useProductAttentionItems(),
     ...useCrmAttentionItems(),

@@ -96,8 +96,6 @@ const notificationKinds = {
   ...calendar.notificationKinds,
   ...sourcing.notificationKinds,
   ...agreements.notificationKinds,
-  ...bookings.notificationKinds,
-  ...attendanceRegisters.notificationKinds,
   ...deliveryRuns.notificationKinds
 } satisfies Record<NotificationKind, { text: string; label: string }>;
 

@@ -1,1 +1,0 @@
-export const ATTENDANCE_REGISTERS_NOTIFICATION_KINDS = [] as const;

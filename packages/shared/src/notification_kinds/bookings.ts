@@ -1,1 +1,0 @@
-export const BOOKINGS_NOTIFICATION_KINDS = [] as const;
