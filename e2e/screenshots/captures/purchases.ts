@@ -5,7 +5,7 @@ const sales = { login: "Owner", path: "/sales" };
 const ORDER = /^Chew Valley Creamery.*PO-/;
 const INVOICE = /^Harbour Café.*INV-/;
 
-function pressButtons(...names) {
+export function pressButtons(...names) {
   return async page => {
     for (const name of names) await findButton(page, name).first().click();
   };

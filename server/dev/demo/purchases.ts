@@ -82,7 +82,7 @@ export async function createDemoPurchases(context: ServerContext, demo: DemoData
 
   const dairyOrderId = await placeOrder(goBackDays(2), demo, [
     ["Whole milk 1 L", "5", "12", "11.04"],
-    ["Cheddar", "2", "8", "23.20"],
+    ["Cheddar", "2", "8", "25.60"],
     ["Eggs, six", "20", "1", "1.55"]
   ]);
   await receiveOrder(1, dairyOrderId, ["3", "1"]);
