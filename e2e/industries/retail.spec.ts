@@ -29,6 +29,7 @@ test("low stock is ordered and scanned in, which updates its cost", async ({ pag
   await findButton(page, /^Oat milk/).click();
   await findField(page, "Price").fill("5");
   await findButton(page, "Save item").click();
+  await findButton(page, "Save draft").click();
   await findButton(page, "Place order").click();
 
   await findButton(page, "Receive goods").click();

@@ -11,6 +11,7 @@ import {
 import { expectCleanLedger, getBalance } from "../support/ledger";
 import { readPdfPages } from "../support/pdf";
 import { putProject } from "../support/projects";
+import { getReport } from "../support/reports";
 import { getBusinessResource } from "../support/sales";
 
 /** A project with one stage, 5% retention and 20% tax. */
@@ -96,6 +97,14 @@ describe("a progress invoice", () => {
     const sumLine = index =>
       sumDecimals(invoices.map(invoice => invoice.lines[index].subtotal)).toFixed(2);
     expect([sumLine(0), sumLine(1)]).toEqual(["100.10", "-5.01"]);
+  });
+
+  it("counts in the sales report with its retention", async () => {
+    const { business, billProgress } = await createJob();
+    await billProgress("40");
+    const report = await getReport(business, "sales");
+    const breakdowns = report.sections.filter(({ key }) => /product|member/i.test(key));
+    expect(breakdowns.map(({ rows }) => rows[0].amount)).toEqual(["4000.00", "4000.00"]);
   });
 
   it("is refused above 100%", async () => {

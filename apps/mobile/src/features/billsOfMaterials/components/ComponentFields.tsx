@@ -1,4 +1,5 @@
 import {
+  getStockStatus,
   listConvertibleUnits,
   MAX_BILL_COMPONENT_COUNT,
   type BillOfMaterialsInput,
@@ -52,11 +53,22 @@ function QuantityFields({
 export function ComponentFields({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const wording = useBillWording();
-  const { businessId, location } = useWorkspace();
+  const { business, businessId, location } = useWorkspace();
+  const { formatQuantity } = useQuantityFormatters();
   const productsById = useCatalogQuery(businessId, location.id).data;
   const { fields, append, remove } = useFieldArray({ control, name: "components" });
   const { errors } = useFormState({ control, name: "components" });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function describeStock({
+    tracksInventory,
+    stockLevel,
+    unit
+  }: RegisterProduct): string | undefined {
+    if (!tracksInventory) return undefined;
+    const { quantity } = getStockStatus(stockLevel, business.allowsNegativeStock);
+    return t("billsOfMaterials.workOrders.inStock", { quantity: formatQuantity(quantity, unit) });
+  }
 
   function addComponent({ id: productId, unit }: RegisterProduct): void {
     if (!fields.some(field => field.productId === productId)) append({ productId, qty: "1", unit });
@@ -67,7 +79,12 @@ export function ComponentFields({ control }: FieldsProps): ReactElement {
       {fields.map((field, index) => {
         const product = productsById?.get(field.productId);
         return (
-          <ProductLineCard key={field.id} product={product} onRemove={() => remove(index)}>
+          <ProductLineCard
+            key={field.id}
+            product={product}
+            subtitle={product && describeStock(product)}
+            onRemove={() => remove(index)}
+          >
             <QuantityFields control={control} index={index} name={product?.name ?? ""} />
           </ProductLineCard>
         );
