@@ -22,4 +22,5 @@ export const MAX_AVAILABILITY_DAYS = 366;
 /** With the line for the nights, a stay's charges fit one invoice. */
 export const MAX_CHARGE_COUNT = 199;
 export const MAX_BACK_RENT_DAYS = 366;
-export const RENT_FORECAST_DAYS = 30;
+/** The longest month, so that every running lease has its next rent in the forecast. */
+export const RENT_FORECAST_DAYS = 31;

@@ -150,7 +150,7 @@ export const bookingFiguresSchema = z
     vacantUnitCount: z.int(),
     openRepairCount: z.int(),
     arrearsAmount: z.string().describe("Overdue rent."),
-    rentDueAmount: z.string().describe("The next rent of each lease that is due within 30 days.")
+    rentDueAmount: z.string().describe("The next rent of each lease that is due within 31 days.")
   })
   .meta({ id: "BookingFigures" });
 export type BookingFigures = z.infer<typeof bookingFiguresSchema>;

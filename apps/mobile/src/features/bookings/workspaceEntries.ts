@@ -1,4 +1,4 @@
-import { RENT_FORECAST_DAYS, type BookingView, type ResourceKind } from "@tradehall/shared";
+import type { BookingView, ResourceKind } from "@tradehall/shared";
 import { useTranslation } from "react-i18next";
 import { useStackNavigation } from "../../navigation/hooks";
 import { useWorkspace } from "../business/workspace";
@@ -74,7 +74,7 @@ export function useBookingsTodayFigures(): TodayFigure[] {
   ];
   const unitFigures: TodayFigure[] = [
     {
-      label: t("bookings.today.rentDue", { count: RENT_FORECAST_DAYS }),
+      label: t("bookings.today.rentDue"),
       value: formatRoundMoney(figures.rentDueAmount),
       icon: "calendar-clock-outline",
       tone: "blue",

@@ -25,8 +25,8 @@ import { DELIVERY_RUNS_TOOLS } from "../deliveryRuns/workspaceEntries";
 
 export const TOOLS: Tool[] = [
   ...OPEN_ORDERS_TOOLS,
-  ...BOOKINGS_TOOLS,
   ...ATTENDANCE_REGISTERS_TOOLS,
+  ...BOOKINGS_TOOLS,
   ...BILLS_OF_MATERIALS_TOOLS,
   ...DELIVERY_RUNS_TOOLS,
   ...PROGRESS_BILLING_TOOLS,

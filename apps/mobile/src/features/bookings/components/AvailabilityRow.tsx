@@ -12,12 +12,18 @@ import { STAGE_TONES, useBookingDateFormatter } from "../bookingDisplay";
 import { listGridSegments, type GridPeriod, type GridSegment } from "../gridPeriod";
 import type { ResourceAvailability } from "../queries";
 
+// In columns. A narrower part of a month would clip the icon.
+const MIN_ICON_WIDTH = 0.5;
+
 interface SegmentProps {
   resource: ResourceAvailability;
   segment: GridSegment;
 }
 
-function SegmentButton({ resource, segment: { booking, startDate } }: SegmentProps): ReactElement {
+function SegmentButton({
+  resource,
+  segment: { booking, startDate, width }
+}: SegmentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { colors, tones } = useTheme();
@@ -35,8 +41,12 @@ function SegmentButton({ resource, segment: { booking, startDate } }: SegmentPro
         onPress={() =>
           navigation.navigate("NewBooking", { kind, resourceId, startDate: firstDate })
         }
-        style={[styles.segment, { backgroundColor: colors.inputBackground }]}
-      />
+        style={[styles.segment, styles.free, { backgroundColor: colors.inputBackground }]}
+      >
+        {!resource.isArchived && width >= MIN_ICON_WIDTH && (
+          <Icon name="plus" size={16} color="textSecondary" />
+        )}
+      </Touchable>
     );
   }
   const tone = STAGE_TONES[booking.stage];
@@ -123,5 +133,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     overflow: "hidden"
   },
+  free: { alignItems: "center" },
   label: { paddingHorizontal: 6 }
 });
