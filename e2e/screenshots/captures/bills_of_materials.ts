@@ -1,4 +1,4 @@
-import { pressButtons } from "./purchases";
+import { pressButtons } from "../../support/buttons";
 
 const bills = { login: "Supplier", path: "/bills-of-materials" };
 const orders = { login: "Supplier", path: "/work-orders" };

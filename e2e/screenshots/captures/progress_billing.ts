@@ -1,5 +1,5 @@
 import { findField } from "../../support/device";
-import { pressButtons } from "./purchases";
+import { pressButtons } from "../../support/buttons";
 
 const schedules = { login: "Builder", path: "/stage-billing" };
 const JOB = /^Surgery extension/;

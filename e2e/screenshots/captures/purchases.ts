@@ -1,15 +1,9 @@
-import { findButton } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
 
 const purchases = { login: "Owner", path: "/purchases" };
 const sales = { login: "Owner", path: "/sales" };
 const ORDER = /^Chew Valley Creamery.*PO-/;
 const INVOICE = /^Harbour Café.*INV-/;
-
-export function pressButtons(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).first().click();
-  };
-}
 
 export const captures = [
   { name: "purchases-list", route: "Purchases", ...purchases },

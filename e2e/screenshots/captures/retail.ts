@@ -1,5 +1,5 @@
 import { findField } from "../../support/device";
-import { pressButtons } from "./purchases";
+import { pressButtons } from "../../support/buttons";
 
 const labels = { route: "ShelfLabels", login: "Owner", path: "/shelf-labels" };
 const orders = { login: "Owner", path: "/purchases?state=awaited" };
