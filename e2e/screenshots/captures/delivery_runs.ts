@@ -1,10 +1,7 @@
-import { findButton } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
 
 function createCapture(name, route, path, ...buttonNames) {
-  async function prepare(page) {
-    for (const buttonName of buttonNames) await findButton(page, buttonName).click();
-  }
-  return { name, route, login: "Courier", path, prepare };
+  return { name, route, login: "Courier", path, prepare: pressButtons(...buttonNames) };
 }
 
 const ACTIVE_RUN = ["/delivery-runs", /^Dev Malhotra/];

@@ -3,11 +3,11 @@ import { openShift } from "../../support/register";
 
 /** A capture of the restaurant, after pressing the buttons named by `steps` or running those that are functions. */
 function createCapture(name, route, path, ...steps) {
-  async function prepare(page) {
+  async function runSteps(page) {
     for (const step of steps)
       await (typeof step === "function" ? step(page) : findButton(page, step).click());
   }
-  return { name, route, login: "Restaurant", path, prepare };
+  return { name, route, login: "Restaurant", path, prepare: runSteps };
 }
 
 const chooseChip = name => page => page.getByRole("radio", { name }).first().click();

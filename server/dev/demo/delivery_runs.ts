@@ -129,7 +129,7 @@ export async function createDemoDeliveryRuns(context: ServerContext): Promise<vo
       "Queen Square Legal",
       "18 Queen Square, Bristol BS1 4NH",
       20,
-      "Use the side door, and ask for the post room."
+      "Ask for the post room."
     ),
     await createStop("Cotham Dental", "7 Cotham Hill, Bristol BS6 6LD", 0, "Collect two lab boxes.")
   ]);

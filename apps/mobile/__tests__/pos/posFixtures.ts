@@ -19,6 +19,7 @@ export function buildSale(overrides = {}) {
   return {
     ...calculateUnrefundedSale({ lines: [line], pricesIncludeTax: false }, "GBP"),
     id: SALE_ID,
+    tip: "0",
     locationId: LOCATION_ID,
     number: "POS-2026-0001-K3",
     createdAt: "2026-06-15T12:00:00.000Z",

@@ -10,8 +10,6 @@ import { buildMarketplaceDefaultHandlers } from "../marketplace/defaultHandlers"
 import { buildProjectsDefaultHandlers } from "../projects/defaultHandlers";
 import { buildBillsOfMaterialsDefaultHandlers } from "../billsOfMaterials/defaultHandlers";
 import { buildProgressBillingDefaultHandlers } from "../progressBilling/defaultHandlers";
-import { buildOpenOrdersDefaultHandlers } from "../openOrders/defaultHandlers";
-import { buildDeliveryRunsDefaultHandlers } from "../deliveryRuns/defaultHandlers";
 
 /** What the app requests after sign-in, whichever screen is open. */
 export function buildDefaultHandlers() {
@@ -26,8 +24,6 @@ export function buildDefaultHandlers() {
     ...buildProjectsDefaultHandlers(),
     ...buildBillsOfMaterialsDefaultHandlers(),
     ...buildProgressBillingDefaultHandlers(),
-    ...buildOpenOrdersDefaultHandlers(),
-    ...buildDeliveryRunsDefaultHandlers(),
     "GET /me": buildUser(),
     "GET /me/invitations": [],
     "GET /me/notifications/unread-count": { unreadCount: 0 },

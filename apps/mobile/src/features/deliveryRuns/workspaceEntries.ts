@@ -49,7 +49,11 @@ export function useDeliveryRunsTodayFigures(): TodayFigure[] {
   const canPlan = hasPermission("deliveryRuns.manage");
   if (!overview?.runCount) return [];
   return [
-    { label: t("deliveryRuns.today.runs"), count: overview.runCount, ...RUN_STATUS_STYLES.active },
+    {
+      label: t("deliveryRuns.today.runs", { count: overview.runCount }),
+      count: overview.runCount,
+      ...RUN_STATUS_STYLES.active
+    },
     ...DELIVERY_STOP_STATUSES.map(status => ({
       label: t(`deliveryRuns.today.${status}`),
       count: overview[`${status}Count`],

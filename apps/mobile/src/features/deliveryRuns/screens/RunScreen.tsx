@@ -43,13 +43,13 @@ function ProgressCard({ run }: { run: Run }): ReactElement {
         <Avatar name={run.driverName} size={44} />
         <Column isFlexible>
           <Text variant="screenTitle">{run.driverName}</Text>
-          <Text variant="secondary">{progress}</Text>
         </Column>
         <StatusBadge
           label={t(`deliveryRuns.statuses.${run.status}`)}
           tone={RUN_STATUS_STYLES[run.status].tone}
         />
       </Row>
+      <Text color="textSecondary">{progress}</Text>
       {run.status !== "planned" && (
         <ProgressBar fraction={1 - run.pendingCount / run.stops.length} label={progress} />
       )}

@@ -107,7 +107,7 @@ export function KitchenTicketCard({
         />
       </Row>
       <Divider />
-      <Column gap="xs">
+      <Column gap="md">
         {ticket.items.map(item => (
           <TicketItemRow
             key={item.id}

@@ -12,6 +12,10 @@ import {
   Text,
   useFeedback
 } from "../../../components/ui";
+import { useAppRuntime } from "../../../services/appRuntime";
+import { useWorkspace } from "../../business/workspace";
+import { usePrintout } from "../../pos/usePrintout";
+import { buildBillContent } from "../billContent";
 import { describeTable, ORDER_KIND_STYLES } from "../orderDisplay";
 import { useFloorQuery, useSaveSeating, type OpenOrder } from "../queries";
 import { SeatingSheet } from "./SeatingSheet";
@@ -57,6 +61,9 @@ function MoveSheet({ order, onClose }: { order: OpenOrder; onClose(): void }): R
 
 export function OrderActions({ order }: { order: OpenOrder }): ReactElement {
   const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { clock } = useAppRuntime();
+  const { printContent } = usePrintout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [sheet, setSheet] = useState<"move" | "details" | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -68,6 +75,12 @@ export function OrderActions({ order }: { order: OpenOrder }): ReactElement {
           title={order.name}
           onClose={() => setIsMenuOpen(false)}
           actions={[
+            order.items.length > 0 && {
+              label: t("openOrders.bill.print"),
+              icon: "printer-outline",
+              tone: "violet",
+              onPress: () => printContent(buildBillContent(order, workspace, clock.getNow()))
+            },
             {
               label: t("openOrders.order.move"),
               icon: "swap-horizontal",

@@ -68,7 +68,6 @@ function SeatingForm({ values, onSaved }: SeatingSheetProps): ReactElement {
             control={form.control}
             name="name"
             label={t("openOrders.seating.name")}
-            autoFocus
             onSubmitEditing={submitForm}
           />
         </>

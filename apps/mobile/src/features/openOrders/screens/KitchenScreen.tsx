@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import {
   EmptyState,
   QueryContent,
@@ -9,6 +10,7 @@ import {
 } from "../../../components/ui";
 import { useIsRealtimeConnected } from "../../../services/realtime/hooks";
 import { useNow } from "../../../services/useNow";
+import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
 import { KitchenTicketCard } from "../components/KitchenTicketCard";
 import { ELAPSED_REFRESH_MS } from "../orderDisplay";
@@ -30,11 +32,13 @@ export function KitchenScreen(): ReactElement {
       }
       isGrouped
       actions={
-        isLive ? (
-          <StatusBadge label={t("openOrders.kitchen.live")} tone="green" icon="access-point" />
-        ) : (
-          <StatusBadge label={t("openOrders.kitchen.connecting")} tone="amber" />
-        )
+        <View style={styles.status}>
+          {isLive ? (
+            <StatusBadge label={t("openOrders.kitchen.live")} tone="green" icon="access-point" />
+          ) : (
+            <StatusBadge label={t("openOrders.kitchen.connecting")} tone="amber" />
+          )}
+        </View>
       }
     >
       <QueryContent query={query}>
@@ -61,3 +65,5 @@ export function KitchenScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginRight: spacing.md } });

@@ -1,32 +1,14 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Row, useFeedback } from "../../../components/ui";
-import { useServices } from "../../../services/appRuntime";
+import { Button, Row } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { buildReceiptContent, type Receipt } from "../receipt";
-import { renderReceiptHtml } from "../receiptHtml";
+import { usePrintout } from "../usePrintout";
 
 export function ReceiptActions({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { printer, crashReporter, apiUrl } = useServices();
-  const { showToast } = useFeedback();
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function outputReceipt(output: (html: string) => Promise<void>): Promise<void> {
-    const { logoUrl } = workspace.business;
-    setIsBusy(true);
-    try {
-      await output(
-        renderReceiptHtml(buildReceiptContent(receipt, workspace), logoUrl && apiUrl + logoUrl)
-      );
-    } catch (error) {
-      crashReporter.reportError(error);
-      showToast(t("pos.receipt.printFailed"));
-    }
-    setIsBusy(false);
-  }
-
+  const { isBusy, printContent, shareContent } = usePrintout();
   return (
     <Row gap="sm">
       <Button
@@ -35,7 +17,7 @@ export function ReceiptActions({ receipt }: { receipt: Receipt }): ReactElement 
         variant="tonal"
         isFlexible
         isDisabled={isBusy}
-        onPress={() => outputReceipt(html => printer.printHtml(html))}
+        onPress={() => printContent(buildReceiptContent(receipt, workspace))}
       />
       <Button
         label={t("pos.receipt.share")}
@@ -43,7 +25,7 @@ export function ReceiptActions({ receipt }: { receipt: Receipt }): ReactElement 
         variant="tonal"
         isFlexible
         isDisabled={isBusy}
-        onPress={() => outputReceipt(html => printer.shareHtmlAsPdf(html, receipt.number))}
+        onPress={() => shareContent(buildReceiptContent(receipt, workspace), receipt.number)}
       />
     </Row>
   );
