@@ -6,7 +6,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
-import type { ReadScope } from "../documents/document_read_repository";
+import type { createReadScope } from "../documents/document_access";
 import type {
   AvailabilityQuery,
   BillLine,
@@ -16,6 +16,8 @@ import type {
   BookingSpan,
   BookingSummary
 } from "./booking_schemas";
+
+type ReadScope = ReturnType<typeof createReadScope>;
 
 // In every statement that takes a ReadScope, $1 is the business and $2 is today.
 const STAGE = `CASE

@@ -27,7 +27,8 @@ export const BOOKINGS_TOOLS: Tool[] = [
     labelKey: "bookings.repairs.title",
     icon: "wrench-outline",
     tone: "orange",
-    route: "Repairs"
+    route: "Repairs",
+    module: "projects"
   }
 ];
 
