@@ -22,7 +22,7 @@ export const DOCUMENT_ICON_STYLES: Record<DocumentKind, { icon: IconName; tone: 
   supplierCreditNote: { icon: "file-undo-outline", tone: "amber" }
 };
 
-export const STATUS_TONES = {
+const STATUS_TONES = {
   draft: "violet",
   sent: "blue",
   unpaid: "blue",
@@ -68,7 +68,7 @@ export function getStatusBadge(document: DocumentSummary): Badge {
 }
 
 /** For an invoice of which only the status is known. */
-export function getInvoiceBadge(status: DocumentStatus): Badge {
+export function getInvoiceBadge(status: DocumentStatus | "overdue"): Badge {
   return buildBadge(status === "sent" ? "unpaid" : status);
 }
 

@@ -25,7 +25,7 @@ import { useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { useToday } from "../../business/useToday";
 import { useWorkspace } from "../../business/workspace";
-import { DOCUMENT_ICON_STYLES, STATUS_TONES } from "../../documents/documentDisplay";
+import { DOCUMENT_ICON_STYLES, getInvoiceBadge } from "../../documents/documentDisplay";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { KIND_ICONS, useBookingDateFormatter } from "../bookingDisplay";
@@ -95,10 +95,7 @@ function InvoiceSection({ invoices }: Pick<Booking, "invoices">): ReactElement {
             trailing={
               <>
                 <Text variant="rowTitle">{formatMoney(total)}</Text>
-                <StatusBadge
-                  label={t(`documents.statuses.${status}`)}
-                  tone={STATUS_TONES[status]}
-                />
+                <StatusBadge {...getInvoiceBadge(status)} />
               </>
             }
             onPress={
