@@ -109,8 +109,12 @@ export default defineConfig(
   { rules: { "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_" }] } },
   { files: ["**/*.{js,mjs}"], languageOptions: { globals: globals.node } },
   {
-    // Jest's module factories and the list of screenshot captures are loaded synchronously.
-    files: ["apps/mobile/__tests__/**", "e2e/screenshots/*"],
+    // Jest's module factories, screenshot captures and lazy screens are loaded synchronously.
+    files: [
+      "apps/mobile/__tests__/**",
+      "apps/mobile/src/features/*/routes.ts",
+      "e2e/screenshots/*"
+    ],
     rules: { "@typescript-eslint/no-require-imports": "off" }
   },
   {
@@ -159,13 +163,15 @@ export default defineConfig(
       "no-restricted-imports": [
         "error",
         {
+          // Metro bundles every module that an index file re-exports.
+          paths: [{ name: "date-fns", message: "Import each function from its subpath." }],
           patterns: [
             {
               group: [...NATIVE_ONLY_PACKAGES, "**/platform/native"],
               message: "Use the capability through PlatformServices."
             },
             {
-              regex: "^(\\.\\./)+(?!features/)[^./]+/screens/",
+              regex: "^(\\.\\./)+(?!features/)[^./]+/screens(/|$)",
               message: "Navigate to another feature's screen by its route name."
             }
           ]

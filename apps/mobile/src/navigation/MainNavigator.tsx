@@ -43,11 +43,11 @@ export function MainNavigator(): ReactElement {
             component={TabNavigator}
             layout={({ children }) => <RouteLayout>{children}</RouteLayout>}
           />
-          {Object.entries(ROUTES).map(([name, { component, access }]) => (
+          {Object.entries(ROUTES).map(([name, { getComponent, access }]) => (
             <Stack.Screen
               key={name}
               name={name as RouteName}
-              component={component as ComponentType}
+              getComponent={getComponent as () => ComponentType}
               layout={({ children }) => <RouteLayout access={access}>{children}</RouteLayout>}
             />
           ))}

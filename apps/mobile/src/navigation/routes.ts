@@ -84,5 +84,5 @@ export const ROUTES: { [Name in Exclude<RouteName, "Tabs">]: RouteDefinition<Nam
   ...attendanceRegistersRoutes,
   ...progressBillingRoutes,
   ...deliveryRunsRoutes,
-  NotFound: { path: "*", component: NotFoundScreen }
+  NotFound: { path: "*", getComponent: () => NotFoundScreen }
 };

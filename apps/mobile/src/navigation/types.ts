@@ -29,7 +29,8 @@ export type PlainRouteName = {
 export interface RouteDefinition<Name extends RouteName> {
   /** The deep link, after tradehall://. */
   path: string;
-  component: ComponentType<ScreenProps<Name>>;
+  /** Runs when the route first opens, so that a feature's screens cost nothing at startup. */
+  getComponent(): ComponentType<ScreenProps<Name>>;
   /** Makes the route a business screen: it can call `useWorkspace`, or shows "Access denied". */
   access?: Permission | "member";
 }

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { useMemo, useState, type ReactElement } from "react";
 import { createFormatters, useFormatters } from "../../i18n/formatters";
 import type { DatePickerProps } from "../../platform/datePicker";

@@ -1,9 +1,5 @@
 import type { MoneyMovementKind } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { AccountDetailScreen } from "./screens/AccountDetailScreen";
-import { AccountListScreen } from "./screens/AccountListScreen";
-import { MoveMoneyScreen } from "./screens/MoveMoneyScreen";
-import { NewAccountScreen } from "./screens/NewAccountScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -16,9 +12,19 @@ declare module "../../navigation/types" {
 
 const access = "expenses.manageAccounts";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const accountRoutes = {
-  AccountList: { path: "accounts", component: AccountListScreen, access },
-  NewAccount: { path: "accounts/new", component: NewAccountScreen, access },
-  MoveMoney: { path: "accounts/record/:kind", component: MoveMoneyScreen, access },
-  AccountDetail: { path: "accounts/:accountKey", component: AccountDetailScreen, access }
+  AccountList: { path: "accounts", getComponent: () => loadScreens().AccountListScreen, access },
+  NewAccount: { path: "accounts/new", getComponent: () => loadScreens().NewAccountScreen, access },
+  MoveMoney: {
+    path: "accounts/record/:kind",
+    getComponent: () => loadScreens().MoveMoneyScreen,
+    access
+  },
+  AccountDetail: {
+    path: "accounts/:accountKey",
+    getComponent: () => loadScreens().AccountDetailScreen,
+    access
+  }
 } satisfies RouteTable;

@@ -1,8 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { AgreementScreen } from "./screens/AgreementScreen";
-import { AgreementListScreen } from "./screens/AgreementListScreen";
-import { EditAgreementScreen } from "./screens/EditAgreementScreen";
-import { NewAgreementScreen } from "./screens/NewAgreementScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -13,21 +9,27 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const agreementsRoutes = {
-  AgreementList: { path: "agreements", component: AgreementListScreen, access: "projects.manage" },
+  AgreementList: {
+    path: "agreements",
+    getComponent: () => loadScreens().AgreementListScreen,
+    access: "projects.manage"
+  },
   NewAgreement: {
     path: "agreements/new",
-    component: NewAgreementScreen,
+    getComponent: () => loadScreens().NewAgreementScreen,
     access: "projects.manage"
   },
   Agreement: {
     path: "agreements/:agreementId",
-    component: AgreementScreen,
+    getComponent: () => loadScreens().AgreementScreen,
     access: "projects.manage"
   },
   EditAgreement: {
     path: "agreements/:agreementId/edit",
-    component: EditAgreementScreen,
+    getComponent: () => loadScreens().EditAgreementScreen,
     access: "projects.manage"
   }
 } satisfies RouteTable;

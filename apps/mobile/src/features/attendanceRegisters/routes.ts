@@ -1,12 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { ClassListScreen } from "./screens/ClassListScreen";
-import { EditClassScreen, NewClassScreen } from "./screens/ClassFormScreens";
-import { ClassScreen } from "./screens/ClassScreen";
-import { EnrolPupilScreen } from "./screens/EnrolPupilScreen";
-import { FeesScreen } from "./screens/FeesScreen";
-import { OverdueSessionsScreen, ScheduleScreen } from "./screens/ScheduleScreen";
-import { SessionScreen } from "./screens/SessionScreen";
-import { MoveVisitScreen, NewVisitScreen } from "./screens/VisitFormScreens";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -26,16 +18,42 @@ declare module "../../navigation/types" {
 
 const access = "attendanceRegisters.manage";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const attendanceRegistersRoutes = {
-  Schedule: { path: "schedule", component: ScheduleScreen, access: "member" },
-  OverdueSessions: { path: "schedule/overdue", component: OverdueSessionsScreen, access: "member" },
-  Session: { path: "sessions/:sessionId", component: SessionScreen, access: "member" },
-  NewVisit: { path: "visits/new", component: NewVisitScreen, access },
-  MoveVisit: { path: "sessions/:sessionId/move", component: MoveVisitScreen, access },
-  ClassList: { path: "classes", component: ClassListScreen, access },
-  NewClass: { path: "classes/new", component: NewClassScreen, access },
-  Class: { path: "classes/:classId", component: ClassScreen, access },
-  EditClass: { path: "classes/:classId/edit", component: EditClassScreen, access },
-  EnrolPupil: { path: "classes/:classId/enrol", component: EnrolPupilScreen, access },
-  Fees: { path: "fees", component: FeesScreen, access }
+  Schedule: {
+    path: "schedule",
+    getComponent: () => loadScreens().ScheduleScreen,
+    access: "member"
+  },
+  OverdueSessions: {
+    path: "schedule/overdue",
+    getComponent: () => loadScreens().OverdueSessionsScreen,
+    access: "member"
+  },
+  Session: {
+    path: "sessions/:sessionId",
+    getComponent: () => loadScreens().SessionScreen,
+    access: "member"
+  },
+  NewVisit: { path: "visits/new", getComponent: () => loadScreens().NewVisitScreen, access },
+  MoveVisit: {
+    path: "sessions/:sessionId/move",
+    getComponent: () => loadScreens().MoveVisitScreen,
+    access
+  },
+  ClassList: { path: "classes", getComponent: () => loadScreens().ClassListScreen, access },
+  NewClass: { path: "classes/new", getComponent: () => loadScreens().NewClassScreen, access },
+  Class: { path: "classes/:classId", getComponent: () => loadScreens().ClassScreen, access },
+  EditClass: {
+    path: "classes/:classId/edit",
+    getComponent: () => loadScreens().EditClassScreen,
+    access
+  },
+  EnrolPupil: {
+    path: "classes/:classId/enrol",
+    getComponent: () => loadScreens().EnrolPupilScreen,
+    access
+  },
+  Fees: { path: "fees", getComponent: () => loadScreens().FeesScreen, access }
 } satisfies RouteTable;

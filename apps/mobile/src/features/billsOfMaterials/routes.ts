@@ -1,12 +1,5 @@
 import type { WorkOrderStatus } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { BillListScreen } from "./screens/BillListScreen";
-import { BillScreen } from "./screens/BillScreen";
-import { CompleteWorkOrderScreen } from "./screens/CompleteWorkOrderScreen";
-import { EditBillScreen } from "./screens/EditBillScreen";
-import { NewWorkOrderScreen } from "./screens/NewWorkOrderScreen";
-import { WorkOrderListScreen } from "./screens/WorkOrderListScreen";
-import { WorkOrderScreen } from "./screens/WorkOrderScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -22,24 +15,42 @@ declare module "../../navigation/types" {
 
 const access = "billsOfMaterials.manage";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const billsOfMaterialsRoutes = {
-  BillsOfMaterials: { path: "bills-of-materials", component: BillListScreen, access },
-  BillOfMaterials: { path: "bills-of-materials/:productId", component: BillScreen, access },
+  BillsOfMaterials: {
+    path: "bills-of-materials",
+    getComponent: () => loadScreens().BillListScreen,
+    access
+  },
+  BillOfMaterials: {
+    path: "bills-of-materials/:productId",
+    getComponent: () => loadScreens().BillScreen,
+    access
+  },
   EditBillOfMaterials: {
     path: "bills-of-materials/:productId/edit",
-    component: EditBillScreen,
+    getComponent: () => loadScreens().EditBillScreen,
     access
   },
-  WorkOrders: { path: "work-orders", component: WorkOrderListScreen, access },
+  WorkOrders: {
+    path: "work-orders",
+    getComponent: () => loadScreens().WorkOrderListScreen,
+    access
+  },
   NewWorkOrder: {
     path: "bills-of-materials/:productId/make",
-    component: NewWorkOrderScreen,
+    getComponent: () => loadScreens().NewWorkOrderScreen,
     access
   },
-  WorkOrder: { path: "work-orders/:workOrderId", component: WorkOrderScreen, access },
+  WorkOrder: {
+    path: "work-orders/:workOrderId",
+    getComponent: () => loadScreens().WorkOrderScreen,
+    access
+  },
   CompleteWorkOrder: {
     path: "work-orders/:workOrderId/complete",
-    component: CompleteWorkOrderScreen,
+    getComponent: () => loadScreens().CompleteWorkOrderScreen,
     access
   }
 } satisfies RouteTable;

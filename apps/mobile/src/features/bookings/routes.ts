@@ -1,12 +1,5 @@
 import type { BookingView, ResourceKind } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { AvailabilityScreen } from "./screens/AvailabilityScreen";
-import { EditBookingScreen, NewBookingScreen } from "./screens/BookingFormScreens";
-import { BookingListScreen } from "./screens/BookingListScreen";
-import { BookingScreen } from "./screens/BookingScreen";
-import { RepairsScreen } from "./screens/RepairsScreen";
-import { EditResourceScreen, NewResourceScreen } from "./screens/ResourceFormScreens";
-import { ResourceScreen } from "./screens/ResourceScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -24,14 +17,32 @@ declare module "../../navigation/types" {
 
 const access = "bookings.manage";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const bookingsRoutes = {
-  Availability: { path: "availability", component: AvailabilityScreen, access },
-  BookingList: { path: "bookings", component: BookingListScreen, access },
-  NewBooking: { path: "bookings/new", component: NewBookingScreen, access },
-  Booking: { path: "bookings/:bookingId", component: BookingScreen, access },
-  EditBooking: { path: "bookings/:bookingId/edit", component: EditBookingScreen, access },
-  NewResource: { path: "spaces/new", component: NewResourceScreen, access },
-  Resource: { path: "spaces/:resourceId", component: ResourceScreen, access },
-  EditResource: { path: "spaces/:resourceId/edit", component: EditResourceScreen, access },
-  Repairs: { path: "repairs", component: RepairsScreen, access }
+  Availability: {
+    path: "availability",
+    getComponent: () => loadScreens().AvailabilityScreen,
+    access
+  },
+  BookingList: { path: "bookings", getComponent: () => loadScreens().BookingListScreen, access },
+  NewBooking: { path: "bookings/new", getComponent: () => loadScreens().NewBookingScreen, access },
+  Booking: { path: "bookings/:bookingId", getComponent: () => loadScreens().BookingScreen, access },
+  EditBooking: {
+    path: "bookings/:bookingId/edit",
+    getComponent: () => loadScreens().EditBookingScreen,
+    access
+  },
+  NewResource: { path: "spaces/new", getComponent: () => loadScreens().NewResourceScreen, access },
+  Resource: {
+    path: "spaces/:resourceId",
+    getComponent: () => loadScreens().ResourceScreen,
+    access
+  },
+  EditResource: {
+    path: "spaces/:resourceId/edit",
+    getComponent: () => loadScreens().EditResourceScreen,
+    access
+  },
+  Repairs: { path: "repairs", getComponent: () => loadScreens().RepairsScreen, access }
 } satisfies RouteTable;

@@ -1,13 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { BusinessDetailsScreen } from "./screens/BusinessDetailsScreen";
-import { BusinessSettingsScreen } from "./screens/BusinessSettingsScreen";
-import { CloseBusinessScreen } from "./screens/CloseBusinessScreen";
-import { CreateBusinessScreen } from "./screens/CreateBusinessScreen";
-import { EditLocationScreen } from "./screens/EditLocationScreen";
-import { LocationListScreen } from "./screens/LocationListScreen";
-import { ModulesScreen } from "./screens/ModulesScreen";
-import { NewLocationScreen } from "./screens/NewLocationScreen";
-import { PlanScreen } from "./screens/PlanScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -23,22 +14,51 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const businessRoutes = {
-  CreateBusiness: { path: "businesses/new", component: CreateBusinessScreen },
-  BusinessSettings: { path: "business", component: BusinessSettingsScreen, access: "member" },
+  CreateBusiness: {
+    path: "businesses/new",
+    getComponent: () => loadScreens().CreateBusinessScreen
+  },
+  BusinessSettings: {
+    path: "business",
+    getComponent: () => loadScreens().BusinessSettingsScreen,
+    access: "member"
+  },
   BusinessDetails: {
     path: "business/details",
-    component: BusinessDetailsScreen,
+    getComponent: () => loadScreens().BusinessDetailsScreen,
     access: "business.manage"
   },
-  LocationList: { path: "locations", component: LocationListScreen, access: "business.manage" },
-  NewLocation: { path: "locations/new", component: NewLocationScreen, access: "business.manage" },
+  LocationList: {
+    path: "locations",
+    getComponent: () => loadScreens().LocationListScreen,
+    access: "business.manage"
+  },
+  NewLocation: {
+    path: "locations/new",
+    getComponent: () => loadScreens().NewLocationScreen,
+    access: "business.manage"
+  },
   EditLocation: {
     path: "locations/:locationId",
-    component: EditLocationScreen,
+    getComponent: () => loadScreens().EditLocationScreen,
     access: "business.manage"
   },
-  Modules: { path: "business/modules", component: ModulesScreen, access: "business.own" },
-  Plan: { path: "business/plan", component: PlanScreen, access: "business.own" },
-  CloseBusiness: { path: "business/close", component: CloseBusinessScreen, access: "business.own" }
+  Modules: {
+    path: "business/modules",
+    getComponent: () => loadScreens().ModulesScreen,
+    access: "business.own"
+  },
+  Plan: {
+    path: "business/plan",
+    getComponent: () => loadScreens().PlanScreen,
+    access: "business.own"
+  },
+  CloseBusiness: {
+    path: "business/close",
+    getComponent: () => loadScreens().CloseBusinessScreen,
+    access: "business.own"
+  }
 } satisfies RouteTable;

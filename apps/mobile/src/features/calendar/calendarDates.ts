@@ -1,5 +1,9 @@
 import { getWeekRange, type DateRange } from "@tradehall/shared";
-import { addMonths, endOfMonth, format, parseISO, startOfMonth } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
 import type { CalendarItem } from "./queries";
 
 function changeDate(date: string, change: (value: Date) => Date): string {

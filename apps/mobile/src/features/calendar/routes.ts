@@ -1,8 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { CalendarScreen } from "./screens/CalendarScreen";
-import { EditEventScreen } from "./screens/EditEventScreen";
-import { EventScreen } from "./screens/EventScreen";
-import { NewEventScreen } from "./screens/NewEventScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -13,9 +9,27 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const calendarRoutes = {
-  Calendar: { path: "calendar", component: CalendarScreen, access: "member" },
-  NewEvent: { path: "calendar/events/new", component: NewEventScreen, access: "member" },
-  Event: { path: "calendar/events/:eventId", component: EventScreen, access: "member" },
-  EditEvent: { path: "calendar/events/:eventId/edit", component: EditEventScreen, access: "member" }
+  Calendar: {
+    path: "calendar",
+    getComponent: () => loadScreens().CalendarScreen,
+    access: "member"
+  },
+  NewEvent: {
+    path: "calendar/events/new",
+    getComponent: () => loadScreens().NewEventScreen,
+    access: "member"
+  },
+  Event: {
+    path: "calendar/events/:eventId",
+    getComponent: () => loadScreens().EventScreen,
+    access: "member"
+  },
+  EditEvent: {
+    path: "calendar/events/:eventId/edit",
+    getComponent: () => loadScreens().EditEventScreen,
+    access: "member"
+  }
 } satisfies RouteTable;

@@ -1,6 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { CallHistoryScreen } from "./screens/CallHistoryScreen";
-import { ScheduleMeetingScreen } from "./screens/ScheduleMeetingScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -9,7 +7,12 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const callsRoutes = {
-  CallHistory: { path: "calls", component: CallHistoryScreen },
-  ScheduleMeeting: { path: "chats/:conversationId/meetings/new", component: ScheduleMeetingScreen }
+  CallHistory: { path: "calls", getComponent: () => loadScreens().CallHistoryScreen },
+  ScheduleMeeting: {
+    path: "chats/:conversationId/meetings/new",
+    getComponent: () => loadScreens().ScheduleMeetingScreen
+  }
 } satisfies RouteTable;

@@ -1,4 +1,4 @@
-import { differenceInMilliseconds } from "date-fns";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { useTranslation } from "react-i18next";
 import { describeError } from "../../i18n/describeError";
 import { useNow } from "../../services/useNow";

@@ -1,7 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { EditCampaignScreen, NewCampaignScreen } from "./screens/CampaignFormScreens";
-import { CampaignListScreen } from "./screens/CampaignListScreen";
-import { CampaignScreen } from "./screens/CampaignScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -14,9 +11,23 @@ declare module "../../navigation/types" {
 
 const access = "campaigns.manage";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const campaignsRoutes = {
-  Campaigns: { path: "campaigns", component: CampaignListScreen, access },
-  NewCampaign: { path: "campaigns/new", component: NewCampaignScreen, access },
-  Campaign: { path: "campaigns/:campaignId", component: CampaignScreen, access },
-  EditCampaign: { path: "campaigns/:campaignId/edit", component: EditCampaignScreen, access }
+  Campaigns: { path: "campaigns", getComponent: () => loadScreens().CampaignListScreen, access },
+  NewCampaign: {
+    path: "campaigns/new",
+    getComponent: () => loadScreens().NewCampaignScreen,
+    access
+  },
+  Campaign: {
+    path: "campaigns/:campaignId",
+    getComponent: () => loadScreens().CampaignScreen,
+    access
+  },
+  EditCampaign: {
+    path: "campaigns/:campaignId/edit",
+    getComponent: () => loadScreens().EditCampaignScreen,
+    access
+  }
 } satisfies RouteTable;

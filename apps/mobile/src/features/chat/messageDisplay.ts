@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import i18next from "i18next";
 import { useFormatters } from "../../i18n/formatters";
 import type { LocalFile } from "../../platform/media";

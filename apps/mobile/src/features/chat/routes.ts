@@ -1,14 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { AddGroupMembersScreen } from "./screens/AddGroupMembersScreen";
-import { ArchivedChatsScreen } from "./screens/ArchivedChatsScreen";
-import { ConversationInfoScreen } from "./screens/ConversationInfoScreen";
-import { ConversationScreen } from "./screens/ConversationScreen";
-import { EditGroupScreen } from "./screens/EditGroupScreen";
-import { MessageSearchScreen } from "./screens/MessageSearchScreen";
-import { NewChatScreen } from "./screens/NewChatScreen";
-import { NewGroupDetailsScreen } from "./screens/NewGroupDetailsScreen";
-import { NewGroupScreen } from "./screens/NewGroupScreen";
-import { SharedFilesScreen } from "./screens/SharedFilesScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -26,15 +16,35 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const chatRoutes = {
-  NewChat: { path: "chats/new", component: NewChatScreen },
-  NewGroup: { path: "chats/new/group", component: NewGroupScreen },
-  NewGroupDetails: { path: "chats/new/group/:userIds", component: NewGroupDetailsScreen },
-  ArchivedChats: { path: "chats/archived", component: ArchivedChatsScreen },
-  MessageSearch: { path: "chats/search", component: MessageSearchScreen },
-  Conversation: { path: "chats/:conversationId", component: ConversationScreen },
-  ConversationInfo: { path: "chats/:conversationId/info", component: ConversationInfoScreen },
-  EditGroup: { path: "chats/:conversationId/edit", component: EditGroupScreen },
-  AddGroupMembers: { path: "chats/:conversationId/add-members", component: AddGroupMembersScreen },
-  SharedFiles: { path: "chats/:conversationId/files", component: SharedFilesScreen }
+  NewChat: { path: "chats/new", getComponent: () => loadScreens().NewChatScreen },
+  NewGroup: { path: "chats/new/group", getComponent: () => loadScreens().NewGroupScreen },
+  NewGroupDetails: {
+    path: "chats/new/group/:userIds",
+    getComponent: () => loadScreens().NewGroupDetailsScreen
+  },
+  ArchivedChats: { path: "chats/archived", getComponent: () => loadScreens().ArchivedChatsScreen },
+  MessageSearch: { path: "chats/search", getComponent: () => loadScreens().MessageSearchScreen },
+  Conversation: {
+    path: "chats/:conversationId",
+    getComponent: () => loadScreens().ConversationScreen
+  },
+  ConversationInfo: {
+    path: "chats/:conversationId/info",
+    getComponent: () => loadScreens().ConversationInfoScreen
+  },
+  EditGroup: {
+    path: "chats/:conversationId/edit",
+    getComponent: () => loadScreens().EditGroupScreen
+  },
+  AddGroupMembers: {
+    path: "chats/:conversationId/add-members",
+    getComponent: () => loadScreens().AddGroupMembersScreen
+  },
+  SharedFiles: {
+    path: "chats/:conversationId/files",
+    getComponent: () => loadScreens().SharedFilesScreen
+  }
 } satisfies RouteTable;

@@ -1,9 +1,5 @@
 import type { ContactKind } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { ContactDetailScreen } from "./screens/ContactDetailScreen";
-import { ContactListScreen } from "./screens/ContactListScreen";
-import { EditContactScreen } from "./screens/EditContactScreen";
-import { NewContactScreen } from "./screens/NewContactScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -14,17 +10,27 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const contactRoutes = {
-  ContactList: { path: "contacts", component: ContactListScreen, access: "contacts.view" },
-  NewContact: { path: "contacts/new", component: NewContactScreen, access: "contacts.create" },
+  ContactList: {
+    path: "contacts",
+    getComponent: () => loadScreens().ContactListScreen,
+    access: "contacts.view"
+  },
+  NewContact: {
+    path: "contacts/new",
+    getComponent: () => loadScreens().NewContactScreen,
+    access: "contacts.create"
+  },
   ContactDetail: {
     path: "contacts/:contactId",
-    component: ContactDetailScreen,
+    getComponent: () => loadScreens().ContactDetailScreen,
     access: "contacts.view"
   },
   EditContact: {
     path: "contacts/:contactId/edit",
-    component: EditContactScreen,
+    getComponent: () => loadScreens().EditContactScreen,
     access: "contacts.manage"
   }
 } satisfies RouteTable;

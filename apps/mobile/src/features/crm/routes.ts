@@ -1,11 +1,5 @@
 import type { ManualActivityKind } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { FollowUpsScreen } from "./screens/FollowUpsScreen";
-import { EditLeadScreen, NewLeadScreen } from "./screens/LeadFormScreens";
-import { LeadScreen } from "./screens/LeadScreen";
-import { LeadsScreen } from "./screens/LeadsScreen";
-import { NewActivityScreen } from "./screens/NewActivityScreen";
-import { QuoteLeadScreen } from "./screens/QuoteLeadScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -19,16 +13,38 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const crmRoutes = {
-  Leads: { path: "leads", component: LeadsScreen, access: "crm.manage" },
-  NewLead: { path: "leads/new", component: NewLeadScreen, access: "crm.manage" },
-  Lead: { path: "leads/:leadId", component: LeadScreen, access: "crm.manage" },
-  EditLead: { path: "leads/:leadId/edit", component: EditLeadScreen, access: "crm.manage" },
-  QuoteLead: { path: "leads/:leadId/quote", component: QuoteLeadScreen, access: "sales.manage" },
-  NewContactActivity: {
-    path: "contacts/:contactId/activities/new",
-    component: NewActivityScreen,
+  Leads: { path: "leads", getComponent: () => loadScreens().LeadsScreen, access: "crm.manage" },
+  NewLead: {
+    path: "leads/new",
+    getComponent: () => loadScreens().NewLeadScreen,
     access: "crm.manage"
   },
-  FollowUps: { path: "follow-ups", component: FollowUpsScreen, access: "crm.manage" }
+  Lead: {
+    path: "leads/:leadId",
+    getComponent: () => loadScreens().LeadScreen,
+    access: "crm.manage"
+  },
+  EditLead: {
+    path: "leads/:leadId/edit",
+    getComponent: () => loadScreens().EditLeadScreen,
+    access: "crm.manage"
+  },
+  QuoteLead: {
+    path: "leads/:leadId/quote",
+    getComponent: () => loadScreens().QuoteLeadScreen,
+    access: "sales.manage"
+  },
+  NewContactActivity: {
+    path: "contacts/:contactId/activities/new",
+    getComponent: () => loadScreens().NewActivityScreen,
+    access: "crm.manage"
+  },
+  FollowUps: {
+    path: "follow-ups",
+    getComponent: () => loadScreens().FollowUpsScreen,
+    access: "crm.manage"
+  }
 } satisfies RouteTable;

@@ -1,10 +1,5 @@
 import type { RouteTable } from "../../navigation/types";
 import type { StopReference } from "./queries";
-import { ProofScreen } from "./screens/ProofScreen";
-import { EditRunScreen, NewRunScreen } from "./screens/RunFormScreens";
-import { OwnRunListScreen, RunListScreen } from "./screens/RunListScreens";
-import { RunScreen } from "./screens/RunScreen";
-import { StopScreen } from "./screens/StopScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -18,32 +13,42 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const deliveryRunsRoutes = {
   DeliveryRunList: {
     path: "delivery-runs",
-    component: RunListScreen,
+    getComponent: () => loadScreens().RunListScreen,
     access: "deliveryRuns.manage"
   },
-  MyDeliveries: { path: "my-deliveries", component: OwnRunListScreen, access: "member" },
+  MyDeliveries: {
+    path: "my-deliveries",
+    getComponent: () => loadScreens().OwnRunListScreen,
+    access: "member"
+  },
   NewDeliveryRun: {
     path: "delivery-runs/new",
-    component: NewRunScreen,
+    getComponent: () => loadScreens().NewRunScreen,
     access: "deliveryRuns.manage"
   },
-  DeliveryRun: { path: "delivery-runs/:runId", component: RunScreen, access: "member" },
+  DeliveryRun: {
+    path: "delivery-runs/:runId",
+    getComponent: () => loadScreens().RunScreen,
+    access: "member"
+  },
   EditDeliveryRun: {
     path: "delivery-runs/:runId/edit",
-    component: EditRunScreen,
+    getComponent: () => loadScreens().EditRunScreen,
     access: "deliveryRuns.manage"
   },
   DeliveryStop: {
     path: "delivery-runs/:runId/stops/:stopId",
-    component: StopScreen,
+    getComponent: () => loadScreens().StopScreen,
     access: "member"
   },
   DeliveryProof: {
     path: "delivery-runs/:runId/stops/:stopId/proof",
-    component: ProofScreen,
+    getComponent: () => loadScreens().ProofScreen,
     access: "member"
   }
 } satisfies RouteTable;

@@ -1,17 +1,7 @@
 import type { DocumentKind, DocumentSide } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
 import type { PaymentMode } from "./components/PaymentForm";
-import { guardSide } from "./guardSide";
 import type { DocumentFilter } from "./queries";
-import { DeliverOrderScreen } from "./screens/DeliverOrderScreen";
-import { DocumentListScreen, SalesScreen } from "./screens/DocumentListScreen";
-import { DocumentScreen } from "./screens/DocumentScreen";
-import { EditDocumentScreen } from "./screens/EditDocumentScreen";
-import { NewDocumentScreen } from "./screens/NewDocumentScreen";
-import { OpeningBalanceScreen } from "./screens/OpeningBalanceScreen";
-import { PaymentScreen } from "./screens/PaymentScreen";
-import { RecordPaymentScreen } from "./screens/RecordPaymentScreen";
-import { StatementScreen } from "./screens/StatementScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -40,51 +30,53 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const documentRoutes = {
-  Sales: { path: "sales", component: SalesScreen, access: "sales.view" },
+  Sales: { path: "sales", getComponent: () => loadScreens().SalesScreen, access: "sales.view" },
   Documents: {
     path: "documents/:side",
-    component: guardSide("view", DocumentListScreen),
+    getComponent: () => loadScreens().GuardedDocumentListScreen,
     access: "member"
   },
   Document: {
     path: "documents/:side/:documentId",
-    component: guardSide("view", DocumentScreen),
+    getComponent: () => loadScreens().GuardedDocumentScreen,
     access: "member"
   },
   NewDocument: {
     path: "documents/:side/new/:kind",
-    component: guardSide("manage", NewDocumentScreen),
+    getComponent: () => loadScreens().GuardedNewDocumentScreen,
     access: "member"
   },
   EditDocument: {
     path: "documents/:side/:documentId/edit",
-    component: guardSide("manage", EditDocumentScreen),
+    getComponent: () => loadScreens().GuardedEditDocumentScreen,
     access: "member"
   },
   DeliverOrder: {
     path: "orders/:documentId/deliver",
-    component: DeliverOrderScreen,
+    getComponent: () => loadScreens().DeliverOrderScreen,
     access: "sales.manage"
   },
   OpeningBalance: {
     path: "opening-balances/:side",
-    component: guardSide("manage", OpeningBalanceScreen),
+    getComponent: () => loadScreens().GuardedOpeningBalanceScreen,
     access: "member"
   },
   RecordPayment: {
     path: "payments/:side/new/:contactId",
-    component: guardSide("manage", RecordPaymentScreen),
+    getComponent: () => loadScreens().GuardedRecordPaymentScreen,
     access: "member"
   },
   Payment: {
     path: "payments/:side/:paymentId",
-    component: guardSide("view", PaymentScreen),
+    getComponent: () => loadScreens().GuardedPaymentScreen,
     access: "member"
   },
   Statement: {
     path: "statements/:side/:contactId",
-    component: guardSide("view", StatementScreen),
+    getComponent: () => loadScreens().GuardedStatementScreen,
     access: "member"
   }
 } satisfies RouteTable;

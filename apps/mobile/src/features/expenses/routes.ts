@@ -1,7 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { ExpenseDetailScreen } from "./screens/ExpenseDetailScreen";
-import { ExpenseListScreen } from "./screens/ExpenseListScreen";
-import { NewExpenseScreen } from "./screens/NewExpenseScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -11,12 +8,22 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const expenseRoutes = {
-  ExpenseList: { path: "expenses", component: ExpenseListScreen, access: "expenses.manage" },
-  NewExpense: { path: "expenses/new", component: NewExpenseScreen, access: "expenses.manage" },
+  ExpenseList: {
+    path: "expenses",
+    getComponent: () => loadScreens().ExpenseListScreen,
+    access: "expenses.manage"
+  },
+  NewExpense: {
+    path: "expenses/new",
+    getComponent: () => loadScreens().NewExpenseScreen,
+    access: "expenses.manage"
+  },
   ExpenseDetail: {
     path: "expenses/:expenseId",
-    component: ExpenseDetailScreen,
+    getComponent: () => loadScreens().ExpenseDetailScreen,
     access: "expenses.manage"
   }
 } satisfies RouteTable;

@@ -1,8 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { PostLikesScreen, StoryViewersScreen } from "./screens/AudienceScreens";
-import { EditPostScreen, NewPostScreen, NewStoryScreen } from "./screens/ComposerScreens";
-import { PostScreen } from "./screens/PostScreen";
-import { StoryScreen } from "./screens/StoryScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -16,12 +12,17 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const feedRoutes = {
-  NewPost: { path: "posts/new", component: NewPostScreen },
-  Post: { path: "posts/:postId", component: PostScreen },
-  EditPost: { path: "posts/:postId/edit", component: EditPostScreen },
-  PostLikes: { path: "posts/:postId/likes", component: PostLikesScreen },
-  NewStory: { path: "stories/new", component: NewStoryScreen },
-  Story: { path: "stories/:storyId", component: StoryScreen },
-  StoryViewers: { path: "stories/:storyId/viewers", component: StoryViewersScreen }
+  NewPost: { path: "posts/new", getComponent: () => loadScreens().NewPostScreen },
+  Post: { path: "posts/:postId", getComponent: () => loadScreens().PostScreen },
+  EditPost: { path: "posts/:postId/edit", getComponent: () => loadScreens().EditPostScreen },
+  PostLikes: { path: "posts/:postId/likes", getComponent: () => loadScreens().PostLikesScreen },
+  NewStory: { path: "stories/new", getComponent: () => loadScreens().NewStoryScreen },
+  Story: { path: "stories/:storyId", getComponent: () => loadScreens().StoryScreen },
+  StoryViewers: {
+    path: "stories/:storyId/viewers",
+    getComponent: () => loadScreens().StoryViewersScreen
+  }
 } satisfies RouteTable;

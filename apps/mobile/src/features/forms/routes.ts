@@ -1,10 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { EditFormScreen } from "./screens/EditFormScreen";
-import { FillFormScreen } from "./screens/FillFormScreen";
-import { FormDetailScreen } from "./screens/FormDetailScreen";
-import { FormListScreen } from "./screens/FormListScreen";
-import { FormResponseScreen } from "./screens/FormResponseScreen";
-import { NewFormScreen } from "./screens/NewFormScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -17,15 +11,33 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const formsRoutes = {
-  FormList: { path: "forms", component: FormListScreen, access: "member" },
-  NewForm: { path: "forms/new", component: NewFormScreen, access: "forms.manage" },
-  FormDetail: { path: "forms/:formId", component: FormDetailScreen, access: "forms.manage" },
-  EditForm: { path: "forms/:formId/edit", component: EditFormScreen, access: "forms.manage" },
-  FillForm: { path: "forms/:formId/fill", component: FillFormScreen, access: "member" },
+  FormList: { path: "forms", getComponent: () => loadScreens().FormListScreen, access: "member" },
+  NewForm: {
+    path: "forms/new",
+    getComponent: () => loadScreens().NewFormScreen,
+    access: "forms.manage"
+  },
+  FormDetail: {
+    path: "forms/:formId",
+    getComponent: () => loadScreens().FormDetailScreen,
+    access: "forms.manage"
+  },
+  EditForm: {
+    path: "forms/:formId/edit",
+    getComponent: () => loadScreens().EditFormScreen,
+    access: "forms.manage"
+  },
+  FillForm: {
+    path: "forms/:formId/fill",
+    getComponent: () => loadScreens().FillFormScreen,
+    access: "member"
+  },
   FormResponse: {
     path: "form-responses/:responseId",
-    component: FormResponseScreen,
+    getComponent: () => loadScreens().FormResponseScreen,
     access: "forms.manage"
   }
 } satisfies RouteTable;

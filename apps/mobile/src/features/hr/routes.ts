@@ -1,17 +1,5 @@
 import type { RouteTable } from "../../navigation/types";
 import type { LeaveScope } from "./leaveQueries";
-import { AttendanceRecordScreen } from "./screens/AttendanceRecordScreen";
-import { CorrectAttendanceScreen } from "./screens/CorrectAttendanceScreen";
-import { LeaveDetailScreen } from "./screens/LeaveDetailScreen";
-import { LeaveListScreen } from "./screens/LeaveListScreen";
-import { MemberTimesheetScreen } from "./screens/MemberTimesheetScreen";
-import { MyShiftsScreen } from "./screens/MyShiftsScreen";
-import { NewAttendanceScreen } from "./screens/NewAttendanceScreen";
-import { NewLeaveScreen } from "./screens/NewLeaveScreen";
-import { RotaScreen } from "./screens/RotaScreen";
-import { RotaShiftScreen } from "./screens/RotaShiftScreen";
-import { TimeClockScreen } from "./screens/TimeClockScreen";
-import { TimesheetsScreen } from "./screens/TimesheetsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -30,37 +18,59 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const hrRoutes = {
-  TimeClock: { path: "time-clock", component: TimeClockScreen, access: "member" },
-  Timesheets: { path: "timesheets", component: TimesheetsScreen, access: "hr.manage" },
+  TimeClock: {
+    path: "time-clock",
+    getComponent: () => loadScreens().TimeClockScreen,
+    access: "member"
+  },
+  Timesheets: {
+    path: "timesheets",
+    getComponent: () => loadScreens().TimesheetsScreen,
+    access: "hr.manage"
+  },
   MemberTimesheet: {
     path: "timesheets/:membershipId/:date",
-    component: MemberTimesheetScreen,
+    getComponent: () => loadScreens().MemberTimesheetScreen,
     access: "hr.manage"
   },
   NewAttendance: {
     path: "timesheets/:membershipId/:date/new",
-    component: NewAttendanceScreen,
+    getComponent: () => loadScreens().NewAttendanceScreen,
     access: "hr.manage"
   },
   AttendanceRecord: {
     path: "attendance/:recordId",
-    component: AttendanceRecordScreen,
+    getComponent: () => loadScreens().AttendanceRecordScreen,
     access: "member"
   },
   CorrectAttendance: {
     path: "attendance/:recordId/correct",
-    component: CorrectAttendanceScreen,
+    getComponent: () => loadScreens().CorrectAttendanceScreen,
     access: "hr.manage"
   },
-  LeaveList: { path: "leave", component: LeaveListScreen, access: "member" },
-  NewLeave: { path: "leave/new", component: NewLeaveScreen, access: "member" },
-  LeaveDetail: { path: "leave/:leaveId", component: LeaveDetailScreen, access: "member" },
-  Rota: { path: "rota", component: RotaScreen, access: "hr.manage" },
+  LeaveList: { path: "leave", getComponent: () => loadScreens().LeaveListScreen, access: "member" },
+  NewLeave: {
+    path: "leave/new",
+    getComponent: () => loadScreens().NewLeaveScreen,
+    access: "member"
+  },
+  LeaveDetail: {
+    path: "leave/:leaveId",
+    getComponent: () => loadScreens().LeaveDetailScreen,
+    access: "member"
+  },
+  Rota: { path: "rota", getComponent: () => loadScreens().RotaScreen, access: "hr.manage" },
   RotaShift: {
     path: "rota/:locationId/:date/shift",
-    component: RotaShiftScreen,
+    getComponent: () => loadScreens().RotaShiftScreen,
     access: "hr.manage"
   },
-  MyShifts: { path: "my-shifts", component: MyShiftsScreen, access: "member" }
+  MyShifts: {
+    path: "my-shifts",
+    getComponent: () => loadScreens().MyShiftsScreen,
+    access: "member"
+  }
 } satisfies RouteTable;

@@ -1,5 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { ImportContactsScreen, ImportProductsScreen } from "./screens/ImportScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -8,15 +7,17 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const importRoutes = {
   ImportProducts: {
     path: "products/import",
-    component: ImportProductsScreen,
+    getComponent: () => loadScreens().ImportProductsScreen,
     access: "products.manage"
   },
   ImportContacts: {
     path: "contacts/import",
-    component: ImportContactsScreen,
+    getComponent: () => loadScreens().ImportContactsScreen,
     access: "contacts.manage"
   }
 } satisfies RouteTable;

@@ -1,13 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { AccountantAddressScreen } from "./screens/AccountantAddressScreen";
-import { ApiKeyListScreen } from "./screens/ApiKeyListScreen";
-import { CalendarFeedScreen } from "./screens/CalendarFeedScreen";
-import { IntegrationsScreen } from "./screens/IntegrationsScreen";
-import { JournalExportScreen } from "./screens/JournalExportScreen";
-import { NewApiKeyScreen } from "./screens/NewApiKeyScreen";
-import { NewWebhookScreen } from "./screens/NewWebhookScreen";
-import { WebhookScreen } from "./screens/WebhookScreen";
-import { WebhookListScreen } from "./screens/WebhookListScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -23,50 +14,52 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const integrationsRoutes = {
   Integrations: {
     path: "integrations",
-    component: IntegrationsScreen,
+    getComponent: () => loadScreens().IntegrationsScreen,
     access: "integrations.manage"
   },
   WebhookList: {
     path: "integrations/webhooks",
-    component: WebhookListScreen,
+    getComponent: () => loadScreens().WebhookListScreen,
     access: "integrations.manage"
   },
   NewWebhook: {
     path: "integrations/webhooks/new",
-    component: NewWebhookScreen,
+    getComponent: () => loadScreens().NewWebhookScreen,
     access: "integrations.manage"
   },
   Webhook: {
     path: "integrations/webhooks/:webhookId",
-    component: WebhookScreen,
+    getComponent: () => loadScreens().WebhookScreen,
     access: "integrations.manage"
   },
   ApiKeyList: {
     path: "integrations/api-keys",
-    component: ApiKeyListScreen,
+    getComponent: () => loadScreens().ApiKeyListScreen,
     access: "integrations.manage"
   },
   NewApiKey: {
     path: "integrations/api-keys/new",
-    component: NewApiKeyScreen,
+    getComponent: () => loadScreens().NewApiKeyScreen,
     access: "integrations.manage"
   },
   CalendarFeed: {
     path: "integrations/calendar",
-    component: CalendarFeedScreen,
+    getComponent: () => loadScreens().CalendarFeedScreen,
     access: "integrations.manage"
   },
   JournalExport: {
     path: "integrations/journal",
-    component: JournalExportScreen,
+    getComponent: () => loadScreens().JournalExportScreen,
     access: "integrations.manage"
   },
   AccountantAddress: {
     path: "integrations/journal/address",
-    component: AccountantAddressScreen,
+    getComponent: () => loadScreens().AccountantAddressScreen,
     access: "integrations.manage"
   }
 } satisfies RouteTable;

@@ -1,11 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { AdjustStockScreen } from "./screens/AdjustStockScreen";
-import { StockCountReviewScreen } from "./screens/StockCountReviewScreen";
-import { StockCountScreen } from "./screens/StockCountScreen";
-import { StockMoveListScreen } from "./screens/StockMoveListScreen";
-import { StockOperationScreen } from "./screens/StockOperationScreen";
-import { StockScreen } from "./screens/StockScreen";
-import { TransferStockScreen } from "./screens/TransferStockScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -19,28 +12,42 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const inventoryRoutes = {
-  Stock: { path: "stock", component: StockScreen, access: "inventory.count" },
-  AdjustStock: { path: "stock/adjust", component: AdjustStockScreen, access: "inventory.adjust" },
-  TransferStock: {
-    path: "stock/transfer",
-    component: TransferStockScreen,
+  Stock: {
+    path: "stock",
+    getComponent: () => loadScreens().StockScreen,
+    access: "inventory.count"
+  },
+  AdjustStock: {
+    path: "stock/adjust",
+    getComponent: () => loadScreens().AdjustStockScreen,
     access: "inventory.adjust"
   },
-  StockCount: { path: "stock/count", component: StockCountScreen, access: "inventory.count" },
+  TransferStock: {
+    path: "stock/transfer",
+    getComponent: () => loadScreens().TransferStockScreen,
+    access: "inventory.adjust"
+  },
+  StockCount: {
+    path: "stock/count",
+    getComponent: () => loadScreens().StockCountScreen,
+    access: "inventory.count"
+  },
   StockCountReview: {
     path: "stock/count/review",
-    component: StockCountReviewScreen,
+    getComponent: () => loadScreens().StockCountReviewScreen,
     access: "inventory.count"
   },
   StockOperation: {
     path: "stock/history/:operationId",
-    component: StockOperationScreen,
+    getComponent: () => loadScreens().StockOperationScreen,
     access: "inventory.count"
   },
   StockMoveList: {
     path: "products/:productId/moves",
-    component: StockMoveListScreen,
+    getComponent: () => loadScreens().StockMoveListScreen,
     access: "products.view"
   }
 } satisfies RouteTable;

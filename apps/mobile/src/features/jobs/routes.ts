@@ -1,19 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { ApplicantScreen } from "./screens/ApplicantScreen";
-import { ApplicantsScreen } from "./screens/ApplicantsScreen";
-import { ApplyScreen } from "./screens/ApplyScreen";
-import { CandidateScreen } from "./screens/CandidateScreen";
-import { CandidateProfileScreen } from "./screens/CandidateProfileScreen";
-import { CandidateSearchScreen } from "./screens/CandidateSearchScreen";
-import { EditVacancyScreen } from "./screens/EditVacancyScreen";
-import { HireScreen } from "./screens/HireScreen";
-import { NewVacancyScreen } from "./screens/NewVacancyScreen";
-import { OwnApplicationScreen } from "./screens/OwnApplicationScreen";
-import { OwnApplicationsScreen } from "./screens/OwnApplicationsScreen";
-import { PostedVacancyScreen } from "./screens/PostedVacancyScreen";
-import { RecruitmentScreen } from "./screens/RecruitmentScreen";
-import { SavedJobsScreen } from "./screens/SavedJobsScreen";
-import { VacancyScreen } from "./screens/VacancyScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -37,28 +22,63 @@ declare module "../../navigation/types" {
 
 const access = "recruitment.manage";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const jobsRoutes = {
-  Vacancy: { path: "jobs/:vacancyId", component: VacancyScreen },
-  Apply: { path: "jobs/:vacancyId/apply", component: ApplyScreen },
-  SavedJobs: { path: "saved-jobs", component: SavedJobsScreen },
-  OwnApplications: { path: "applications", component: OwnApplicationsScreen },
-  OwnApplication: { path: "applications/:applicationId", component: OwnApplicationScreen },
-  CandidateProfile: { path: "candidate-profile", component: CandidateProfileScreen },
-  Recruitment: { path: "recruitment", component: RecruitmentScreen, access },
-  NewVacancy: { path: "recruitment/vacancies/new", component: NewVacancyScreen, access },
+  Vacancy: { path: "jobs/:vacancyId", getComponent: () => loadScreens().VacancyScreen },
+  Apply: { path: "jobs/:vacancyId/apply", getComponent: () => loadScreens().ApplyScreen },
+  SavedJobs: { path: "saved-jobs", getComponent: () => loadScreens().SavedJobsScreen },
+  OwnApplications: {
+    path: "applications",
+    getComponent: () => loadScreens().OwnApplicationsScreen
+  },
+  OwnApplication: {
+    path: "applications/:applicationId",
+    getComponent: () => loadScreens().OwnApplicationScreen
+  },
+  CandidateProfile: {
+    path: "candidate-profile",
+    getComponent: () => loadScreens().CandidateProfileScreen
+  },
+  Recruitment: { path: "recruitment", getComponent: () => loadScreens().RecruitmentScreen, access },
+  NewVacancy: {
+    path: "recruitment/vacancies/new",
+    getComponent: () => loadScreens().NewVacancyScreen,
+    access
+  },
   PostedVacancy: {
     path: "recruitment/vacancies/:vacancyId",
-    component: PostedVacancyScreen,
+    getComponent: () => loadScreens().PostedVacancyScreen,
     access
   },
   EditVacancy: {
     path: "recruitment/vacancies/:vacancyId/edit",
-    component: EditVacancyScreen,
+    getComponent: () => loadScreens().EditVacancyScreen,
     access
   },
-  Applicants: { path: "recruitment/applicants", component: ApplicantsScreen, access },
-  Applicant: { path: "recruitment/applicants/:applicationId", component: ApplicantScreen, access },
-  Hire: { path: "recruitment/applicants/:applicationId/hire", component: HireScreen, access },
-  CandidateSearch: { path: "recruitment/candidates", component: CandidateSearchScreen, access },
-  Candidate: { path: "recruitment/candidates/:userId", component: CandidateScreen, access }
+  Applicants: {
+    path: "recruitment/applicants",
+    getComponent: () => loadScreens().ApplicantsScreen,
+    access
+  },
+  Applicant: {
+    path: "recruitment/applicants/:applicationId",
+    getComponent: () => loadScreens().ApplicantScreen,
+    access
+  },
+  Hire: {
+    path: "recruitment/applicants/:applicationId/hire",
+    getComponent: () => loadScreens().HireScreen,
+    access
+  },
+  CandidateSearch: {
+    path: "recruitment/candidates",
+    getComponent: () => loadScreens().CandidateSearchScreen,
+    access
+  },
+  Candidate: {
+    path: "recruitment/candidates/:userId",
+    getComponent: () => loadScreens().CandidateScreen,
+    access
+  }
 } satisfies RouteTable;

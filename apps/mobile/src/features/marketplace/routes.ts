@@ -1,10 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { EditListingScreen } from "./screens/EditListingScreen";
-import { EnquiryScreen } from "./screens/EnquiryScreen";
-import { ListingScreen } from "./screens/ListingScreen";
-import { ShareListingScreen, SupplierListingsScreen } from "./screens/ListingSearchScreens";
-import { MyListingsScreen } from "./screens/MyListingsScreen";
-import { RatingsScreen } from "./screens/RatingsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -18,16 +12,31 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const marketplaceRoutes = {
-  Listing: { path: "listings/:listingId", component: ListingScreen },
-  Enquiry: { path: "listings/:listingId/enquire", component: EnquiryScreen },
-  SupplierListings: { path: "suppliers/:supplierId/listings", component: SupplierListingsScreen },
-  Ratings: { path: "suppliers/:supplierId/ratings", component: RatingsScreen },
-  ShareListing: { path: "share-listing/:conversationId", component: ShareListingScreen },
-  MyListings: { path: "my-listings", component: MyListingsScreen, access: "marketplace.sell" },
+  Listing: { path: "listings/:listingId", getComponent: () => loadScreens().ListingScreen },
+  Enquiry: { path: "listings/:listingId/enquire", getComponent: () => loadScreens().EnquiryScreen },
+  SupplierListings: {
+    path: "suppliers/:supplierId/listings",
+    getComponent: () => loadScreens().SupplierListingsScreen
+  },
+  Ratings: {
+    path: "suppliers/:supplierId/ratings",
+    getComponent: () => loadScreens().RatingsScreen
+  },
+  ShareListing: {
+    path: "share-listing/:conversationId",
+    getComponent: () => loadScreens().ShareListingScreen
+  },
+  MyListings: {
+    path: "my-listings",
+    getComponent: () => loadScreens().MyListingsScreen,
+    access: "marketplace.sell"
+  },
   EditListing: {
     path: "my-listings/:productId",
-    component: EditListingScreen,
+    getComponent: () => loadScreens().EditListingScreen,
     access: "marketplace.sell"
   }
 } satisfies RouteTable;

@@ -1,6 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { NotificationSettingsScreen } from "./screens/NotificationSettingsScreen";
-import { NotificationsScreen } from "./screens/NotificationsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -9,7 +7,12 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const notificationRoutes = {
-  Notifications: { path: "notifications", component: NotificationsScreen },
-  NotificationSettings: { path: "settings/notifications", component: NotificationSettingsScreen }
+  Notifications: { path: "notifications", getComponent: () => loadScreens().NotificationsScreen },
+  NotificationSettings: {
+    path: "settings/notifications",
+    getComponent: () => loadScreens().NotificationSettingsScreen
+  }
 } satisfies RouteTable;

@@ -1,12 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { DiningTableListScreen } from "./screens/DiningTableListScreen";
-import { FloorScreen } from "./screens/FloorScreen";
-import { KitchenScreen } from "./screens/KitchenScreen";
-import { OpenOrderScreen } from "./screens/OpenOrderScreen";
-import { OptionGroupListScreen } from "./screens/OptionGroupListScreen";
-import { EditOptionGroupScreen, NewOptionGroupScreen } from "./screens/OptionGroupScreens";
-import { OrderBillScreen } from "./screens/OrderBillScreen";
-import { OrderMenuScreen } from "./screens/OrderMenuScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -22,42 +14,52 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const openOrdersRoutes = {
-  Floor: { path: "floor", component: FloorScreen, access: "openOrders.serve" },
+  Floor: {
+    path: "floor",
+    getComponent: () => loadScreens().FloorScreen,
+    access: "openOrders.serve"
+  },
   OpenOrder: {
     path: "open-orders/:orderId",
-    component: OpenOrderScreen,
+    getComponent: () => loadScreens().OpenOrderScreen,
     access: "openOrders.serve"
   },
   OpenOrderMenu: {
     path: "open-orders/:orderId/menu",
-    component: OrderMenuScreen,
+    getComponent: () => loadScreens().OrderMenuScreen,
     access: "openOrders.serve"
   },
   OpenOrderBill: {
     path: "open-orders/:orderId/bill",
-    component: OrderBillScreen,
+    getComponent: () => loadScreens().OrderBillScreen,
     access: "pos.sell"
   },
-  Kitchen: { path: "kitchen", component: KitchenScreen, access: "openOrders.prepare" },
+  Kitchen: {
+    path: "kitchen",
+    getComponent: () => loadScreens().KitchenScreen,
+    access: "openOrders.prepare"
+  },
   DiningTableList: {
     path: "tables",
-    component: DiningTableListScreen,
+    getComponent: () => loadScreens().DiningTableListScreen,
     access: "openOrders.manage"
   },
   OptionGroupList: {
     path: "item-options",
-    component: OptionGroupListScreen,
+    getComponent: () => loadScreens().OptionGroupListScreen,
     access: "openOrders.manage"
   },
   NewOptionGroup: {
     path: "item-options/new",
-    component: NewOptionGroupScreen,
+    getComponent: () => loadScreens().NewOptionGroupScreen,
     access: "openOrders.manage"
   },
   EditOptionGroup: {
     path: "item-options/:groupId",
-    component: EditOptionGroupScreen,
+    getComponent: () => loadScreens().EditOptionGroupScreen,
     access: "openOrders.manage"
   }
 } satisfies RouteTable;

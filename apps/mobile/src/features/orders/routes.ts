@@ -1,12 +1,5 @@
 import type { OrderStatus } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { CartListScreen, CartScreen } from "./screens/CartScreens";
-import { CheckoutScreen } from "./screens/CheckoutScreen";
-import { ConfirmOrderScreen } from "./screens/ConfirmOrderScreen";
-import { IncomingInvoicesScreen } from "./screens/IncomingInvoicesScreen";
-import { BuyerOrdersScreen, SellerOrdersScreen } from "./screens/OrderListScreens";
-import { OrderScreen } from "./screens/OrderScreen";
-import { TradeDocumentScreen } from "./screens/TradeDocumentScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -22,26 +15,34 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const ordersRoutes = {
-  MarketCarts: { path: "carts", component: CartListScreen },
-  MarketCart: { path: "carts/:sellerId", component: CartScreen },
-  MarketCheckout: { path: "carts/:sellerId/checkout", component: CheckoutScreen },
-  BuyerOrders: { path: "my-orders", component: BuyerOrdersScreen },
+  MarketCarts: { path: "carts", getComponent: () => loadScreens().CartListScreen },
+  MarketCart: { path: "carts/:sellerId", getComponent: () => loadScreens().CartScreen },
+  MarketCheckout: {
+    path: "carts/:sellerId/checkout",
+    getComponent: () => loadScreens().CheckoutScreen
+  },
+  BuyerOrders: { path: "my-orders", getComponent: () => loadScreens().BuyerOrdersScreen },
   SellerOrders: {
     path: "market-orders",
-    component: SellerOrdersScreen,
+    getComponent: () => loadScreens().SellerOrdersScreen,
     access: "marketplace.sell"
   },
-  MarketOrder: { path: "market-orders/:orderId", component: OrderScreen },
+  MarketOrder: { path: "market-orders/:orderId", getComponent: () => loadScreens().OrderScreen },
   ConfirmOrder: {
     path: "market-orders/:orderId/confirm",
-    component: ConfirmOrderScreen,
+    getComponent: () => loadScreens().ConfirmOrderScreen,
     access: "marketplace.sell"
   },
-  TradeDocument: { path: "trade-documents/:documentId", component: TradeDocumentScreen },
+  TradeDocument: {
+    path: "trade-documents/:documentId",
+    getComponent: () => loadScreens().TradeDocumentScreen
+  },
   IncomingInvoices: {
     path: "incoming-invoices",
-    component: IncomingInvoicesScreen,
+    getComponent: () => loadScreens().IncomingInvoicesScreen,
     access: "purchases.view"
   }
 } satisfies RouteTable;

@@ -1,10 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { NewPayrollRunScreen } from "./screens/NewPayrollRunScreen";
-import { PayRateScreen } from "./screens/PayRateScreen";
-import { PayWagesScreen } from "./screens/PayWagesScreen";
-import { PayrollRunScreen } from "./screens/PayrollRunScreen";
-import { PayrollRunListScreen } from "./screens/PayrollRunListScreen";
-import { PayslipsScreen } from "./screens/PayslipsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -17,11 +11,33 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const payrollRoutes = {
-  PayrollRunList: { path: "payroll", component: PayrollRunListScreen, access: "payroll.manage" },
-  NewPayrollRun: { path: "payroll/new", component: NewPayrollRunScreen, access: "payroll.manage" },
-  PayrollRun: { path: "payroll/:runId", component: PayrollRunScreen, access: "payroll.manage" },
-  PayWages: { path: "payroll/:runId/pay", component: PayWagesScreen, access: "payroll.manage" },
-  PayRate: { path: "pay-rates/:membershipId", component: PayRateScreen, access: "payroll.manage" },
-  Payslips: { path: "payslips", component: PayslipsScreen, access: "member" }
+  PayrollRunList: {
+    path: "payroll",
+    getComponent: () => loadScreens().PayrollRunListScreen,
+    access: "payroll.manage"
+  },
+  NewPayrollRun: {
+    path: "payroll/new",
+    getComponent: () => loadScreens().NewPayrollRunScreen,
+    access: "payroll.manage"
+  },
+  PayrollRun: {
+    path: "payroll/:runId",
+    getComponent: () => loadScreens().PayrollRunScreen,
+    access: "payroll.manage"
+  },
+  PayWages: {
+    path: "payroll/:runId/pay",
+    getComponent: () => loadScreens().PayWagesScreen,
+    access: "payroll.manage"
+  },
+  PayRate: {
+    path: "pay-rates/:membershipId",
+    getComponent: () => loadScreens().PayRateScreen,
+    access: "payroll.manage"
+  },
+  Payslips: { path: "payslips", getComponent: () => loadScreens().PayslipsScreen, access: "member" }
 } satisfies RouteTable;

@@ -1,10 +1,5 @@
 import type { RouteTable } from "../../navigation/types";
 import type { ProductStatus } from "./queries";
-import { EditProductScreen } from "./screens/EditProductScreen";
-import { NewProductScreen } from "./screens/NewProductScreen";
-import { ProductDetailScreen } from "./screens/ProductDetailScreen";
-import { ProductListScreen } from "./screens/ProductListScreen";
-import { ShelfLabelsScreen } from "./screens/ShelfLabelsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -16,18 +11,32 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const productRoutes = {
-  ProductList: { path: "products", component: ProductListScreen, access: "products.view" },
-  ShelfLabels: { path: "shelf-labels", component: ShelfLabelsScreen, access: "products.view" },
-  NewProduct: { path: "products/new", component: NewProductScreen, access: "products.manage" },
+  ProductList: {
+    path: "products",
+    getComponent: () => loadScreens().ProductListScreen,
+    access: "products.view"
+  },
+  ShelfLabels: {
+    path: "shelf-labels",
+    getComponent: () => loadScreens().ShelfLabelsScreen,
+    access: "products.view"
+  },
+  NewProduct: {
+    path: "products/new",
+    getComponent: () => loadScreens().NewProductScreen,
+    access: "products.manage"
+  },
   ProductDetail: {
     path: "products/:productId",
-    component: ProductDetailScreen,
+    getComponent: () => loadScreens().ProductDetailScreen,
     access: "products.view"
   },
   EditProduct: {
     path: "products/:productId/edit",
-    component: EditProductScreen,
+    getComponent: () => loadScreens().EditProductScreen,
     access: "products.manage"
   }
 } satisfies RouteTable;

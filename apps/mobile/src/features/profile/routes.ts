@@ -1,5 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { EditProfileScreen } from "./screens/EditProfileScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -7,6 +6,8 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const profileRoutes = {
-  EditProfile: { path: "profile/edit", component: EditProfileScreen }
+  EditProfile: { path: "profile/edit", getComponent: () => loadScreens().EditProfileScreen }
 } satisfies RouteTable;

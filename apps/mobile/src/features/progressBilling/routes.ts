@@ -1,9 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { BillProgressScreen } from "./screens/BillProgressScreen";
-import { EditScheduleScreen } from "./screens/EditScheduleScreen";
-import { ReleaseRetentionScreen } from "./screens/ReleaseRetentionScreen";
-import { ScheduleListScreen } from "./screens/ScheduleListScreen";
-import { ScheduleScreen } from "./screens/ScheduleScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -17,18 +12,32 @@ declare module "../../navigation/types" {
 
 const access = "progressBilling.manage";
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const progressBillingRoutes = {
-  BillingSchedules: { path: "stage-billing", component: ScheduleListScreen, access },
-  BillingSchedule: { path: "stage-billing/:projectId", component: ScheduleScreen, access },
-  EditBillingSchedule: {
-    path: "stage-billing/:projectId/edit",
-    component: EditScheduleScreen,
+  BillingSchedules: {
+    path: "stage-billing",
+    getComponent: () => loadScreens().ScheduleListScreen,
     access
   },
-  BillProgress: { path: "stage-billing/:projectId/bill", component: BillProgressScreen, access },
+  BillingSchedule: {
+    path: "stage-billing/:projectId",
+    getComponent: () => loadScreens().ScheduleScreen,
+    access
+  },
+  EditBillingSchedule: {
+    path: "stage-billing/:projectId/edit",
+    getComponent: () => loadScreens().EditScheduleScreen,
+    access
+  },
+  BillProgress: {
+    path: "stage-billing/:projectId/bill",
+    getComponent: () => loadScreens().BillProgressScreen,
+    access
+  },
   ReleaseRetention: {
     path: "stage-billing/:projectId/release",
-    component: ReleaseRetentionScreen,
+    getComponent: () => loadScreens().ReleaseRetentionScreen,
     access
   }
 } satisfies RouteTable;

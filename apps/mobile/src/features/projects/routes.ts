@@ -1,13 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { LibraryFileScreen, NewLibraryFileScreen } from "./screens/LibraryFileScreens";
-import { LibraryScreen } from "./screens/LibraryScreen";
-import { LogTimeScreen } from "./screens/LogTimeScreen";
-import { MyTasksScreen } from "./screens/MyTasksScreen";
-import { EditProjectScreen, NewProjectScreen } from "./screens/ProjectFormScreens";
-import { ProjectScreen } from "./screens/ProjectScreen";
-import { ProjectsScreen } from "./screens/ProjectsScreen";
-import { EditTaskScreen, NewTaskScreen } from "./screens/TaskFormScreens";
-import { TaskScreen } from "./screens/TaskScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -26,29 +17,59 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const projectsRoutes = {
-  Projects: { path: "projects", component: ProjectsScreen, access: "member" },
-  NewProject: { path: "projects/new", component: NewProjectScreen, access: "projects.manage" },
-  Project: { path: "projects/:projectId", component: ProjectScreen, access: "member" },
+  Projects: {
+    path: "projects",
+    getComponent: () => loadScreens().ProjectsScreen,
+    access: "member"
+  },
+  NewProject: {
+    path: "projects/new",
+    getComponent: () => loadScreens().NewProjectScreen,
+    access: "projects.manage"
+  },
+  Project: {
+    path: "projects/:projectId",
+    getComponent: () => loadScreens().ProjectScreen,
+    access: "member"
+  },
   EditProject: {
     path: "projects/:projectId/edit",
-    component: EditProjectScreen,
+    getComponent: () => loadScreens().EditProjectScreen,
     access: "projects.manage"
   },
-  MyTasks: { path: "tasks", component: MyTasksScreen, access: "member" },
+  MyTasks: { path: "tasks", getComponent: () => loadScreens().MyTasksScreen, access: "member" },
   NewTask: {
     path: "projects/:projectId/tasks/new",
-    component: NewTaskScreen,
+    getComponent: () => loadScreens().NewTaskScreen,
     access: "projects.manage"
   },
-  Task: { path: "tasks/:taskId", component: TaskScreen, access: "member" },
-  EditTask: { path: "tasks/:taskId/edit", component: EditTaskScreen, access: "projects.manage" },
-  LogTime: { path: "tasks/:taskId/time", component: LogTimeScreen, access: "member" },
-  Library: { path: "library", component: LibraryScreen, access: "projects.manage" },
+  Task: { path: "tasks/:taskId", getComponent: () => loadScreens().TaskScreen, access: "member" },
+  EditTask: {
+    path: "tasks/:taskId/edit",
+    getComponent: () => loadScreens().EditTaskScreen,
+    access: "projects.manage"
+  },
+  LogTime: {
+    path: "tasks/:taskId/time",
+    getComponent: () => loadScreens().LogTimeScreen,
+    access: "member"
+  },
+  Library: {
+    path: "library",
+    getComponent: () => loadScreens().LibraryScreen,
+    access: "projects.manage"
+  },
   NewLibraryFile: {
     path: "library/new",
-    component: NewLibraryFileScreen,
+    getComponent: () => loadScreens().NewLibraryFileScreen,
     access: "projects.manage"
   },
-  LibraryFile: { path: "library/:fileId", component: LibraryFileScreen, access: "projects.manage" }
+  LibraryFile: {
+    path: "library/:fileId",
+    getComponent: () => loadScreens().LibraryFileScreen,
+    access: "projects.manage"
+  }
 } satisfies RouteTable;

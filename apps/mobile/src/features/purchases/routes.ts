@@ -1,7 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { PurchasesScreen } from "./screens/PurchasesScreen";
-import { ReceiveGoodsScreen } from "./screens/ReceiveGoodsScreen";
-import { ReorderScreen } from "./screens/ReorderScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -11,12 +8,22 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const purchaseRoutes = {
-  Purchases: { path: "purchases", component: PurchasesScreen, access: "purchases.view" },
-  Reorder: { path: "purchases/reorder", component: ReorderScreen, access: "purchases.manage" },
+  Purchases: {
+    path: "purchases",
+    getComponent: () => loadScreens().PurchasesScreen,
+    access: "purchases.view"
+  },
+  Reorder: {
+    path: "purchases/reorder",
+    getComponent: () => loadScreens().ReorderScreen,
+    access: "purchases.manage"
+  },
   ReceiveGoods: {
     path: "purchases/:documentId/receive",
-    component: ReceiveGoodsScreen,
+    getComponent: () => loadScreens().ReceiveGoodsScreen,
     access: "purchases.manage"
   }
 } satisfies RouteTable;

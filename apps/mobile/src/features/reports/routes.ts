@@ -2,9 +2,6 @@ import type { ReportKind } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
 import type { Period } from "./periods";
 import type { RecordFilter } from "./queries";
-import { ReportRecordsScreen } from "./screens/ReportRecordsScreen";
-import { ReportScreen } from "./screens/ReportScreen";
-import { ReportsScreen } from "./screens/ReportsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -14,12 +11,22 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const reportRoutes = {
-  Reports: { path: "reports", component: ReportsScreen, access: "reports.view" },
-  Report: { path: "reports/:kind", component: ReportScreen, access: "reports.view" },
+  Reports: {
+    path: "reports",
+    getComponent: () => loadScreens().ReportsScreen,
+    access: "reports.view"
+  },
+  Report: {
+    path: "reports/:kind",
+    getComponent: () => loadScreens().ReportScreen,
+    access: "reports.view"
+  },
   ReportRecords: {
     path: "report-records/:type/:startDate/:endDate",
-    component: ReportRecordsScreen,
+    getComponent: () => loadScreens().ReportRecordsScreen,
     access: "reports.view"
   }
 } satisfies RouteTable;

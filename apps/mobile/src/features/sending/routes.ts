@@ -1,7 +1,5 @@
 import type { DocumentSide } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
-import { guardSide } from "../documents/guardSide";
-import { EmailDocumentScreen, RemindCustomerScreen } from "./screens/EmailDocumentScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -10,15 +8,17 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const sendingRoutes = {
   EmailDocument: {
     path: "documents/:side/:documentId/email",
-    component: guardSide("manage", EmailDocumentScreen),
+    getComponent: () => loadScreens().GuardedEmailDocumentScreen,
     access: "member"
   },
   RemindCustomer: {
     path: "invoices/:documentId/remind",
-    component: RemindCustomerScreen,
+    getComponent: () => loadScreens().RemindCustomerScreen,
     access: "sales.manage"
   }
 } satisfies RouteTable;

@@ -1,7 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { DeleteAccountScreen } from "./screens/DeleteAccountScreen";
-import { DevicesScreen } from "./screens/DevicesScreen";
-import { SettingsScreen } from "./screens/SettingsScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -11,8 +8,13 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const settingsRoutes = {
-  Settings: { path: "settings", component: SettingsScreen },
-  Devices: { path: "settings/devices", component: DevicesScreen },
-  DeleteAccount: { path: "settings/delete-account", component: DeleteAccountScreen }
+  Settings: { path: "settings", getComponent: () => loadScreens().SettingsScreen },
+  Devices: { path: "settings/devices", getComponent: () => loadScreens().DevicesScreen },
+  DeleteAccount: {
+    path: "settings/delete-account",
+    getComponent: () => loadScreens().DeleteAccountScreen
+  }
 } satisfies RouteTable;

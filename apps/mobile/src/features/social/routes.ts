@@ -1,13 +1,6 @@
 import type { ReportSubjectKind } from "@tradehall/shared";
 import type { RouteTable } from "../../navigation/types";
 import type { ConnectionList } from "./queries";
-import { BlockedPeopleScreen } from "./screens/BlockedPeopleScreen";
-import { BusinessProfileScreen } from "./screens/BusinessProfileScreen";
-import { ConnectionsScreen } from "./screens/ConnectionsScreen";
-import { EditBusinessProfileScreen } from "./screens/EditBusinessProfileScreen";
-import { FollowingScreen } from "./screens/FollowingScreen";
-import { PersonProfileScreen } from "./screens/PersonProfileScreen";
-import { ReportContentScreen } from "./screens/ReportContentScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -21,12 +14,26 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const socialRoutes = {
-  PersonProfile: { path: "people/:userId", component: PersonProfileScreen },
-  BusinessProfile: { path: "pages/:businessId", component: BusinessProfileScreen },
-  EditBusinessProfile: { path: "pages/:businessId/edit", component: EditBusinessProfileScreen },
-  Connections: { path: "connections", component: ConnectionsScreen },
-  Following: { path: "following", component: FollowingScreen },
-  BlockedPeople: { path: "settings/blocked", component: BlockedPeopleScreen },
-  ReportContent: { path: "report/:subjectKind/:subjectId", component: ReportContentScreen }
+  PersonProfile: { path: "people/:userId", getComponent: () => loadScreens().PersonProfileScreen },
+  BusinessProfile: {
+    path: "pages/:businessId",
+    getComponent: () => loadScreens().BusinessProfileScreen
+  },
+  EditBusinessProfile: {
+    path: "pages/:businessId/edit",
+    getComponent: () => loadScreens().EditBusinessProfileScreen
+  },
+  Connections: { path: "connections", getComponent: () => loadScreens().ConnectionsScreen },
+  Following: { path: "following", getComponent: () => loadScreens().FollowingScreen },
+  BlockedPeople: {
+    path: "settings/blocked",
+    getComponent: () => loadScreens().BlockedPeopleScreen
+  },
+  ReportContent: {
+    path: "report/:subjectKind/:subjectId",
+    getComponent: () => loadScreens().ReportContentScreen
+  }
 } satisfies RouteTable;

@@ -1,12 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { AcceptQuotationScreen } from "./screens/AcceptQuotationScreen";
-import { CompareQuotationsScreen } from "./screens/CompareQuotationsScreen";
-import { NewRequestScreen } from "./screens/NewRequestScreen";
-import { QuotationScreen } from "./screens/QuotationScreen";
-import { QuoteRequestScreen } from "./screens/QuoteRequestScreen";
-import { RequestListScreen } from "./screens/RequestListScreen";
-import { RequestScreen } from "./screens/RequestScreen";
-import { ResellListingScreen } from "./screens/ResellListingScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -21,27 +13,32 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const sourcingRoutes = {
-  SourcingRequests: { path: "requests", component: RequestListScreen },
-  NewSourcingRequest: { path: "requests/new", component: NewRequestScreen },
-  SourcingRequest: { path: "requests/:requestId", component: RequestScreen },
+  SourcingRequests: { path: "requests", getComponent: () => loadScreens().RequestListScreen },
+  NewSourcingRequest: { path: "requests/new", getComponent: () => loadScreens().NewRequestScreen },
+  SourcingRequest: { path: "requests/:requestId", getComponent: () => loadScreens().RequestScreen },
   QuoteRequest: {
     path: "requests/:requestId/quote",
-    component: QuoteRequestScreen,
+    getComponent: () => loadScreens().QuoteRequestScreen,
     access: "marketplace.sell"
   },
-  CompareQuotations: { path: "requests/:requestId/compare", component: CompareQuotationsScreen },
+  CompareQuotations: {
+    path: "requests/:requestId/compare",
+    getComponent: () => loadScreens().CompareQuotationsScreen
+  },
   SourcingQuotation: {
     path: "requests/:requestId/quotations/:sellerId",
-    component: QuotationScreen
+    getComponent: () => loadScreens().QuotationScreen
   },
   AcceptQuotation: {
     path: "requests/:requestId/quotations/:sellerId/accept",
-    component: AcceptQuotationScreen
+    getComponent: () => loadScreens().AcceptQuotationScreen
   },
   ResellListing: {
     path: "listings/:listingId/resell",
-    component: ResellListingScreen,
+    getComponent: () => loadScreens().ResellListingScreen,
     access: "products.manage"
   }
 } satisfies RouteTable;

@@ -1,15 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { ActivityScreen } from "./screens/ActivityScreen";
-import { EditMemberAccessScreen } from "./screens/EditMemberAccessScreen";
-import { InvitationScreen } from "./screens/InvitationScreen";
-import { InviteeSearchScreen } from "./screens/InviteeSearchScreen";
-import { InviteMemberScreen } from "./screens/InviteMemberScreen";
-import { NewRoleScreen } from "./screens/NewRoleScreen";
-import { RoleDetailScreen } from "./screens/RoleDetailScreen";
-import { RoleListScreen } from "./screens/RoleListScreen";
-import { TeamMemberScreen } from "./screens/TeamMemberScreen";
-import { TeamScreen } from "./screens/TeamScreen";
-import { TransferOwnershipScreen } from "./screens/TransferOwnershipScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -27,32 +16,57 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const teamRoutes = {
-  Team: { path: "team", component: TeamScreen, access: "team.view" },
-  InviteeSearch: { path: "team/invite", component: InviteeSearchScreen, access: "team.manage" },
+  Team: { path: "team", getComponent: () => loadScreens().TeamScreen, access: "team.view" },
+  InviteeSearch: {
+    path: "team/invite",
+    getComponent: () => loadScreens().InviteeSearchScreen,
+    access: "team.manage"
+  },
   InviteMember: {
     path: "team/invite/:userId",
-    component: InviteMemberScreen,
+    getComponent: () => loadScreens().InviteMemberScreen,
     access: "team.manage"
   },
   TeamMember: {
     path: "team/members/:membershipId",
-    component: TeamMemberScreen,
+    getComponent: () => loadScreens().TeamMemberScreen,
     access: "team.view"
   },
   EditMemberAccess: {
     path: "team/members/:membershipId/edit",
-    component: EditMemberAccessScreen,
+    getComponent: () => loadScreens().EditMemberAccessScreen,
     access: "team.manage"
   },
   TransferOwnership: {
     path: "team/ownership",
-    component: TransferOwnershipScreen,
+    getComponent: () => loadScreens().TransferOwnershipScreen,
     access: "business.own"
   },
-  RoleList: { path: "roles", component: RoleListScreen, access: "team.view" },
-  NewRole: { path: "roles/new", component: NewRoleScreen, access: "team.manage" },
-  RoleDetail: { path: "roles/:roleId", component: RoleDetailScreen, access: "team.view" },
-  Activity: { path: "activity", component: ActivityScreen, access: "business.viewActivity" },
-  Invitation: { path: "invitations/:invitationId", component: InvitationScreen }
+  RoleList: {
+    path: "roles",
+    getComponent: () => loadScreens().RoleListScreen,
+    access: "team.view"
+  },
+  NewRole: {
+    path: "roles/new",
+    getComponent: () => loadScreens().NewRoleScreen,
+    access: "team.manage"
+  },
+  RoleDetail: {
+    path: "roles/:roleId",
+    getComponent: () => loadScreens().RoleDetailScreen,
+    access: "team.view"
+  },
+  Activity: {
+    path: "activity",
+    getComponent: () => loadScreens().ActivityScreen,
+    access: "business.viewActivity"
+  },
+  Invitation: {
+    path: "invitations/:invitationId",
+    getComponent: () => loadScreens().InvitationScreen
+  }
 } satisfies RouteTable;

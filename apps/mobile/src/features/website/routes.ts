@@ -1,9 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { EditSitePageScreen } from "./screens/EditSitePageScreen";
-import { NewSitePageScreen } from "./screens/NewSitePageScreen";
-import { SitePageScreen } from "./screens/SitePageScreen";
-import { SiteSettingsScreen } from "./screens/SiteSettingsScreen";
-import { WebsiteScreen } from "./screens/WebsiteScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -15,22 +10,32 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const websiteRoutes = {
-  Website: { path: "website", component: WebsiteScreen, access: "website.manage" },
+  Website: {
+    path: "website",
+    getComponent: () => loadScreens().WebsiteScreen,
+    access: "website.manage"
+  },
   SiteSettings: {
     path: "website/settings",
-    component: SiteSettingsScreen,
+    getComponent: () => loadScreens().SiteSettingsScreen,
     access: "website.manage"
   },
   NewSitePage: {
     path: "website/pages/new",
-    component: NewSitePageScreen,
+    getComponent: () => loadScreens().NewSitePageScreen,
     access: "website.manage"
   },
-  SitePage: { path: "website/pages/:pageId", component: SitePageScreen, access: "website.manage" },
+  SitePage: {
+    path: "website/pages/:pageId",
+    getComponent: () => loadScreens().SitePageScreen,
+    access: "website.manage"
+  },
   EditSitePage: {
     path: "website/pages/:pageId/edit",
-    component: EditSitePageScreen,
+    getComponent: () => loadScreens().EditSitePageScreen,
     access: "website.manage"
   }
 } satisfies RouteTable;

@@ -1,5 +1,4 @@
 import type { RouteTable } from "../../navigation/types";
-import { WorkspaceSearchScreen } from "./screens/WorkspaceSearchScreen";
 
 declare module "../../navigation/types" {
   interface RouteParams {
@@ -7,6 +6,12 @@ declare module "../../navigation/types" {
   }
 }
 
+const loadScreens = (): typeof import("./screens") => require("./screens");
+
 export const workspaceRoutes = {
-  WorkspaceSearch: { path: "search", component: WorkspaceSearchScreen, access: "member" }
+  WorkspaceSearch: {
+    path: "search",
+    getComponent: () => loadScreens().WorkspaceSearchScreen,
+    access: "member"
+  }
 } satisfies RouteTable;

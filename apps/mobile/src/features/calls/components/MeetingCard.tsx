@@ -1,5 +1,5 @@
 import { MEETING_REMINDER_MINUTES } from "@tradehall/shared";
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {

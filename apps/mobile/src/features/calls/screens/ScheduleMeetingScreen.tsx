@@ -3,7 +3,10 @@ import {
   MEETING_REMINDER_MINUTES,
   meetingInputSchema
 } from "@tradehall/shared";
-import { addHours, format, parseISO, startOfHour } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { startOfHour } from "date-fns/startOfHour";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";

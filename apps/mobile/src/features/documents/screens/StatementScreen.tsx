@@ -1,5 +1,7 @@
 import type { DocumentSide } from "@tradehall/shared";
-import { format, parseISO, subMonths } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { subMonths } from "date-fns/subMonths";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {

@@ -1,4 +1,5 @@
-import { isValid, parseISO } from "date-fns";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, PagedList, Screen } from "../../../components/ui";

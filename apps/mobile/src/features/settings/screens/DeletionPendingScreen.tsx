@@ -1,5 +1,5 @@
 import { ACCOUNT_PURGE_DELAY_DAYS } from "@tradehall/shared";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, Screen, ScreenFooter } from "../../../components/ui";

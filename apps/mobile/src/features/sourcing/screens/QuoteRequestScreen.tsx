@@ -1,5 +1,5 @@
 import { calculateDocumentTotals } from "@tradehall/shared";
-import { addDays } from "date-fns";
+import { addDays } from "date-fns/addDays";
 import type { ReactElement } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,0 +1,9 @@
+export { BusinessDetailsScreen } from "./BusinessDetailsScreen";
+export { BusinessSettingsScreen } from "./BusinessSettingsScreen";
+export { CloseBusinessScreen } from "./CloseBusinessScreen";
+export { CreateBusinessScreen } from "./CreateBusinessScreen";
+export { EditLocationScreen } from "./EditLocationScreen";
+export { LocationListScreen } from "./LocationListScreen";
+export { ModulesScreen } from "./ModulesScreen";
+export { NewLocationScreen } from "./NewLocationScreen";
+export { PlanScreen } from "./PlanScreen";

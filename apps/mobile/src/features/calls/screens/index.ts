@@ -1,0 +1,2 @@
+export { CallHistoryScreen } from "./CallHistoryScreen";
+export { ScheduleMeetingScreen } from "./ScheduleMeetingScreen";

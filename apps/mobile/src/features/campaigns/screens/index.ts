@@ -1,0 +1,3 @@
+export { EditCampaignScreen, NewCampaignScreen } from "./CampaignFormScreens";
+export { CampaignListScreen } from "./CampaignListScreen";
+export { CampaignScreen } from "./CampaignScreen";

@@ -1,0 +1,10 @@
+export { AddGroupMembersScreen } from "./AddGroupMembersScreen";
+export { ArchivedChatsScreen } from "./ArchivedChatsScreen";
+export { ConversationInfoScreen } from "./ConversationInfoScreen";
+export { ConversationScreen } from "./ConversationScreen";
+export { EditGroupScreen } from "./EditGroupScreen";
+export { MessageSearchScreen } from "./MessageSearchScreen";
+export { NewChatScreen } from "./NewChatScreen";
+export { NewGroupDetailsScreen } from "./NewGroupDetailsScreen";
+export { NewGroupScreen } from "./NewGroupScreen";
+export { SharedFilesScreen } from "./SharedFilesScreen";

@@ -1,0 +1,3 @@
+export { ExpenseDetailScreen } from "./ExpenseDetailScreen";
+export { ExpenseListScreen } from "./ExpenseListScreen";
+export { NewExpenseScreen } from "./NewExpenseScreen";

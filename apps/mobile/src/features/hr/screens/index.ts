@@ -1,0 +1,12 @@
+export { AttendanceRecordScreen } from "./AttendanceRecordScreen";
+export { CorrectAttendanceScreen } from "./CorrectAttendanceScreen";
+export { LeaveDetailScreen } from "./LeaveDetailScreen";
+export { LeaveListScreen } from "./LeaveListScreen";
+export { MemberTimesheetScreen } from "./MemberTimesheetScreen";
+export { MyShiftsScreen } from "./MyShiftsScreen";
+export { NewAttendanceScreen } from "./NewAttendanceScreen";
+export { NewLeaveScreen } from "./NewLeaveScreen";
+export { RotaScreen } from "./RotaScreen";
+export { RotaShiftScreen } from "./RotaShiftScreen";
+export { TimeClockScreen } from "./TimeClockScreen";
+export { TimesheetsScreen } from "./TimesheetsScreen";

@@ -1,0 +1,1 @@
+export { ImportContactsScreen, ImportProductsScreen } from "./ImportScreen";

@@ -1,0 +1,9 @@
+export { AccountantAddressScreen } from "./AccountantAddressScreen";
+export { ApiKeyListScreen } from "./ApiKeyListScreen";
+export { CalendarFeedScreen } from "./CalendarFeedScreen";
+export { IntegrationsScreen } from "./IntegrationsScreen";
+export { JournalExportScreen } from "./JournalExportScreen";
+export { NewApiKeyScreen } from "./NewApiKeyScreen";
+export { NewWebhookScreen } from "./NewWebhookScreen";
+export { WebhookScreen } from "./WebhookScreen";
+export { WebhookListScreen } from "./WebhookListScreen";

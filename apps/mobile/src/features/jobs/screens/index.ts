@@ -1,0 +1,15 @@
+export { ApplicantScreen } from "./ApplicantScreen";
+export { ApplicantsScreen } from "./ApplicantsScreen";
+export { ApplyScreen } from "./ApplyScreen";
+export { CandidateScreen } from "./CandidateScreen";
+export { CandidateProfileScreen } from "./CandidateProfileScreen";
+export { CandidateSearchScreen } from "./CandidateSearchScreen";
+export { EditVacancyScreen } from "./EditVacancyScreen";
+export { HireScreen } from "./HireScreen";
+export { NewVacancyScreen } from "./NewVacancyScreen";
+export { OwnApplicationScreen } from "./OwnApplicationScreen";
+export { OwnApplicationsScreen } from "./OwnApplicationsScreen";
+export { PostedVacancyScreen } from "./PostedVacancyScreen";
+export { RecruitmentScreen } from "./RecruitmentScreen";
+export { SavedJobsScreen } from "./SavedJobsScreen";
+export { VacancyScreen } from "./VacancyScreen";

@@ -1,0 +1,10 @@
+export { CloseShiftScreen } from "./CloseShiftScreen";
+export { PosScreen } from "./PosScreen";
+export { ReceiptListScreen } from "./ReceiptListScreen";
+export { ReceiptScreen } from "./ReceiptScreen";
+export { RefundScreen } from "./RefundScreen";
+export { SaleReviewListScreen } from "./SaleReviewListScreen";
+export { SaleReviewScreen } from "./SaleReviewScreen";
+export { ShiftListScreen } from "./ShiftListScreen";
+export { ShiftScreen } from "./ShiftScreen";
+export { SyncScreen } from "./SyncScreen";

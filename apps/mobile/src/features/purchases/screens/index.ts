@@ -1,0 +1,3 @@
+export { PurchasesScreen } from "./PurchasesScreen";
+export { ReceiveGoodsScreen } from "./ReceiveGoodsScreen";
+export { ReorderScreen } from "./ReorderScreen";

@@ -1,0 +1,3 @@
+export { ReportRecordsScreen } from "./ReportRecordsScreen";
+export { ReportScreen } from "./ReportScreen";
+export { ReportsScreen } from "./ReportsScreen";

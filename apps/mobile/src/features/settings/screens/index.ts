@@ -1,0 +1,3 @@
+export { DeleteAccountScreen } from "./DeleteAccountScreen";
+export { DevicesScreen } from "./DevicesScreen";
+export { SettingsScreen } from "./SettingsScreen";

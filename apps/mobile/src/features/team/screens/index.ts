@@ -1,0 +1,11 @@
+export { ActivityScreen } from "./ActivityScreen";
+export { EditMemberAccessScreen } from "./EditMemberAccessScreen";
+export { InvitationScreen } from "./InvitationScreen";
+export { InviteeSearchScreen } from "./InviteeSearchScreen";
+export { InviteMemberScreen } from "./InviteMemberScreen";
+export { NewRoleScreen } from "./NewRoleScreen";
+export { RoleDetailScreen } from "./RoleDetailScreen";
+export { RoleListScreen } from "./RoleListScreen";
+export { TeamMemberScreen } from "./TeamMemberScreen";
+export { TeamScreen } from "./TeamScreen";
+export { TransferOwnershipScreen } from "./TransferOwnershipScreen";

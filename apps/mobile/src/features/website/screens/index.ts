@@ -1,0 +1,5 @@
+export { EditSitePageScreen } from "./EditSitePageScreen";
+export { NewSitePageScreen } from "./NewSitePageScreen";
+export { SitePageScreen } from "./SitePageScreen";
+export { SiteSettingsScreen } from "./SiteSettingsScreen";
+export { WebsiteScreen } from "./WebsiteScreen";
