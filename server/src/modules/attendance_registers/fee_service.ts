@@ -17,7 +17,8 @@ import {
   selectUnbilledFees,
   updateFeesInvoice
 } from "./fee_repository";
-import { describeFee } from "./fee_text";
+import { describeFee } from "./fee_description";
+import { createLocalizer } from "../../i18n/localizer";
 import { runSessionOperation } from "./session_access";
 import type { LocationPageQuery, PayerFees } from "./session_schemas";
 
@@ -57,13 +58,14 @@ export function invoiceFees(
         "NO_UNBILLED_FEES",
         `payerContactId ${payerContactId} has no unbilled fees`
       );
+    const localizer = createLocalizer(business);
     await issueGeneratedDocument(operation, {
       id,
       kind: "invoice",
       locationId,
       contactId: payerContactId,
       lines: fees.map(fee => ({
-        description: describeFee(business, fee),
+        description: describeFee(business, localizer, fee),
         qty: "1",
         unitPrice: fee.fee,
         taxRate: business.isTaxRegistered ? fee.taxRate : "0"

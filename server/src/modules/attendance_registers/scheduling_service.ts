@@ -8,7 +8,7 @@ import {
 } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import { ApiError } from "../../http/api_error";
-import { formatLineDate } from "../bookings/booking_text";
+import { createLocalizer } from "../../i18n/localizer";
 import type { Business, Member } from "../businesses/business_schemas";
 import { createUnknownContactError, findContact } from "../contacts/contact_service";
 import { requireContact, type Operation } from "../documents/document_access";
@@ -61,7 +61,10 @@ export async function assertMemberFree(
     `membershipId ${membershipId} has sessionId ${clash.id} from ${clash.startsAt} to ${clash.endsAt}`,
     {
       field: "membershipId",
-      parameters: { name: clash.memberName, date: formatLineDate(clash.date) }
+      parameters: {
+        name: clash.memberName,
+        date: createLocalizer(member.business).formatDay(clash.date)
+      }
     }
   );
 }

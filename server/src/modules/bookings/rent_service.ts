@@ -10,7 +10,7 @@ import type { DocumentSummary } from "../documents/document_schemas";
 import { issueGeneratedDocument } from "../documents/generated_document_service";
 import { findBooking, runBookingOperation } from "./booking_access";
 import type { BookingSummary } from "./booking_schemas";
-import { describeRent } from "./booking_text";
+import { describePeriod } from "./period_description";
 import { insertBookingInvoice } from "./booking_write_repository";
 import { calculateRent, findNextRentPeriod } from "./rent_periods";
 import {
@@ -34,7 +34,7 @@ export async function invoiceDueRent(operation: Operation, lease: BookingSummary
   let period = findNextRentPeriod(lease);
   while (period && period.startDate <= today) {
     const invoiceId = randomUUID();
-    const description = describeRent(lease.resourceName, period);
+    const description = describePeriod(member.business, "rent", lease.resourceName, period);
     await issueGeneratedDocument(operation, {
       id: invoiceId,
       kind: "invoice",
@@ -80,7 +80,10 @@ async function creditPeriod(
     lines: [
       {
         ...RENT_LINE,
-        description: describeRent(lease.resourceName, { ...period, startDate }),
+        description: describePeriod(operation.member.business, "rent", lease.resourceName, {
+          ...period,
+          startDate
+        }),
         taxRate: lease.taxRate,
         unitPrice: amount.toFixed()
       }

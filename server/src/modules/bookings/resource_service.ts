@@ -18,7 +18,7 @@ import { saveTask } from "../projects/task_service";
 import { loadResource, runBookingOperation } from "./booking_access";
 import { selectBookingSpans, selectHasOpenBooking } from "./booking_read_repository";
 import type { Availability, AvailabilityQuery, BookingSpan } from "./booking_schemas";
-import { describeRepair, MAINTENANCE_PROJECT } from "./booking_text";
+import { getTranslator } from "../../i18n/translator";
 import {
   insertMaintenanceRequest,
   reserveMaintenanceProjectId,
@@ -87,8 +87,10 @@ async function openMaintenanceProject(context: ServerContext, member: Member): P
   const project = await findVisibleProject(context.pool, member, projectId);
   if (project?.status === "completed") await setProjectStatus(context, member, projectId, "active");
   if (project) return projectId;
+  const t = getTranslator(member.business.locale);
   await saveProject(context, member, projectId, {
-    ...MAINTENANCE_PROJECT,
+    name: t("bookings.maintenanceName"),
+    description: t("bookings.maintenanceDescription"),
     contactId: null,
     budget: null,
     billingRate: null,
@@ -109,7 +111,7 @@ export async function requestMaintenance(
   const resource = await loadResource(context.pool, member, resourceId);
   await saveTask(context, member, id, {
     projectId: await openMaintenanceProject(context, member),
-    title: describeRepair(resource.name, title),
+    title: getTranslator(member.business.locale)("bookings.repair", { name: resource.name, title }),
     description,
     assigneeMembershipId: null,
     dueDate: null

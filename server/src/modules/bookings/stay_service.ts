@@ -19,7 +19,7 @@ import { issueGeneratedDocument } from "../documents/generated_document_service"
 import { assertStage, loadBooking, runBookingOperation } from "./booking_access";
 import { selectBookingInvoices, selectCharges } from "./booking_read_repository";
 import type { Bill, BillLine, BookingSummary } from "./booking_schemas";
-import { describeNights } from "./booking_text";
+import { describePeriod } from "./period_description";
 import {
   deleteCharge,
   insertBookingInvoice,
@@ -50,7 +50,10 @@ export function buildBill(business: Business, stay: Stay, charges: BillLine[]): 
   const nights = {
     id: stay.id,
     productId: null,
-    description: describeNights(stay.resourceName, stay),
+    description: describePeriod(business, "stay", stay.resourceName, {
+      startDate: stay.startDate,
+      endDate: addCalendarDays(stay.endDate, 1)
+    }),
     qty: String(countCalendarDays(stay)),
     unitPrice: stay.rate,
     taxRate: stay.taxRate,

@@ -12,7 +12,7 @@ import { selectStops } from "./run_read_repository";
 import type { RunSummary, StopOutcome, StopRecord } from "./run_schemas";
 import { updateRunProgress, updateStopOutcome } from "./run_write_repository";
 import { deliverStopOrder, dispatchStopOrder, trackStopOrder } from "./stop_order_service";
-import { TRACKING_TEXT } from "./tracking_text";
+import { getTranslator } from "../../i18n/translator";
 
 interface StopReference {
   runId: string;
@@ -39,6 +39,7 @@ export async function startRun(
   runId: string
 ): Promise<void> {
   await loadRun(context.pool, member, runId);
+  const t = getTranslator(member.business.locale);
   for (const stop of await selectStops(context.pool, runId)) {
     if (stop.status !== "pending" || !stop.salesOrderId) continue;
     await runOperation(context, member, async operation => {
@@ -47,7 +48,12 @@ export async function startRun(
       const stops = await selectStops(transaction, runId);
       if (!stops.some(({ id, status }) => id === stop.id && status === "pending")) return;
       if (
-        await dispatchStopOrder(context, operation, stop, TRACKING_TEXT.outForDelivery(driverName))
+        await dispatchStopOrder(
+          context,
+          operation,
+          stop,
+          t("tracking.outForDelivery", { driverName })
+        )
       )
         return;
       await updateStopOutcome(
@@ -117,7 +123,8 @@ export function recordProof(
       photoMediaId ? [photoMediaId] : [],
       member.userId
     );
-    await deliverStopOrder(context, operation, stop, TRACKING_TEXT.delivered(receiverName));
+    const note = getTranslator(member.business.locale)("tracking.delivered", { receiverName });
+    await deliverStopOrder(context, operation, stop, note);
   });
 }
 
@@ -135,7 +142,8 @@ export function recordFailure(
     toFailedOutcome(failure),
     async (operation, stop, run) => {
       const { transaction, now } = operation;
-      await trackStopOrder(context, operation, stop, TRACKING_TEXT.failures[failure.reason]);
+      const note = getTranslator(member.business.locale)(`tracking.failures.${failure.reason}`);
+      await trackStopOrder(context, operation, stop, note);
       const plannerIds = await listPermittedUserIds(
         transaction,
         businessId,

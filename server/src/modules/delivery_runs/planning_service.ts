@@ -11,7 +11,7 @@ import { selectCandidates, selectDrivers, selectRun, selectStops } from "./run_r
 import type { Driver, StopRecord } from "./run_schemas";
 import { deletePendingStops, deleteRun, insertStops, upsertRun } from "./run_write_repository";
 import { trackStopOrder } from "./stop_order_service";
-import { TRACKING_TEXT } from "./tracking_text";
+import { getTranslator } from "../../i18n/translator";
 
 async function requireDriver(
   { transaction, member }: Operation,
@@ -104,7 +104,12 @@ export async function saveRun(
         stop.status === "pending" &&
         !stops.some(({ salesOrderId }) => salesOrderId === stop.salesOrderId)
       )
-        await trackStopOrder(context, operation, stop, TRACKING_TEXT.postponed);
+        await trackStopOrder(
+          context,
+          operation,
+          stop,
+          getTranslator(member.business.locale)("tracking.postponed")
+        );
     }
     return true;
   });

@@ -16,7 +16,8 @@ import type { Member } from "../businesses/business_schemas";
 import { lockContactAccount, runOperation } from "../documents/document_access";
 import { createProjectInvoice, requireClientId } from "../projects/finance_service";
 import { lockProject } from "../projects/project_access";
-import { PROGRESS_INVOICE_TEXT } from "./invoice_text";
+import { createLocalizer, type Localizer } from "../../i18n/localizer";
+import { getTranslator } from "../../i18n/translator";
 import { insertProgressInvoice, type NewProgressInvoice } from "./schedule_repository";
 import type { Schedule } from "./schedule_schemas";
 import { findSchedule } from "./schedule_service";
@@ -68,9 +69,10 @@ function issueProjectInvoice(
       id,
       locationId: schedule.locationId,
       shouldIssue: true,
-      notes: [project.name, ...(defersTax ? [PROGRESS_INVOICE_TEXT.deferredTaxNote] : [])].join(
-        "\n"
-      ),
+      notes: [
+        project.name,
+        ...(defersTax ? [getTranslator(member.business.locale)("progress.deferredTax")] : [])
+      ].join("\n"),
       lines: lines.map(line => ({
         ...line,
         qty: "1",
@@ -86,7 +88,8 @@ function issueProjectInvoice(
 function buildCharges(
   schedule: Schedule,
   input: ProgressInvoiceInput,
-  currency: string
+  currency: string,
+  { t, formatPercent }: Localizer
 ): InvoiceContent["charges"] {
   return input.stages.flatMap(({ id, completePct }) => {
     const stage = requireRecord(
@@ -104,10 +107,14 @@ function buildCharges(
       );
     }
     if (amount.eq(0)) return [];
-    const pct = new Big(completePct).toFixed();
+    const complete = formatPercent(new Big(completePct).div(100));
     const description = new Big(stage.billedAmount).gt(0)
-      ? PROGRESS_INVOICE_TEXT.describeFurtherProgress(name, pct, billedPct)
-      : PROGRESS_INVOICE_TEXT.describeStage(name, pct);
+      ? t("progress.furtherStage", {
+          name,
+          complete,
+          billed: formatPercent(new Big(billedPct).div(100))
+        })
+      : t("progress.stage", { name, complete });
     return { stageId: id, description, amount: toAmountString(amount, currency) };
   });
 }
@@ -120,8 +127,10 @@ export function billProgress(
   input: ProgressInvoiceInput
 ): Promise<void> {
   const { currency } = member.business;
+  const localizer = createLocalizer(member.business);
+  const { t, formatPercent } = localizer;
   return issueProjectInvoice(context, member, { id: input.id, projectId }, schedule => {
-    const charges = buildCharges(schedule, input, currency);
+    const charges = buildCharges(schedule, input, currency, localizer);
     if (charges.length === 0)
       throw new ApiError(
         "NO_PROGRESS_TO_BILL",
@@ -129,9 +138,9 @@ export function billProgress(
       );
     const chargedAmount = sumDecimals(charges.map(charge => charge.amount));
     const amount = calculateRetention(schedule, chargedAmount, currency);
-    const description = PROGRESS_INVOICE_TEXT.describeRetention(
-      new Big(schedule.retentionPct).toFixed()
-    );
+    const description = t("progress.retention", {
+      rate: formatPercent(new Big(schedule.retentionPct).div(100))
+    });
     const retention = new Big(amount).gt(0) ? { description, amount: `-${amount}` } : null;
     return { kind: "progress", charges, retention };
   });
@@ -156,7 +165,7 @@ export function releaseRetention(
     return {
       kind: "release",
       charges: [],
-      retention: { description: PROGRESS_INVOICE_TEXT.release, amount }
+      retention: { description: getTranslator(member.business.locale)("progress.release"), amount }
     };
   });
 }
