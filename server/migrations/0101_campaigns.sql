@@ -13,7 +13,6 @@ CREATE TABLE campaigns (
   CHECK (num_nonnulls(sender_user_id, sent_at) = CASE WHEN status = 'draft' THEN 0 ELSE 2 END)
 );
 CREATE INDEX ON campaigns (business_id, created_at, id);
-CREATE INDEX ON campaigns (id) WHERE status = 'sending';
 
 -- The audience at the time of sending. The key makes each recipient count once.
 CREATE TABLE campaign_recipients (

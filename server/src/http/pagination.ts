@@ -54,8 +54,12 @@ export async function loadPage<Row, Key>(
   };
 }
 
+// PostgreSQL has no year 0, which ISO 8601 allows.
+export const keyDateSchema = z.iso.date().regex(/^[1-9]/);
+export const keyTimeSchema = z.iso.datetime().regex(/^[1-9]/);
+
 /** The keyset of a list that is ordered by a time, and then by id. */
-export const timeKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+export const timeKeySchema = z.tuple([keyTimeSchema, idSchema]);
 export type TimeKey = z.infer<typeof timeKeySchema>;
 
 /** Loads a page of rows that are ordered by creation time and id. */

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
+import { releaseSilentRunners } from "../../src/jobs/job_runner_repository";
 import {
   deliverNextBatch,
-  DELIVERY_BATCH_SIZE,
-  resumeDeliveries
+  DELIVERY_BATCH_SIZE
 } from "../../src/modules/campaigns/delivery_service";
 import { createTestBusiness } from "../support/businesses";
 import { listConversations } from "../support/chat";
@@ -178,7 +178,10 @@ describe("background delivery", () => {
       "UPDATE graphile_worker._private_jobs SET locked_at = now(), locked_by = 'killed' WHERE key = $1",
       [`campaign:${campaign.id}`]
     );
-    await resumeDeliveries(context);
+    await context.pool.query(
+      "INSERT INTO job_runners VALUES ('killed', now() - interval '2 minutes')"
+    );
+    await releaseSilentRunners(context.pool, 60);
     await runPendingJobs();
     expect(await countMessages(campaign)).toEqual({
       total: RECIPIENT_COUNT,

@@ -1,11 +1,8 @@
-import { SOCKET_PATH } from "@tradehall/shared";
 import { Redis } from "ioredis";
-import supertest from "supertest";
 import { afterAll, beforeEach, inject } from "vitest";
 import { findFreePort, startChildProcess } from "../../dev/child_process";
-import { startServerInstance } from "../../dev/server_instance";
+import { startInstance } from "../support/instances";
 import { startSmtpServer } from "../support/smtp";
-import { connectSocket } from "../support/sockets";
 import { clock, context } from "../support/test_server";
 
 function startRedis(port) {
@@ -17,18 +14,6 @@ function startRedis(port) {
       return (await client.ping().finally(() => client.disconnect())) === "PONG";
     }
   );
-}
-
-async function startInstance(config) {
-  const instance = await startServerInstance(config);
-  return {
-    ...instance,
-    createClient: (user?) =>
-      user
-        ? supertest.agent(instance.url).auth(user.tokens.accessToken, { type: "bearer" })
-        : supertest.agent(instance.url),
-    connectSocket: user => connectSocket(user, { url: instance.url + SOCKET_PATH })
-  };
 }
 
 /** Starts Redis, an SMTP server and two production instances on this test file's database. */
@@ -45,7 +30,6 @@ export async function startCluster(configOverrides = {}) {
   };
   const [first, second] = await Promise.all([startInstance(config), startInstance(config)]);
 
-  // The instances use the system clock, so the tokens that tests issue must too.
   beforeEach(() => void clock.setTime(Date.now()));
   afterAll(async () => {
     await Promise.all([first.stop(), second.stop()]);

@@ -3,7 +3,7 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 
 /** Starts an SMTP server on loopback, which records what it receives in `deliveries`. */
-export async function startSmtpServer(port = 0) {
+export async function startSmtpServer() {
   const deliveries = [];
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -13,7 +13,7 @@ export async function startSmtpServer(port = 0) {
       acknowledge();
     }
   });
-  await once(server.listen(port, "127.0.0.1"), "listening");
+  await once(server.listen(0, "127.0.0.1"), "listening");
   return {
     url: `smtp://127.0.0.1:${server.server.address().port}`,
     deliveries,

@@ -13,4 +13,5 @@ export type AgreementInput = z.infer<typeof agreementInputSchema>;
 
 export const fileHashSchema = z
   .hash("sha256")
+  .max(64)
   .describe("The hash of the file that the signer read.");

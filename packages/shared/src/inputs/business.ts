@@ -23,10 +23,13 @@ export const timeZoneSchema = z
     message: "expected an IANA time zone name"
   });
 
-export const currencySchema = z.string().refine(isCurrencyCode, {
-  params: { rule: "currency" },
-  message: "expected an ISO 4217 currency code"
-});
+export const currencySchema = z
+  .string()
+  .max(3)
+  .refine(isCurrencyCode, {
+    params: { rule: "currency" },
+    message: "expected an ISO 4217 currency code"
+  });
 
 export const locationInputSchema = z.object({ name: nameSchema, address: createTextSchema(300) });
 export type LocationInput = z.infer<typeof locationInputSchema>;

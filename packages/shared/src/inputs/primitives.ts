@@ -48,7 +48,7 @@ export function createDecimalSchema(limits: DecimalLimits): z.ZodString {
       const params = { rule, maxDecimals: limits.maxDecimals, maxValue: limits.maxValue };
       context.addIssue({ code: "custom", params, message: `expected a ${description}` });
     })
-    .describe(description);
+    .meta({ format: "decimal", description });
 }
 
 /** Trimmed text. NUL and unpaired surrogates are refused because PostgreSQL cannot store them. */

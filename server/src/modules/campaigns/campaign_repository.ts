@@ -117,7 +117,3 @@ export async function updateCampaignSent(
     campaignId
   ]);
 }
-
-export function selectSendingCampaigns(database: Database): Promise<{ id: string }[]> {
-  return queryRows(database, "SELECT id FROM campaigns WHERE status = 'sending'");
-}

@@ -7,7 +7,7 @@ import { addJob } from "../../jobs/job";
 import { broadcastMessage } from "../chat/broadcast_service";
 import { addPostToFeeds } from "../feed/promotion_service";
 import { selectPendingRecipients } from "./audience_repository";
-import { lockCampaign, selectSendingCampaigns, updateCampaignSent } from "./campaign_repository";
+import { lockCampaign, updateCampaignSent } from "./campaign_repository";
 import type { CampaignRecord } from "./campaign_schemas";
 import { updateRecipientStates, type Delivery } from "./recipient_repository";
 
@@ -83,10 +83,4 @@ export function deliverNextBatch(
     if (batch.length < DELIVERY_BATCH_SIZE) await updateCampaignSent(transaction, campaignId);
     else await addDeliveryJob(transaction, campaignId);
   });
-}
-
-/** The runner keeps a killed process's job locked for four hours. This replaces such a job. */
-export async function resumeDeliveries(context: ServerContext): Promise<void> {
-  for (const { id } of await selectSendingCampaigns(context.pool))
-    await runInTransaction(context.pool, transaction => addDeliveryJob(transaction, id));
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from "../../context";
 import type { Database } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { requireRecord } from "../../http/api_error";
-import { loadPage, type Page } from "../../http/pagination";
+import { keyTimeSchema, loadPage, type Page } from "../../http/pagination";
 import { publishAfterCommit, publishEvent } from "../../websocket/publisher";
 import { createThumbnailUrl } from "../uploads/media_link_service";
 import { conversationChangedEvent, messageStatusEvent } from "./chat_events";
@@ -99,7 +99,7 @@ export async function listConversations(
   query: ConversationListQuery
 ): Promise<Page<ConversationSummary>> {
   const page = await loadPage<ConversationRecord, ConversationKey>(query, {
-    keySchema: z.tuple([z.boolean(), z.iso.datetime(), z.uuid()]),
+    keySchema: z.tuple([z.boolean(), keyTimeSchema, z.uuid()]),
     getKey: record => [record.isPinned, record.lastMessageAt, record.id],
     selectRows: (afterKey, rowLimit) =>
       selectConversations(context.pool, userId, query, afterKey, rowLimit)

@@ -2,7 +2,7 @@ import { MIN_MESSAGE_SEARCH_LENGTH } from "@tradehall/shared";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { runInSnapshot } from "../../db/transaction";
-import { loadPage, type Page } from "../../http/pagination";
+import { keyTimeSchema, loadPage, type Page } from "../../http/pagination";
 import type { MediaKind } from "../uploads/media_schemas";
 import type { Timeline } from "./conversation_schemas";
 import { getConversation } from "./conversation_service";
@@ -105,7 +105,7 @@ export async function searchMessages(
     MessageRecord & { conversationTitle: string },
     [string, number, string]
   >(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.int32(), z.uuid()]),
+    keySchema: z.tuple([keyTimeSchema, z.int32(), z.uuid()]),
     getKey: record => [record.sentAt, record.number, record.id],
     selectRows: (afterKey, rowLimit) =>
       selectMatchingMessages(context.pool, userId, query, afterKey, rowLimit)

@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { runInSnapshot } from "../../db/transaction";
-import { loadPage, type Page } from "../../http/pagination";
+import { keyTimeSchema, loadPage, type Page } from "../../http/pagination";
 import { getLocationIds } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import {
@@ -80,7 +80,7 @@ export function listDocuments(
   const scope = createReadScope(member.business, context.clock.getNow());
   const locationIds = query.locationId ? [query.locationId] : getLocationIds(member);
   return loadPage<DocumentSummary, DocumentKey>(query, {
-    keySchema: z.tuple([documentDateSchema, z.iso.datetime(), idSchema]),
+    keySchema: z.tuple([documentDateSchema, keyTimeSchema, idSchema]),
     getKey: document => [document.issueDate, document.createdAt, document.id],
     selectRows: (afterKey, rowLimit) =>
       selectDocumentPage(context.pool, scope, { ...query, side, locationIds }, afterKey, rowLimit)

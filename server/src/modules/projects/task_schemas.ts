@@ -1,6 +1,6 @@
 import { idSchema, PROJECT_STATUSES, TASK_STATUSES } from "@tradehall/shared";
 import { z } from "zod";
-import { pageQuerySchema, searchSchema } from "../../http/pagination";
+import { keyDateSchema, keyTimeSchema, pageQuerySchema, searchSchema } from "../../http/pagination";
 import { mediaSchema } from "../uploads/media_schemas";
 
 export const taskSummarySchema = z
@@ -63,7 +63,7 @@ export const taskListQuerySchema = pageQuerySchema.extend({
 });
 export type TaskListQuery = z.infer<typeof taskListQuerySchema>;
 
-export const taskKeySchema = z.tuple([z.iso.date(), z.iso.datetime(), idSchema]);
+export const taskKeySchema = z.tuple([keyDateSchema, keyTimeSchema, idSchema]);
 export type TaskKey = z.infer<typeof taskKeySchema>;
 
 export const timeEntrySchema = z

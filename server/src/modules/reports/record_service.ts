@@ -1,7 +1,7 @@
 import { toAmountString } from "@tradehall/shared";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
-import { loadPage, type Page } from "../../http/pagination";
+import { keyDateSchema, keyTimeSchema, loadPage, type Page } from "../../http/pagination";
 import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import {
@@ -16,7 +16,7 @@ import type { RecordFilter, RecordQuery, ReportRecord } from "./report_schemas";
 import type { ReportScope } from "./report_scope";
 import { runInReportScope } from "./report_service";
 
-const recordKeySchema = z.tuple([z.iso.date(), z.iso.datetime(), z.string().regex(/^[\w-]+$/)]);
+const recordKeySchema = z.tuple([keyDateSchema, keyTimeSchema, z.string().regex(/^[\w-]+$/)]);
 
 /** The accounts that the reports without cost figures show. */
 const COST_FREE_ACCOUNT_PATTERN = /^(sales|receivables|payables|tax[A-Z]\w+|expense:\w+)$/;

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
 import {
+  keyTimeSchema,
   loadPage,
   timeKeySchema,
   type Page,
@@ -78,7 +79,7 @@ export function listStockMoves(
   query: PageQuery
 ): Promise<Page<StockMoveItem>> {
   return loadPage<StockMoveItem, TimeKey>(query, {
-    keySchema: z.tuple([z.iso.datetime(), z.string().regex(/^\d{1,18}$/)]),
+    keySchema: z.tuple([keyTimeSchema, z.string().regex(/^\d{1,18}$/)]),
     getKey: move => [move.occurredAt, move.id],
     selectRows: (afterKey, rowLimit) =>
       selectStockMovePage(pool, productId, getLocationIds(member), afterKey, rowLimit)

@@ -38,6 +38,11 @@ function getStorageKey(mediaId: string, variant: string): string {
   return `${mediaId}-${variant}`;
 }
 
+function throwStorageError(context: ServerContext, error: unknown): never {
+  context.logger.error({ err: error }, "file store failed");
+  throw new ApiError("SERVICE_UNAVAILABLE", "the file store is full or unreachable");
+}
+
 /** Call it only for a user who may read the file. */
 export function toMedia(context: ServerContext, record: MediaRecord): Media {
   return {
@@ -105,10 +110,9 @@ export async function createMedia(
     // The row comes first, so that the cleanup job finds the files of an interrupted upload.
     await insertWithinQuota(context, record);
     for (const variant of await readdir(outputDirectory)) {
-      await context.storage.storeFile(
-        getStorageKey(record.id, variant),
-        path.join(outputDirectory, variant)
-      );
+      await context.storage
+        .storeFile(getStorageKey(record.id, variant), path.join(outputDirectory, variant))
+        .catch(error => throwStorageError(context, error));
     }
     return toMedia(context, record);
   });
@@ -130,7 +134,9 @@ export async function setVideoPoster(
   await runInTemporaryDirectory(async outputDirectory => {
     const posterPath = path.join(outputDirectory, "poster");
     await encodePoster(file, posterPath);
-    await context.storage.storeFile(getStorageKey(mediaId, "thumbnail"), posterPath);
+    await context.storage
+      .storeFile(getStorageKey(mediaId, "thumbnail"), posterPath)
+      .catch(error => throwStorageError(context, error));
   });
   await updateHasPoster(context.pool, mediaId);
   return toMedia(context, { ...record, hasPoster: true });
@@ -188,7 +194,9 @@ export function readMediaContent(
   variant: MediaVariant,
   range?: ByteRange
 ): Promise<Readable> {
-  return context.storage.readFile(getStorageKey(mediaId, variant), range);
+  return context.storage
+    .readFile(getStorageKey(mediaId, variant), range)
+    .catch(error => throwStorageError(context, error));
 }
 
 async function deleteMediaFiles(context: ServerContext, mediaIds: string[]): Promise<void> {
