@@ -70,7 +70,7 @@ async function startRunnerWithHeartbeat(
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
     events,
-    // Only batched results are retried. Otherwise a dropped connection is an unhandled rejection.
+    // Without batching, a failure to record a result is an unhandled rejection that ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } }
   });
   const finished = runner.promise
@@ -89,7 +89,7 @@ async function startRunnerWithHeartbeat(
   };
 }
 
-/** graphile-worker stops for good after a long database outage, so this restarts it. */
+/** graphile-worker stops for good when it cannot record a job's result, so this restarts it. */
 export async function startJobRunner(
   context: ServerContext,
   handlers: readonly JobHandler[]

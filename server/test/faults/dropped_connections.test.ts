@@ -11,8 +11,6 @@ import {
   listSortedIds
 } from "./fault_injection";
 
-const SELECT_SAMPLE_JOBS = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'sample'";
-
 function terminateBackend(processId) {
   return context.pool.query("SELECT pg_terminate_backend($1, 5000)", [processId]);
 }
@@ -68,14 +66,16 @@ it("keeps serving after the database drops every connection of the process", asy
   await expectCleanLedger(business);
 }, 120_000);
 
-it("completes a job once when the connection is dropped while its result is recorded", async () => {
+it("restarts the job runner after it fails to record a job's result", async () => {
+  await context.pool.query("DELETE FROM job_runners");
   let finishFirstJob;
   const runJob = vi
     .fn()
     .mockImplementationOnce(() => new Promise(resolve => (finishFirstJob = resolve)));
   const runner = await startJobRunner(context, [{ name: "sample", run: runJob }]);
   onTestFinished(runner.stop);
-  await context.pool.query("SELECT graphile_worker.add_job('sample')");
+  const addSampleJob = () => context.pool.query("SELECT graphile_worker.add_job('sample')");
+  await addSampleJob();
   await vi.waitUntil(() => finishFirstJob, { timeout: 20_000 });
 
   await interruptAtLock(
@@ -83,8 +83,9 @@ it("completes a job once when the connection is dropped while its result is reco
     finishFirstJob,
     terminateBackend
   );
-  await expect
-    .poll(async () => (await context.pool.query(SELECT_SAMPLE_JOBS)).rowCount, { timeout: 20_000 })
-    .toBe(0);
-  expect(runJob).toHaveBeenCalledOnce();
+  const countRunners = async () => (await context.pool.query("SELECT FROM job_runners")).rowCount;
+  await expect.poll(countRunners, { timeout: 20_000 }).toBe(2);
+  await addSampleJob();
+
+  await expect.poll(() => runJob.mock.calls.length, { timeout: 20_000 }).toBe(2);
 }, 120_000);
