@@ -43,14 +43,12 @@ async function addDriver(business) {
 }
 
 function putRun({ business, driver }, stops, runId = randomUUID()) {
-  return business.owner.client
-    .put(`${business.path}/delivery-runs/${runId}`)
-    .send({
-      locationId: business.locationId,
-      date: "2026-06-15",
-      driverMembershipId: driver.membershipId,
-      stops
-    });
+  return business.owner.client.put(`${business.path}/delivery-runs/${runId}`).send({
+    locationId: business.locationId,
+    date: "2026-06-15",
+    driverMembershipId: driver.membershipId,
+    stops
+  });
 }
 
 /** Plans a run of `subjects`, or of everything that waits for one. */
