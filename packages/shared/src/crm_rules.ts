@@ -1,4 +1,4 @@
-export const OPEN_LEAD_STAGES = ["new", "contacted", "qualified"] as const;
+const OPEN_LEAD_STAGES = ["new", "contacted", "qualified"] as const;
 export const LEAD_STAGES = [...OPEN_LEAD_STAGES, "won", "lost"] as const;
 export type LeadStage = (typeof LEAD_STAGES)[number];
 

@@ -13,6 +13,5 @@ export const DELIVERY_FAILURE_REASONS = [
   "orderCancelled",
   "other"
 ] as const;
-export type DeliveryFailureReason = (typeof DELIVERY_FAILURE_REASONS)[number];
 
 export const MAX_RUN_STOP_COUNT = 150;

@@ -65,7 +65,7 @@ export const CUSTOM_ROLE_PERMISSIONS = PERMISSIONS.filter(
 );
 
 /** The permission without which each key's screens cannot be reached. */
-export const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> = {
+const PERMISSION_PREREQUISITES: Partial<Record<Permission, Permission>> = {
   "team.manage": "team.view",
   "products.viewCost": "products.view",
   "products.manage": "products.view",

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-export function buildEvent(overrides = {}) {
+function buildEvent(overrides = {}) {
   return {
     title: "Stocktake",
     venue: "",

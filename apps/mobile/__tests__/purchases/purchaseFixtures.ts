@@ -2,7 +2,7 @@ import { BUSINESS_PATH, LOCATION_ID } from "../support/fixtures";
 import { renderApp } from "../support/renderApp";
 
 export const DOCUMENT_ID = "00000000-0000-4000-8000-0000000000d1";
-export const CONTACT_ID = "00000000-0000-4000-8000-0000000000c1";
+const CONTACT_ID = "00000000-0000-4000-8000-0000000000c1";
 
 const TOTALS = { subtotal: "60.00", tax: "0.00", total: "60.00" };
 

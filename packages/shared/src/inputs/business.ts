@@ -15,7 +15,7 @@ function isTimeZoneName(name: string): boolean {
   }
 }
 
-export const timeZoneSchema = z
+const timeZoneSchema = z
   .string()
   .max(64)
   .refine(isTimeZoneName, {
@@ -23,7 +23,7 @@ export const timeZoneSchema = z
     message: "expected an IANA time zone name"
   });
 
-export const currencySchema = z
+const currencySchema = z
   .string()
   .max(3)
   .refine(isCurrencyCode, {

@@ -34,7 +34,7 @@ export const documentLineInputSchema = z.object({
   sourceLineNumber: lineNumberSchema.nullable().default(null)
 });
 
-export const documentInputSchema = z.object({
+const documentInputSchema = z.object({
   locationId: idSchema,
   contactId: idSchema,
   issueDate: documentDateSchema.optional().describe("Defaults to today."),

@@ -7,7 +7,7 @@ import {
 } from "../website_rules";
 import { createTextSchema, idSchema, nameSchema } from "./primitives";
 
-export const slugSchema = z
+const slugSchema = z
   .string()
   .trim()
   .toLowerCase()

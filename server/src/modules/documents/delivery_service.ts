@@ -44,7 +44,7 @@ function buildMoves(order: StoredDocument, input: DeliveryInput): LineMove[] {
 }
 
 /** Takes goods of the locked sales order out of stock, once for each `input.id`. */
-export async function recordDelivery(
+async function recordDelivery(
   operation: Operation,
   order: StoredDocument,
   input: DeliveryInput

@@ -2,13 +2,10 @@ import { z } from "zod";
 import { mediaSchema } from "../uploads/media_schemas";
 import { userSummarySchema } from "../users/user_schemas";
 
-export const publisherSchema = userSummarySchema
-  .extend({ kind: z.enum(["person", "business"]) })
-  .meta({
-    id: "Publisher",
-    description: "The person or business under whose name a post appears."
-  });
-export type Publisher = z.infer<typeof publisherSchema>;
+const publisherSchema = userSummarySchema.extend({ kind: z.enum(["person", "business"]) }).meta({
+  id: "Publisher",
+  description: "The person or business under whose name a post appears."
+});
 
 export const likeStateSchema = z.object({ likeCount: z.int(), isLiked: z.boolean() });
 export type LikeState = z.infer<typeof likeStateSchema>;
@@ -42,7 +39,7 @@ export const commentSchema = z
   .meta({ id: "Comment" });
 export type Comment = z.infer<typeof commentSchema>;
 
-export const storySchema = z
+const storySchema = z
   .object({
     id: z.uuid(),
     text: z.string(),

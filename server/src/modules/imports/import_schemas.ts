@@ -38,7 +38,6 @@ export const uploadedImportSchema = z
 export type UploadedImport = z.infer<typeof uploadedImportSchema>;
 
 const rowActionSchema = z.enum(["create", "update", "unchanged", "skip"]);
-export type RowAction = z.infer<typeof rowActionSchema>;
 
 const countsSchema = z
   .object({ create: z.int(), update: z.int(), unchanged: z.int(), skip: z.int() })

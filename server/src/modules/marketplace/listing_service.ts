@@ -24,7 +24,7 @@ import type { Listing, ListingDetail, ListingRecord, SearchQuery } from "./listi
 import { getSupplier } from "./supplier_service";
 
 /** A public listing's photos have stable addresses. Any other's expire. */
-export function createPhotoUrl(
+function createPhotoUrl(
   context: ServerContext,
   listing: ListingRecord,
   mediaId: string,

@@ -37,4 +37,3 @@ export const refundSchema = z
     createdAt: z.iso.datetime()
   })
   .meta({ id: "Refund" });
-export type Refund = z.infer<typeof refundSchema>;

@@ -36,7 +36,6 @@ export type SaleLine = z.infer<typeof saleLineSchema>;
 const tenderSchema = z
   .object({ method: z.enum(TENDER_METHODS), amount: positiveAmountSchema })
   .meta({ id: "Tender" });
-export type Tender = z.infer<typeof tenderSchema>;
 
 export const saleInputSchema = z
   .object({

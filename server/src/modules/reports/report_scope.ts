@@ -111,7 +111,7 @@ export function createSection(
   return { key, rows, total: sumFigures(scope, rows) };
 }
 
-export function sumDailyAmounts(amounts: DailyAmount[], { startDate, endDate }: Period): Big {
+function sumDailyAmounts(amounts: DailyAmount[], { startDate, endDate }: Period): Big {
   return sumDecimals(
     amounts.filter(({ day }) => day >= startDate && day <= endDate).map(({ amount }) => amount)
   );

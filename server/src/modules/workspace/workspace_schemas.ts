@@ -3,7 +3,6 @@ import { z } from "zod";
 const dailySalesSchema = z
   .object({ date: z.iso.date(), total: z.string() })
   .meta({ id: "DailySales" });
-export type DailySales = z.infer<typeof dailySalesSchema>;
 
 export const workspaceSummarySchema = z
   .object({

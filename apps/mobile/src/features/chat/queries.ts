@@ -14,7 +14,7 @@ import type { Timeline } from "./timeline";
 import { getTimelineKey, storeMessage, syncTimeline } from "./timelineCache";
 import type { Conversation, ConversationSummary, Message } from "./types";
 
-export const CHAT_KEY = ["chat"];
+const CHAT_KEY = ["chat"];
 /** The lists and counts that span conversations. */
 export const OVERVIEW_KEYS = { lists: [...CHAT_KEY, "list"], inbox: [...CHAT_KEY, "inbox"] };
 
