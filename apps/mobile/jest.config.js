@@ -21,5 +21,5 @@ module.exports = {
     "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js"
   },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`],
-  testTimeout: 60_000
+  testTimeout: 120_000
 };

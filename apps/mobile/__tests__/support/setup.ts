@@ -19,7 +19,8 @@ jest.mock("@react-native-vector-icons/material-design-icons", () => ({
 jest.mock("expo-image", () => ({ Image: require("react-native").Image }));
 
 require("react-native-reanimated").setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+// Screens load on first use, so the first query in a file also waits for Babel to transform them.
+configure({ asyncUtilTimeout: 60_000 });
 
 // The app talks to a loopback server, so its updates arrive outside act(); tests wait for them.
 beforeEach(() => {
