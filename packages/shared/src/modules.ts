@@ -1,5 +1,6 @@
 export const INDUSTRIES = [
   "retail",
+  "wholesale",
   "restaurants",
   "hospitality",
   "manufacturing",
@@ -55,6 +56,7 @@ const COMMON_DEFAULT_MODULES: OptionalModule[] = [
 
 const INDUSTRY_DEFAULT_MODULES: Record<Industry, OptionalModule[]> = {
   retail: ["pos", "inventory", "purchases", "campaigns"],
+  wholesale: ["inventory", "purchases", "deliveryRuns", "campaigns"],
   restaurants: ["pos", "inventory", "purchases", "openOrders", "billsOfMaterials"],
   hospitality: ["bookings", "openOrders", "pos", "website"],
   manufacturing: ["inventory", "purchases", "billsOfMaterials"],

@@ -31,6 +31,7 @@ export function buildDefaultHandlers() {
       hasDetails: true,
       hasProducts: true,
       hasSales: true,
+      hasInvoices: true,
       hasTeammates: true
     },
     "GET /me/memberships": [buildMember()],

@@ -37,7 +37,7 @@ export async function selectInvitations(
     database,
     `SELECT membership.id, membership.business_id, membership.inviter_user_id,
        business.name AS business_name, business.logo_media_id, inviter.name AS inviter_name,
-       ${ROLE_JSON} AS role,
+       business.active_modules, ${ROLE_JSON} AS role,
        (SELECT array_agg(name ORDER BY created_at) FROM locations
         WHERE id = ANY(membership.location_ids)) AS location_names
      FROM memberships membership

@@ -1,4 +1,4 @@
-import { PLANS } from "@tradehall/shared";
+import { OPTIONAL_MODULES, PLANS } from "@tradehall/shared";
 import { z } from "zod";
 import { permissionSchema, roleKindSchema } from "../businesses/business_schemas";
 
@@ -36,6 +36,7 @@ export const invitationSchema = z
     businessId: z.uuid(),
     businessName: z.string(),
     logoUrl: z.string().nullable(),
+    activeModules: z.array(z.enum(OPTIONAL_MODULES)),
     inviterName: z.string(),
     role: roleSchema,
     locationNames: z.array(z.string()).nullable().describe("Null means every location.")

@@ -26,6 +26,7 @@ export const setupProgressSchema = z
     hasDetails: z.boolean(),
     hasProducts: z.boolean(),
     hasSales: z.boolean(),
+    hasInvoices: z.boolean(),
     hasTeammates: z.boolean()
   })
   .meta({ id: "SetupProgress" });

@@ -9,7 +9,8 @@ export function useRetailTodayFigures(): TodayFigure[] {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { business, hasPermission, formatNumber } = useWorkspace();
-  const isShown = business.industry === "retail" && hasPermission("inventory.count");
+  const isShown =
+    ["retail", "wholesale"].includes(business.industry) && hasPermission("inventory.count");
   const showsOrders = isShown && hasPermission("purchases.view");
   const { data: stock } = useStockSummaryQuery(isShown);
   const { data: orders } = useAwaitedOrdersQuery(showsOrders);

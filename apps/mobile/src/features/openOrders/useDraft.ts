@@ -64,7 +64,8 @@ export function useDraft(orderId: string): Draft {
         // The cached menu may be the cause.
         void queryClient.invalidateQueries({ queryKey: [businessId] });
       }
-      showAlert(t("openOrders.draft.notSent"), describeError(error));
+      const title = t(isRefusal(error) ? "openOrders.draft.refused" : "openOrders.draft.notSent");
+      showAlert(title, describeError(error));
       throw error;
     }
   });

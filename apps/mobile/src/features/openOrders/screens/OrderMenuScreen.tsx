@@ -19,7 +19,7 @@ import {
   ScreenFooter,
   SearchField
 } from "../../../components/ui";
-import { useGoBack } from "../../../navigation/hooks";
+import { useGoBack, useStackNavigation } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
@@ -39,7 +39,8 @@ interface MenuProps {
 
 function Menu({ productsById, groups, draft }: MenuProps): ReactElement {
   const { t } = useTranslation();
-  const { business, formatMoney } = useWorkspace();
+  const navigation = useStackNavigation();
+  const { business, hasPermission, formatMoney } = useWorkspace();
   const [search, setSearch] = useState("");
   const [category, setCategory] = useState("");
   const [customizedProduct, setCustomizedProduct] = useState<RegisterProduct | null>(null);
@@ -95,6 +96,13 @@ function Menu({ productsById, groups, draft }: MenuProps): ReactElement {
         tone="orange"
         title={t("openOrders.menu.emptyTitle")}
         message={t("openOrders.menu.emptyMessage")}
+        action={
+          hasPermission("products.manage") && {
+            label: t("products.add"),
+            requiresConnection: true,
+            onPress: () => navigation.navigate("NewProduct")
+          }
+        }
       />
     );
   return (

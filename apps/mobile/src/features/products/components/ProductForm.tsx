@@ -21,6 +21,7 @@ import {
 import { Card, IconTile, Section } from "../../../components/ui";
 import { useGeneratedId } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
+import { getProductDefaults } from "../productDefaults";
 import { PRODUCT_ICON_STYLES } from "../productIcons";
 import type { Product } from "../queries";
 import { BarcodeField, PhotosField, SupplierField } from "./productFields";
@@ -50,13 +51,12 @@ export function ProductForm({ title, product, barcode, onSubmit }: ProductFormPr
   const form = useSchemaForm(formSchema, {
     id: useGeneratedId(),
     name: "",
-    type: "good",
+    ...getProductDefaults(business),
     sku: "",
     category: "",
     icon: "box",
     unit: "each",
     taxRate: business.defaultTaxRate,
-    tracksInventory: true,
     reorderLevel: null,
     cost: null,
     openingQuantity: null,

@@ -1,14 +1,19 @@
+import { isModuleActive } from "@tradehall/shared";
 import Big from "big.js";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, ListRow, RowGroup, Section } from "../../../components/ui";
+import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
 import type { Product } from "../queries";
 import { StockLabel } from "./StockLabel";
 
 export function ProductStockSection({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
-  const { member } = useWorkspace();
+  const navigation = useStackNavigation();
+  const { member, business, hasPermission } = useWorkspace();
+  const offersInventory =
+    hasPermission("business.own") && !isModuleActive(business.activeModules, "inventory");
   return (
     <Section title={t("products.stockSection")}>
       <RowGroup>
@@ -24,6 +29,14 @@ export function ProductStockSection({ product }: { product: Product }): ReactEle
             />
           );
         })}
+        {offersInventory && (
+          <ListRow
+            title={t("products.switchOnInventory")}
+            subtitle={t("products.switchOnInventoryHint")}
+            leading={<IconTile icon="toggle-switch-outline" tone="orange" />}
+            onPress={() => navigation.navigate("Modules")}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -23,7 +23,7 @@ import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { LinkSection } from "./LinkSection";
 import { MarginCard } from "./MarginCard";
 import { ProjectProgress } from "./ProjectProgress";
-import { UnbilledTimeCard } from "./UnbilledTimeCard";
+import { hasUnbilledTime, UnbilledTimeCard } from "./UnbilledTimeCard";
 import { useProjectLinksQuery, useSetProjectStatus, type Project } from "../queries";
 
 function ManagerSections({ projectId }: { projectId: string }): ReactElement {
@@ -68,7 +68,6 @@ export function ProjectOverview({
   const runConfirmed = useConfirmedAction();
   const setStatus = useSetProjectStatus(project.id);
   const { finances, people } = project;
-  const isInternal = project.contactId === null && finances?.billingRate === null;
   const isCompleted = project.status === "completed";
 
   function toggleStatus(): void {
@@ -89,7 +88,7 @@ export function ProjectOverview({
       )}
       {finances && <MarginCard finances={finances} />}
       {hasPermission("progressBilling.manage") && <ProjectBillingLink projectId={project.id} />}
-      {finances && !isInternal && Number(finances.unbilledHours) > 0 && (
+      {finances && hasUnbilledTime(project, finances) && (
         <UnbilledTimeCard project={project} finances={finances} />
       )}
       <Card>

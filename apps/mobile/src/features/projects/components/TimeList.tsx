@@ -4,6 +4,7 @@ import {
   ActionSheet,
   Avatar,
   EmptyState,
+  Gutter,
   ListRow,
   PagedList,
   StatusBadge,
@@ -14,7 +15,9 @@ import { useWorkspace } from "../../business/workspace";
 import { joinDetails } from "../../documents/documentDisplay";
 import { useConfirmedAction } from "../../settings/useConfirmedAction";
 import { useHoursFormatter } from "../projectDisplay";
+import type { Project } from "../queries";
 import { useTimeEntriesQuery, useRemoveTimeEntry, type TimeEntry } from "../taskQueries";
+import { hasUnbilledTime, UnbilledTimeCard } from "./UnbilledTimeCard";
 
 function TimeBadge({ entry }: { entry: TimeEntry }): ReactElement {
   const { t } = useTranslation();
@@ -26,13 +29,14 @@ function TimeBadge({ entry }: { entry: TimeEntry }): ReactElement {
   );
 }
 
-export function TimeList({ projectId }: { projectId: string }): ReactElement {
+export function TimeList({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatDay } = useWorkspace();
   const formatHours = useHoursFormatter();
   const runConfirmed = useConfirmedAction();
-  const query = useTimeEntriesQuery(projectId);
+  const { finances } = project;
+  const query = useTimeEntriesQuery(project.id);
   const removeEntry = useRemoveTimeEntry();
   const [menuEntry, setMenuEntry] = useState<TimeEntry | null>(null);
 
@@ -52,6 +56,13 @@ export function TimeList({ projectId }: { projectId: string }): ReactElement {
     <>
       <PagedList
         query={query}
+        header={
+          finances && hasUnbilledTime(project, finances) ? (
+            <Gutter>
+              <UnbilledTimeCard project={project} finances={finances} />
+            </Gutter>
+          ) : undefined
+        }
         renderItem={entry => (
           <ListRow
             title={entry.taskTitle}

@@ -7,6 +7,12 @@ import { useWorkspace } from "../../business/workspace";
 import { useHoursFormatter } from "../projectDisplay";
 import { useInvoiceTime, type Project, type ProjectFinances } from "../queries";
 
+/** Returns false for an internal project, whose time nobody pays for. */
+export function hasUnbilledTime(project: Project, finances: ProjectFinances): boolean {
+  const isInternal = project.contactId === null && finances.billingRate === null;
+  return !isInternal && Number(finances.unbilledHours) > 0;
+}
+
 export function UnbilledTimeCard({
   project,
   finances

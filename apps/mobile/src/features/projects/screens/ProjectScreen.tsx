@@ -73,7 +73,7 @@ function ProjectTabs({
         />
       )}
       {tab === "board" && <TaskBoard project={project} />}
-      {tab === "time" && <TimeList projectId={projectId} />}
+      {tab === "time" && <TimeList project={project} />}
     </Screen>
   );
 }

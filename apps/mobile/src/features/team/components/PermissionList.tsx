@@ -1,11 +1,13 @@
-import type { Permission } from "@tradehall/shared";
+import { hasPermission, type PermissionHolder } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, Icon, Row, Section, Text } from "../../../components/ui";
 import { describePermission } from "../accessLabels";
 
-export function PermissionList({ permissions }: { permissions: Permission[] }): ReactElement {
+/** Omits the permissions of modules that the business has switched off. */
+export function PermissionList(holder: PermissionHolder): ReactElement {
   const { t } = useTranslation();
+  const permissions = holder.permissions.filter(permission => hasPermission(holder, permission));
   return (
     <Section title={t("team.allowedSection")}>
       <Card>

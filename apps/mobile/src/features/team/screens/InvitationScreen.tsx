@@ -59,7 +59,10 @@ function InvitationDetails({ invitation }: { invitation: Invitation }): ReactEle
             value={locationNames?.join(", ") ?? t("team.allLocations")}
           />
         </IdentityCard>
-        <PermissionList permissions={role.permissions} />
+        <PermissionList
+          permissions={role.permissions}
+          business={{ activeModules: invitation.activeModules }}
+        />
       </ScrollContent>
       <ScreenFooter>
         <Row gap="sm">

@@ -66,7 +66,7 @@ export function RoleDetailScreen({ route }: ScreenProps<"RoleDetail">): ReactEle
         ) : (
           <Screen title={getRoleLabel(role)} isGrouped>
             <ScrollContent>
-              <PermissionList permissions={role.permissions} />
+              <PermissionList permissions={role.permissions} business={member.business} />
               {role.kind !== "custom" && (
                 <Text variant="secondary" align="center">
                   {t("team.roles.builtIn")}

@@ -62,7 +62,7 @@ function MemberDetails({ teamMember }: { teamMember: TeamMember }): ReactElement
             />
           </RowGroup>
         )}
-        <PermissionList permissions={role.permissions} />
+        <PermissionList permissions={role.permissions} business={member.business} />
         {canManage && id !== member.membershipId && (
           <Button
             label={t(`team.remove.${status}.label`)}

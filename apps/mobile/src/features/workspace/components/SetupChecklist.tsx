@@ -38,6 +38,13 @@ const SETUP_STEPS: SetupStep[] = [
   },
   { key: "hasSales", icon: "cash-register", tone: "green", route: "Pos", permission: "pos.sell" },
   {
+    key: "hasInvoices",
+    icon: "file-document-outline",
+    tone: "blue",
+    route: "Sales",
+    permission: "sales.manage"
+  },
+  {
     key: "hasTeammates",
     icon: "account-plus-outline",
     tone: "amber",
@@ -60,7 +67,9 @@ export function SetupChecklist(): ReactElement | null {
   const progress = useSetupProgressQuery(isOffered).data;
   if (!isOffered || !progress) return null;
 
-  const steps = SETUP_STEPS.filter(step => hasPermission(step.permission));
+  const steps = SETUP_STEPS.filter(step => hasPermission(step.permission))
+    // A business with a register may never write an invoice.
+    .filter(step => step.key !== "hasInvoices" || !hasPermission("pos.sell"));
   const doneCount = steps.filter(step => progress[step.key]).length;
   if (doneCount === steps.length) return null;
   return (
