@@ -1,6 +1,7 @@
-import { buildLocale, getLanguage, type Language } from "@tradehall/shared";
+import { getLanguage, type Language } from "@tradehall/shared";
 import { useStore } from "zustand";
 import { useAppRuntime } from "../services/appRuntime";
+import { resolveLocale } from "./locale";
 
 /** Each language is listed under its own name, so that its speakers can find it. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -9,14 +10,14 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   fr: "Français"
 };
 
-/** Returns the device's locale, in the language that was chosen in Settings, if any. */
+/** Returns the locale by which dates and amounts are formatted. */
 export function useLocale(): string {
   const {
     preferences,
     services: { device }
   } = useAppRuntime();
   const language = useStore(preferences, state => state.language);
-  return language === "system" ? device.locale : buildLocale(language, device.locale);
+  return resolveLocale(language, device.locale);
 }
 
 export function useLanguage(): Language {

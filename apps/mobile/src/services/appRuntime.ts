@@ -1,9 +1,8 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { getLanguage, type Language } from "@tradehall/shared";
-import i18next from "i18next";
 import { createContext, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import type { StoreApi } from "zustand";
+import { applyLocale, resolveLocale, type LanguagePreference } from "../i18n/locale";
 import type { PlatformServices } from "../platform/services";
 import { createApiClient, createTransport, type SendRequest } from "./api/transport";
 import type { ApiClient } from "./api/types";
@@ -14,7 +13,7 @@ import { createPersistedStore } from "./storedState";
 
 export interface DevicePreferences {
   appearance: "system" | "light" | "dark";
-  language: "system" | Language;
+  language: LanguagePreference;
 }
 
 /** What exists for as long as the app runs, whoever is signed in. */
@@ -42,8 +41,7 @@ export function createAppRuntime(services: PlatformServices): AppRuntime {
   });
 
   function applyLanguage({ language }: DevicePreferences): void {
-    const appliedLanguage = language === "system" ? getLanguage(services.device.locale) : language;
-    if (appliedLanguage !== i18next.language) void i18next.changeLanguage(appliedLanguage);
+    applyLocale(resolveLocale(language, services.device.locale));
   }
   applyLanguage(preferences.getState());
   preferences.subscribe(applyLanguage);

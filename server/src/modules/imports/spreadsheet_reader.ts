@@ -13,7 +13,7 @@ const CELL_ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)(\d+)/g;
 
 export function createImportTooLargeError(detail: string): ApiError {
   return new ApiError("IMPORT_TOO_LARGE", detail, {
-    parameters: { maxRowCount: MAX_IMPORT_ROW_COUNT.toLocaleString("en") }
+    parameters: { maxRowCount: String(MAX_IMPORT_ROW_COUNT) }
   });
 }
 

@@ -1,13 +1,13 @@
 import type { OptionalModule, RoleKind } from "@tradehall/shared";
 import i18next from "i18next";
-import type { MoneyFormatters } from "../../i18n/formatters";
 import { getRoleName } from "../business/roleName";
+import type { Workspace } from "../business/workspace";
 import type { ActivityEntry } from "./queries";
 
 /** Returns what the entry's actor did, in the user's words. */
 export function describeActivity(
   { kind, parameters, subjectUserName }: ActivityEntry,
-  { formatMoney }: MoneyFormatters
+  { formatMoney, formatNumber }: Workspace
 ): string {
   const { roleKind, roleName = null, module, count, delta } = parameters;
   const values = Object.entries(parameters).map(([name, value]) => [
@@ -21,7 +21,7 @@ export function describeActivity(
     module:
       module &&
       i18next.t(`business.modules.names.${module as OptionalModule}`, { defaultValue: module }),
-    delta: Number(delta) > 0 ? `+${delta}` : delta
+    delta: delta && `${Number(delta) > 0 ? "+" : ""}${formatNumber(delta)}`
   };
   // A newer server can send a kind that this release does not know.
   return i18next.t(`team.activity.kinds.${kind}`, {

@@ -9,6 +9,7 @@ import { useGeneratedId } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import { getDocumentTitle, joinDetails } from "../../documents/documentDisplay";
 import type { DocumentDetail } from "../../documents/queries";
+import { draftEmailMessage } from "../emailMessage";
 import { useEmailDocument, type SendingState } from "../queries";
 
 interface EmailFormProps {
@@ -21,23 +22,15 @@ export function EmailForm({ kind, document, sending }: EmailFormProps): ReactEle
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { showToast } = useFeedback();
-  const { business, formatMoney, formatDay } = useWorkspace();
+  const { business } = useWorkspace();
   const emailDocument = useEmailDocument(document);
   const number = getDocumentTitle(document);
-  const reminderTemplate = document.overdueDayCount > 0 ? "overdue" : "reminder";
   const form = useSchemaForm(documentEmailInputSchema, {
     id: useGeneratedId(),
     kind,
     recipient:
       sending.contactEmail || (sending.events.find(event => event.recipient)?.recipient ?? ""),
-    message: t(`sending.templates.${kind === "reminder" ? reminderTemplate : "email"}`, {
-      contactName: document.contactName,
-      businessName: business.name,
-      kindName: t(`documents.kinds.${document.kind}.name`).toLowerCase(),
-      number,
-      amount: formatMoney(document.openAmount),
-      dueDate: formatDay(document.dueDate ?? document.issueDate)
-    })
+    message: draftEmailMessage(kind, document, business)
   });
 
   async function sendEmail(values: DocumentEmailInput): Promise<void> {
