@@ -55,7 +55,7 @@ export function RecordingStatus({
   return (
     <Row gap="sm" isFlexible style={styles.recording}>
       <Icon name="record" color="danger" size={18} />
-      <Text>{formatDuration(elapsedMs)}</Text>
+      <Text role="timer">{formatDuration(elapsedMs)}</Text>
       <Column isFlexible>
         <Text color="textSecondary">{t("chat.composer.recording")}</Text>
       </Column>
