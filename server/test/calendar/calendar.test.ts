@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { sendDueEventReminders } from "../../src/modules/calendar/event_service";
-import { addTestMember, createTestBusiness, setActiveModules } from "../support/businesses";
+import { createTestBusiness, setActiveModules } from "../support/businesses";
 import { createTestEvent, putEvent } from "../support/calendar";
 import { openConversation } from "../support/chat";
+import { addStaffMember } from "../support/projects";
 import { context } from "../support/test_server";
 
 const JUNE = { startDate: "2026-06-01", endDate: "2026-06-30" };
@@ -14,12 +15,6 @@ async function listItems(business, query = JUNE, user = business.owner) {
 
 async function listStartDates(business, query?) {
   return (await listItems(business, query)).map(item => item.startDate);
-}
-
-async function addStaffMember(business) {
-  const user = await addTestMember(business, "staff");
-  const [{ membershipId }] = (await user.client.get("/me/memberships")).body;
-  return { ...user, membershipId };
 }
 
 async function listNotificationKinds(user) {

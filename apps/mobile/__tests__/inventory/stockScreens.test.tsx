@@ -3,7 +3,7 @@ import { createFakeScanner } from "../support/fakeScanner";
 import { buildProblem, NO_RESPONSE } from "../support/fakeServer";
 import { buildMember, buildPage, BUSINESS_PATH } from "../support/fixtures";
 import { buildProduct, PRODUCT_ID } from "../support/productFixtures";
-import { pressButton, renderApp, typeText } from "../support/renderApp";
+import { chooseOption, pressButton, renderApp, typeText } from "../support/renderApp";
 
 const COUNT_ROUTE = `POST ${BUSINESS_PATH}/stock/counts`;
 const BARCODE = "036000291452";
@@ -41,11 +41,6 @@ async function countMilk(qty, countResponse = {}) {
 async function finishCount() {
   await pressButton(/^Review count/);
   await pressButton("Finish count");
-}
-
-async function chooseOption(name) {
-  const option = await screen.findByRole("radio", { name });
-  await act(async () => fireEvent.press(option));
 }
 
 describe("a stock count", () => {

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { findPeriodError, getPresetPeriod } from "../../src/features/reports/periods";
 import { buildProblem } from "../support/fakeServer";
 import { buildMember, buildPage, BUSINESS_PATH } from "../support/fixtures";
-import { pressButton, renderApp } from "../support/renderApp";
+import { chooseOption, pressButton, renderApp } from "../support/renderApp";
 
 const DASHBOARD_ROUTE = `GET ${BUSINESS_PATH}/report-dashboard`;
 const RECORDS_ROUTE = `GET ${BUSINESS_PATH}/report-records`;
@@ -34,11 +34,6 @@ function renderDashboard(handlers = {}) {
     path: "reports",
     handlers: { [DASHBOARD_ROUTE]: buildDashboard(), [RECORDS_ROUTE]: buildPage([]), ...handlers }
   });
-}
-
-async function chooseOption(name) {
-  const option = await screen.findByRole("radio", { name });
-  await act(async () => fireEvent.press(option));
 }
 
 it("shows the change against the previous period", async () => {

@@ -43,6 +43,11 @@ export async function pressButton(name) {
   await act(async () => void fireEvent.press(button));
 }
 
+export async function chooseOption(name) {
+  const option = await screen.findByRole("radio", { name });
+  await act(async () => void fireEvent.press(option));
+}
+
 export async function typeText(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));

@@ -41,3 +41,7 @@ export function usePagedQuery<Item>({
     meta: { isTransient: search !== "" }
   });
 }
+
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}

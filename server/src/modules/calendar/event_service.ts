@@ -11,9 +11,10 @@ import { acquireTransactionLock, runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { assertModuleActive, assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import { addAvatarUrl, listStaff } from "../hr/staff_service";
+import { listStaff } from "../hr/staff_service";
 import { assertDateRange } from "../hr/work_time";
 import { notifyUsers } from "../notifications/notification_service";
+import { addAvatarUrl } from "../users/user_service";
 import type { CalendarEvent, CalendarPerson, EventRecord } from "./calendar_schemas";
 import {
   deleteEvent,

@@ -7,6 +7,7 @@ import { requireRecord } from "../../http/api_error";
 import { keyTimeSchema, loadPage, type Page } from "../../http/pagination";
 import { publishAfterCommit, publishEvent } from "../../websocket/publisher";
 import { createThumbnailUrl } from "../uploads/media_link_service";
+import { addAvatarUrl } from "../users/user_service";
 import { conversationChangedEvent, messageStatusEvent } from "./chat_events";
 import {
   selectConversations,
@@ -75,10 +76,9 @@ export async function getConversation(
   const [summary] = await toSummaries(database, context, records);
   return {
     ...requireRecord(summary, `conversationId ${conversationId}`),
-    members: (await selectMembers(database, conversationId)).map(member => ({
-      ...member,
-      avatarUrl: createThumbnailUrl(context, member.avatarMediaId)
-    }))
+    members: (await selectMembers(database, conversationId)).map(member =>
+      addAvatarUrl(context, member)
+    )
   };
 }
 

@@ -6,7 +6,7 @@ import { ApiError, requireRecord } from "../../http/api_error";
 import { loadTimePage, type Page, type PageQuery } from "../../http/pagination";
 import { addJob } from "../../jobs/job";
 import { withdrawNotifications } from "../notifications/notification_service";
-import { toUserSummary } from "../users/user_service";
+import { addAvatarUrl } from "../users/user_service";
 import {
   deleteComment,
   insertComment,
@@ -44,7 +44,7 @@ export async function listComments(
   );
   const items = page.items.map(comment => ({
     ...comment,
-    author: toUserSummary(context, { ...comment, id: comment.authorId })
+    author: addAvatarUrl(context, { ...comment, id: comment.authorId })
   }));
   return { ...page, items };
 }

@@ -13,8 +13,8 @@ import {
 } from "./attendance_repository";
 import { runWithHoursLock } from "./hours_service";
 import type { AttendanceRow, TimeClock } from "./hr_schemas";
-import { addAvatarUrl } from "./staff_service";
 import { toBusinessDate } from "../businesses/business_time";
+import { addAvatarUrl } from "../users/user_service";
 
 export async function getTimeClock(context: ServerContext, member: Member): Promise<TimeClock> {
   assertModuleActive(member, "hr");

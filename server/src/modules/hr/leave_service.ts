@@ -23,9 +23,10 @@ import {
   updateLeaveStatus
 } from "./leave_repository";
 import { selectShiftsOfMember } from "./rota_repository";
-import { addAvatarUrl, assertRecordAccess, notifyStaff } from "./staff_service";
+import { assertRecordAccess, notifyStaff } from "./staff_service";
 import { assertDateRange, toTimeRange } from "./work_time";
 import { toBusinessDate } from "../businesses/business_time";
+import { addAvatarUrl } from "../users/user_service";
 
 async function loadLeave(database: Database, member: Member, leaveId: string): Promise<LeaveRow> {
   const leave = requireRecord(

@@ -9,6 +9,7 @@ import { isConstraintViolation, type Database, type Transaction } from "../../db
 import { ApiError, requireRecord } from "../../http/api_error";
 import { assertModuleActive, assertLocationAccess } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
+import { addAvatarUrl } from "../users/user_service";
 import { runWithHoursLock } from "./hours_service";
 import type { MemberSchedule, Rota, RotaShift, RotaWeek } from "./hr_schemas";
 import { selectApprovedLeave } from "./leave_repository";
@@ -22,7 +23,7 @@ import {
   selectShiftsOfMember,
   upsertShift
 } from "./rota_repository";
-import { addAvatarUrl, getStaffMember, isActiveAt, listStaff, notifyStaff } from "./staff_service";
+import { getStaffMember, isActiveAt, listStaff, notifyStaff } from "./staff_service";
 import { assertDateRange, resolveWorkTimes, toTimeRange } from "./work_time";
 
 const MAX_SCHEDULE_DAYS = 366;

@@ -1,5 +1,4 @@
 import type { NotificationKind } from "@tradehall/shared";
-import type { ServerContext } from "../../context";
 import type { Database, Transaction } from "../../db/query";
 import { requireRecord } from "../../http/api_error";
 import {
@@ -9,7 +8,6 @@ import {
 } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { notifyUsers } from "../notifications/notification_service";
-import { createThumbnailUrl } from "../uploads/media_link_service";
 import type { StaffMember } from "./hr_schemas";
 import { selectStaff, selectStaffMember } from "./staff_repository";
 
@@ -44,13 +42,6 @@ export function isActiveAt(staffMember: StaffMember, locationIds: string[]): boo
     staffMember.status === "active" &&
     (staffMember.locationIds?.some(id => locationIds.includes(id)) ?? true)
   );
-}
-
-export function addAvatarUrl<Row extends { avatarMediaId: string | null }>(
-  context: ServerContext,
-  row: Row
-): Row & { avatarUrl: string | null } {
-  return { ...row, avatarUrl: createThumbnailUrl(context, row.avatarMediaId) };
 }
 
 /** Notifies each active member among `userIds` once, except the actor. */

@@ -32,7 +32,6 @@ import type {
   Timesheet
 } from "./hr_schemas";
 import {
-  addAvatarUrl,
   assertRecordAccess,
   getStaffMember,
   isActiveAt,
@@ -41,6 +40,7 @@ import {
 } from "./staff_service";
 import { resolveWorkTimes, toBusinessTime, type TimeRange } from "./work_time";
 import { toBusinessDate } from "../businesses/business_time";
+import { addAvatarUrl } from "../users/user_service";
 
 export async function getTimesheet(
   context: ServerContext,

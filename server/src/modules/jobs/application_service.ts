@@ -7,7 +7,7 @@ import { listPermittedUserIds } from "../businesses/access_service";
 import { notifyUsers } from "../notifications/notification_service";
 import { isBlockedEitherWay } from "../social/relationship_service";
 import { createThumbnailUrl } from "../uploads/media_link_service";
-import { toUserSummary } from "../users/user_service";
+import { addAvatarUrl } from "../users/user_service";
 import {
   insertApplication,
   lockApplicationRow,
@@ -37,7 +37,7 @@ function toSummary(
   return {
     ...record,
     logoUrl: createThumbnailUrl(context, record.logoMediaId),
-    applicant: toUserSummary(context, record.applicant)
+    applicant: addAvatarUrl(context, record.applicant)
   };
 }
 

@@ -3,7 +3,7 @@ import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
 import { loadPage, timeKeySchema, type Page, type TimeKey } from "../../http/pagination";
 import type { Member } from "../businesses/business_schemas";
-import { toUserSummary } from "../users/user_service";
+import { addAvatarUrl } from "../users/user_service";
 import {
   selectOpenCandidate,
   selectOpenCandidates,
@@ -57,7 +57,7 @@ export async function searchCandidates(
     selectRows: (afterKey, rowLimit) =>
       selectOpenCandidates(context.pool, member.userId, query.search, afterKey, rowLimit)
   });
-  return { ...page, items: page.items.map(candidate => toUserSummary(context, candidate)) };
+  return { ...page, items: page.items.map(candidate => addAvatarUrl(context, candidate)) };
 }
 
 export async function getCandidate(
@@ -66,5 +66,5 @@ export async function getCandidate(
   userId: string
 ): Promise<Candidate> {
   const candidate = await selectOpenCandidate(context.pool, member.userId, userId);
-  return toUserSummary(context, requireRecord(candidate, `open-to-work userId ${userId}`));
+  return addAvatarUrl(context, requireRecord(candidate, `open-to-work userId ${userId}`));
 }

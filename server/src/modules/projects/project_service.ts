@@ -8,7 +8,7 @@ import { toBookingAmount } from "../accounts/booking";
 import { assertModuleActive } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { createUnknownContactError, findContact } from "../contacts/contact_service";
-import { createThumbnailUrl } from "../uploads/media_link_service";
+import { addAvatarUrl } from "../users/user_service";
 import { calculateProjectFinances } from "./finance_service";
 import { acquireProjectLock, canManageProjects, loadProject, lockProject } from "./project_access";
 import {
@@ -28,10 +28,7 @@ export async function listPeople(
   membershipIds: string[] | null
 ): Promise<ProjectPerson[]> {
   const people = await selectPeople(context.pool, member.business.id, membershipIds);
-  return people.map(person => ({
-    ...person,
-    avatarUrl: createThumbnailUrl(context, person.avatarMediaId)
-  }));
+  return people.map(person => addAvatarUrl(context, person));
 }
 
 export async function assertActiveMembers(

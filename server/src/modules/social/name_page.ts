@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { loadPage, type Page, type PageQuery } from "../../http/pagination";
 import type { UserSummary, UserSummaryRecord } from "../users/user_schemas";
-import { toUserSummary } from "../users/user_service";
+import { addAvatarUrl } from "../users/user_service";
 import type { NameKey } from "./social_schemas";
 
 type SelectRows<Row> = (afterKey: NameKey | null, rowLimit: number) => Promise<Row[]>;
@@ -26,5 +26,5 @@ export async function loadUserPage<Row extends UserSummaryRecord>(
   selectRows: SelectRows<Row>
 ): Promise<Page<Row & UserSummary>> {
   const page = await loadNamePage(query, selectRows);
-  return { ...page, items: page.items.map(user => toUserSummary(context, user)) };
+  return { ...page, items: page.items.map(user => addAvatarUrl(context, user)) };
 }

@@ -2,7 +2,7 @@ import { MIN_USER_SEARCH_LENGTH } from "@tradehall/shared";
 import type { ServerContext } from "../../context";
 import { requireRecord } from "../../http/api_error";
 import type { Page } from "../../http/pagination";
-import { toUserSummary } from "../users/user_service";
+import { addAvatarUrl } from "../users/user_service";
 import { loadUserPage } from "./name_page";
 import {
   selectNetworkSummary,
@@ -49,7 +49,7 @@ export async function getPersonProfile(
   userId: string
 ): Promise<PersonProfile> {
   const profile = await selectPersonProfile(context.pool, viewerId, userId);
-  return toUserSummary(context, requireRecord(profile, `userId ${userId}`));
+  return addAvatarUrl(context, requireRecord(profile, `userId ${userId}`));
 }
 
 export async function listSuggestions(
@@ -57,7 +57,7 @@ export async function listSuggestions(
   viewerId: string
 ): Promise<Page<Suggestion>> {
   const people = await selectSuggestions(context.pool, viewerId, MAX_SUGGESTION_COUNT);
-  return { items: people.map(person => toUserSummary(context, person)), nextCursor: null };
+  return { items: people.map(person => addAvatarUrl(context, person)), nextCursor: null };
 }
 
 export function getNetworkSummary(

@@ -4,7 +4,7 @@ import type { Transaction } from "../../db/query";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { listMembershipsOfUser } from "../businesses/access_service";
 import type { Business, Member } from "../businesses/business_schemas";
-import { createThumbnailUrl } from "../uploads/media_link_service";
+import { addAvatarUrl } from "../users/user_service";
 import {
   lockBusinesses,
   logChange,
@@ -33,10 +33,7 @@ export async function listTeamMembers(
   member: Member
 ): Promise<TeamMember[]> {
   const team = await selectTeamMembers(context.pool, member.business.id);
-  return team.map(record => ({
-    ...record,
-    avatarUrl: createThumbnailUrl(context, record.avatarMediaId)
-  }));
+  return team.map(record => addAvatarUrl(context, record));
 }
 
 async function loadTarget(

@@ -29,8 +29,7 @@ export function findOrCreateUser(
 }
 
 export async function getCurrentUser(context: ServerContext, userId: string): Promise<CurrentUser> {
-  const user = await selectUser(context.pool, userId);
-  return { ...user, avatarUrl: createThumbnailUrl(context, user.avatarMediaId) };
+  return addAvatarUrl(context, await selectUser(context.pool, userId));
 }
 
 async function saveProfile(
@@ -70,14 +69,14 @@ export async function searchUsers(
     selectRows: (afterKey, rowLimit) =>
       selectMatchingUsers(context.pool, viewerId, query.search, afterKey, rowLimit)
   });
-  return { ...page, items: page.items.map(user => toUserSummary(context, user)) };
+  return { ...page, items: page.items.map(user => addAvatarUrl(context, user)) };
 }
 
-export function toUserSummary<Row extends UserSummaryRecord>(
+export function addAvatarUrl<Row extends { avatarMediaId: string | null }>(
   context: ServerContext,
-  user: Row
-): Row & UserSummary {
-  return { ...user, avatarUrl: createThumbnailUrl(context, user.avatarMediaId) };
+  row: Row
+): Row & { avatarUrl: string | null } {
+  return { ...row, avatarUrl: createThumbnailUrl(context, row.avatarMediaId) };
 }
 
 /** Throws NOT_FOUND for a user who is suspended, being deleted, or blocked with `viewerId`. */
@@ -94,7 +93,7 @@ export async function getUserSummary(
   viewerId: string,
   userId: string
 ): Promise<UserSummary> {
-  return toUserSummary(context, await getListedUser(context.pool, viewerId, userId));
+  return addAvatarUrl(context, await getListedUser(context.pool, viewerId, userId));
 }
 
 export function setDeletionRequestedAt(

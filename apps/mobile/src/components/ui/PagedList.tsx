@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import type { PagedQuery } from "../../services/usePagedQuery";
+import { loadNextPage, type PagedQuery } from "../../services/usePagedQuery";
 import { spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Button } from "./Button";
@@ -51,10 +51,6 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <QueryContent query={{ ...query, data: items }} skeleton={<ListSkeleton />}>
       {data =>
@@ -71,7 +67,7 @@ export function PagedList<Item extends { id: string }>({
             ListFooterComponent={<ListFooter query={query} />}
             // By default a row added at the top would be inserted above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
           />

@@ -1,7 +1,6 @@
 import type { TaskStatus } from "@tradehall/shared";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "../../components/ui";
-import { useAppRuntime } from "../../services/appRuntime";
 import type { Tone } from "../../styles/theme";
 import { useWorkspace } from "../business/workspace";
 import type { ProjectSummary } from "./queries";
@@ -20,10 +19,6 @@ export const LINK_ICON_STYLES = {
 
 export function countTasks({ taskCounts }: ProjectSummary): number {
   return taskCounts.todo + taskCounts.doing + taskCounts.done;
-}
-
-export function useToday(): string {
-  return useWorkspace().toCalendarDay(useAppRuntime().clock.getNow());
 }
 
 export function useHoursFormatter(): (hours: string) => string {

@@ -15,7 +15,7 @@ import { useGeneratedId } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import { FormLocationField } from "../../documents/components/FormLocationField";
 import { useQuantityFormatters } from "../../products/useQuantityFormatters";
-import { useToday } from "../../projects/projectDisplay";
+import { useToday } from "../../business/useToday";
 import { QueryScreen } from "../../settings/components/QueryScreen";
 import { useBillQuery, useCreateWorkOrder, type Bill } from "../queries";
 

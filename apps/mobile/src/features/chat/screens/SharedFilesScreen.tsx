@@ -12,6 +12,7 @@ import {
 } from "../../../components/ui";
 import { useFormatters } from "../../../i18n/formatters";
 import type { ScreenProps } from "../../../navigation/types";
+import { loadNextPage } from "../../../services/usePagedQuery";
 import { MessageFiles } from "../components/MessageFiles";
 import { SharedMediaGrid } from "../components/SharedMediaGrid";
 import { useSharedFiles, type SharedFileKind } from "../queries";
@@ -41,10 +42,6 @@ export function SharedFilesScreen({ route }: ScreenProps<"SharedFiles">): ReactE
     />
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <Screen title={t("chat.shared.title")}>
       <Chips
@@ -56,7 +53,10 @@ export function SharedFilesScreen({ route }: ScreenProps<"SharedFiles">): ReactE
         <QueryContent query={query} skeleton={<ListSkeleton />}>
           {messages =>
             messages.length > 0 ? (
-              <SharedMediaGrid items={listVisuals(messages)} onEndReached={loadNextPage} />
+              <SharedMediaGrid
+                items={listVisuals(messages)}
+                onEndReached={() => loadNextPage(query)}
+              />
             ) : (
               emptyState
             )

@@ -16,6 +16,7 @@ import {
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useServices } from "../../../services/appRuntime";
+import { loadNextPage } from "../../../services/usePagedQuery";
 import { opacity, radius, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { useWorkspace } from "../../business/workspace";
@@ -82,10 +83,6 @@ export function LeadColumn({
   const slotStyle = [styles.slot, { borderColor: isTarget ? colors.primary : colors.separator }];
   const canAdd = stage === "new" && search === "";
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <Column role="region" aria-label={t(`crm.stages.${stage}`)} style={{ width }}>
       <Row justify="space-between" gap="sm" style={styles.heading}>
@@ -125,7 +122,7 @@ export function LeadColumn({
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
           />
         )}
       </QueryContent>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusBadge } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
-import { useToday } from "../projectDisplay";
+import { useToday } from "../../business/useToday";
 import type { TaskSummary } from "../taskQueries";
 
 /** Shows nothing for a finished task, or one without a due date. */

@@ -13,7 +13,7 @@ import { Card } from "../../../components/ui";
 import { useGoBack } from "../../../navigation/hooks";
 import type { ScreenProps } from "../../../navigation/types";
 import { useGeneratedId } from "../../../services/appRuntime";
-import { useToday } from "../projectDisplay";
+import { useToday } from "../../business/useToday";
 import { useTaskQuery, useLogTime } from "../taskQueries";
 
 export function LogTimeScreen({ route }: ScreenProps<"LogTime">): ReactElement {
