@@ -4,7 +4,7 @@ import pg from "pg";
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? "postgres://postgres:postgres@localhost:5432/tradehall_dev";
 
-function replaceDatabaseName(databaseName: string): string {
+export function replaceDatabaseName(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
@@ -39,12 +39,22 @@ async function queryMaintenanceDatabase(
   }
 }
 
-export async function createDevDatabaseIfMissing(): Promise<void> {
+export async function checkDatabaseExists(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await queryMaintenanceDatabase(
     "SELECT 1 FROM pg_database WHERE datname = $1",
-    [getDatabaseName(DEV_DATABASE_URL)]
+    [getDatabaseName(databaseUrl)]
   );
-  if (rowCount === 0)
+  return rowCount !== 0;
+}
+
+export async function renameDatabase(databaseUrl: string, newDatabaseUrl: string): Promise<void> {
+  await queryMaintenanceDatabase(
+    `ALTER DATABASE ${quoteDatabaseName(databaseUrl)} RENAME TO ${quoteDatabaseName(newDatabaseUrl)}`
+  );
+}
+
+export async function createDevDatabaseIfMissing(): Promise<void> {
+  if (!(await checkDatabaseExists(DEV_DATABASE_URL)))
     await queryMaintenanceDatabase(`CREATE DATABASE ${quoteDatabaseName(DEV_DATABASE_URL)}`);
 }
 
