@@ -33,7 +33,7 @@ CREATE TABLE products (
 CREATE UNIQUE INDEX products_sku_key ON products (business_id, lower(sku));
 CREATE UNIQUE INDEX products_barcode_key ON products (business_id, barcode_key)
   WHERE barcode_key IS NOT NULL;
-CREATE INDEX ON products (business_id, lower(name), id);
+CREATE INDEX ON products (business_id, is_archived, lower(name), id);
 CREATE INDEX ON products (business_id, change_xid);
 CREATE INDEX ON products USING gin (business_id, (name || ' ' || sku) gin_trgm_ops);
 CREATE TRIGGER set_change_xid BEFORE UPDATE ON products

@@ -12,7 +12,9 @@ CREATE TABLE contacts (
   created_at timestamptz(3) NOT NULL,
   UNIQUE (business_id, id)
 );
-CREATE INDEX ON contacts (business_id, lower(name), id);
+CREATE INDEX ON contacts (business_id, is_archived, lower(name), id);
+CREATE INDEX ON contacts (business_id, kind, is_archived, lower(name), id);
+CREATE INDEX ON contacts USING gin (business_id, name gin_trgm_ops);
 CREATE INDEX ON contacts
   USING gin (business_id, (name || ' ' || email || ' ' || replace(phone, ' ', '')) gin_trgm_ops);
 

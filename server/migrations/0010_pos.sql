@@ -33,6 +33,8 @@ CREATE TABLE sales (
   -- Tendered on top of total, and owed to the staff.
   tip numeric NOT NULL DEFAULT 0 CHECK (tip >= 0),
   cash_received numeric,
+  -- The number, the total and each line's description, on a line each.
+  search_text text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   received_at timestamptz(3) NOT NULL CHECK (received_at >= created_at),
   UNIQUE (business_id, id),
@@ -42,7 +44,9 @@ CREATE TABLE sales (
 );
 CREATE INDEX ON sales (location_id, created_at, id);
 CREATE INDEX ON sales (shift_id);
-CREATE INDEX ON sales (contact_id, created_at) WHERE contact_id IS NOT NULL;
+-- A small pending list keeps searches, and the insert that flushes it, short.
+CREATE INDEX ON sales USING gin (location_id, search_text gin_trgm_ops) WITH (gin_pending_list_limit = 512);
+CREATE INDEX ON sales (contact_id, created_at, id) WHERE contact_id IS NOT NULL;
 
 CREATE TABLE sale_lines (
   business_id uuid NOT NULL,
@@ -78,11 +82,13 @@ CREATE TABLE flagged_sales (
   business_id uuid NOT NULL,
   sale_id uuid PRIMARY KEY,
   reasons text[] NOT NULL,
+  -- A copy of the sale's, so that an index orders the pending reviews.
+  received_at timestamptz(3) NOT NULL,
   -- Null until a manager has reviewed the sale.
   reviewer_user_id uuid REFERENCES users,
   FOREIGN KEY (business_id, sale_id) REFERENCES sales (business_id, id)
 );
-CREATE INDEX ON flagged_sales (business_id);
+CREATE INDEX ON flagged_sales (business_id, received_at, sale_id) WHERE reviewer_user_id IS NULL;
 
 -- A completed sale of a removed member. It posts nothing until a manager approves it.
 CREATE TABLE held_sales (

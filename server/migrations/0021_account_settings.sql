@@ -2,6 +2,7 @@ ALTER TABLE users
   ADD COLUMN deletion_requested_at timestamptz(3),
   ADD COLUMN purged_at timestamptz(3);
 CREATE INDEX ON users USING gin (name gin_trgm_ops);
+CREATE INDEX ON users (name, id);
 CREATE INDEX ON users (deletion_requested_at)
   WHERE deletion_requested_at IS NOT NULL AND purged_at IS NULL;
 

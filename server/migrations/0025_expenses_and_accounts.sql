@@ -22,6 +22,8 @@ CREATE TABLE expenses (
   FOREIGN KEY (business_id, account_key) REFERENCES accounts (business_id, key)
 );
 CREATE INDEX ON expenses (business_id, occurred_at, id);
+CREATE INDEX ON expenses (business_id, category, occurred_at, id);
+CREATE INDEX ON expenses USING gin (business_id, description gin_trgm_ops);
 
 CREATE TABLE money_movements (
   id uuid PRIMARY KEY,

@@ -45,7 +45,13 @@ CREATE TABLE documents (
 );
 CREATE UNIQUE INDEX ON documents (business_id, kind, number) WHERE NOT is_opening_balance;
 CREATE INDEX ON documents (business_id, side, issue_date, created_at, id);
-CREATE INDEX ON documents (contact_id);
+CREATE INDEX ON documents (business_id, side, kind, issue_date, created_at, id);
+CREATE INDEX ON documents (business_id, side, status, issue_date, created_at, id);
+CREATE INDEX ON documents (business_id, side, issue_date, created_at, id)
+  WHERE kind IN ('invoice', 'bill') AND status IN ('sent', 'partlyPaid');
+CREATE INDEX ON documents (contact_id, issue_date, created_at, id);
+CREATE INDEX ON documents
+  USING gin (business_id, (coalesce(number, '') || ' ' || supplier_reference) gin_trgm_ops);
 CREATE INDEX ON documents (source_document_id) WHERE source_document_id IS NOT NULL;
 
 CREATE TABLE document_lines (

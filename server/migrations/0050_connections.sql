@@ -30,6 +30,7 @@ CREATE TABLE follows (
 );
 CREATE INDEX ON follows (business_id, user_id);
 CREATE INDEX ON businesses USING gin (name gin_trgm_ops);
+CREATE INDEX ON businesses (name, id);
 
 -- Each of these views lists a pair in both orders, so that a query needs one condition.
 

@@ -78,7 +78,7 @@ RETURNS SETOF posts LANGUAGE sql STABLE AS $$
   WHERE (post.expires_at IS NULL OR post.expires_at > read_at)
     AND post.author_id NOT IN (SELECT id FROM hidden_user_ids(viewer_id))
     AND (post.publisher_id = viewer_id
-      OR EXISTS (SELECT 1 FROM businesses WHERE id = post.business_id AND closed_at IS NULL)
+      OR (SELECT closed_at IS NULL FROM businesses WHERE id = post.business_id)
       OR EXISTS (
         SELECT 1 FROM connected_pairs JOIN users ON users.id = other_user_id
         WHERE user_id = viewer_id AND other_user_id = post.publisher_id AND deletion_requested_at IS NULL))

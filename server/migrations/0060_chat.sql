@@ -62,6 +62,7 @@ CREATE TABLE messages (
   CHECK (num_nonnulls(card_kind, card_id, card_parameters) IN (0, 3))
 );
 CREATE INDEX ON messages (conversation_id, sequence);
+CREATE INDEX ON messages (conversation_id, sent_at, number);
 CREATE INDEX ON messages (sender_id);
 CREATE INDEX ON messages (conversation_id, file_kind, number) WHERE file_kind IS NOT NULL;
 CREATE INDEX ON messages (file_message_id) WHERE file_message_id IS NOT NULL;

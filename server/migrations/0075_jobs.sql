@@ -16,6 +16,7 @@ CREATE TABLE vacancies (
 );
 
 CREATE INDEX ON vacancies (created_at, id) WHERE status = 'open';
+CREATE INDEX ON vacancies (business_id, status, created_at, id);
 CREATE INDEX ON vacancies USING gin (search_text gin_trgm_ops) WHERE status = 'open';
 CREATE INDEX ON vacancies USING gin (location gin_trgm_ops) WHERE status = 'open';
 
@@ -63,6 +64,7 @@ CREATE TABLE applications (
 
 CREATE INDEX ON applications (vacancy_id, stage);
 CREATE INDEX ON applications (business_id, created_at, id);
+CREATE INDEX ON applications (applicant_id, created_at, id);
 CREATE INDEX ON applications (cv_media_id);
 
 CREATE TABLE application_notes (

@@ -18,7 +18,9 @@ CREATE TABLE leads (
   CHECK ((stage IN ('won', 'lost')) = (closed_at IS NOT NULL))
 );
 CREATE INDEX ON leads (business_id, stage, updated_at, id);
-CREATE INDEX ON leads (contact_id);
+CREATE INDEX ON leads (business_id, updated_at, id);
+CREATE INDEX ON leads USING gin (business_id, title gin_trgm_ops);
+CREATE INDEX ON leads (contact_id, created_at, id);
 CREATE INDEX ON leads (quotation_id) WHERE quotation_id IS NOT NULL;
 
 CREATE TABLE contact_activities (

@@ -33,7 +33,10 @@ CREATE TABLE listings (
   FOREIGN KEY (business_id, product_id) REFERENCES products (business_id, id)
 );
 CREATE INDEX ON listings USING gin (search_vector);
+-- A GIN index holds no weights, so titles need their own.
+CREATE INDEX ON listings USING gin (ts_filter(search_vector, '{a}'));
 CREATE INDEX ON listings (business_id, sequence);
+CREATE INDEX ON listings USING gin (business_id, title gin_trgm_ops);
 CREATE INDEX ON listings (category, type, sequence);
 CREATE INDEX ON listings (price);
 

@@ -96,4 +96,4 @@ CREATE TABLE trade_documents (
 );
 CREATE INDEX ON trade_documents (order_id);
 CREATE INDEX ON trade_documents (recipient_user_id);
-CREATE INDEX ON trade_documents (recipient_business_id, created_at);
+CREATE INDEX ON trade_documents (recipient_business_id, created_at, document_id);

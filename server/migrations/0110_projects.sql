@@ -15,6 +15,8 @@ CREATE TABLE projects (
   FOREIGN KEY (business_id, contact_id) REFERENCES contacts (business_id, id)
 );
 CREATE INDEX ON projects (business_id, created_at, id);
+CREATE INDEX ON projects (contact_id);
+CREATE INDEX ON projects USING gin (business_id, name gin_trgm_ops);
 
 CREATE TABLE project_members (
   business_id uuid NOT NULL,
@@ -44,6 +46,11 @@ CREATE TABLE tasks (
 );
 CREATE INDEX ON tasks (project_id, status);
 CREATE INDEX ON tasks (assignee_membership_id, due_date);
+-- Lists put the tasks without a due date last.
+CREATE INDEX ON tasks (business_id, coalesce(due_date, '9999-12-31'), created_at, id);
+CREATE INDEX ON tasks (project_id, coalesce(due_date, '9999-12-31'), created_at, id);
+CREATE INDEX ON tasks (assignee_membership_id, coalesce(due_date, '9999-12-31'), created_at, id);
+CREATE INDEX ON tasks USING gin (business_id, title gin_trgm_ops);
 CREATE INDEX ON tasks (remind_at) WHERE remind_at IS NOT NULL;
 
 CREATE TABLE task_comments (
@@ -76,6 +83,7 @@ CREATE TABLE time_entries (
     ON DELETE SET NULL (invoice_id)
 );
 CREATE INDEX ON time_entries (task_id);
+CREATE INDEX ON time_entries (business_id, created_at, id);
 CREATE INDEX ON time_entries (membership_id, date);
 CREATE INDEX ON time_entries (invoice_id) WHERE invoice_id IS NOT NULL;
 
@@ -101,8 +109,12 @@ CREATE TABLE library_files (
   title text NOT NULL,
   notes text NOT NULL,
   media_id uuid NOT NULL REFERENCES media,
+  -- The title, the notes and the file's name.
+  search_text text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   FOREIGN KEY (business_id, project_id) REFERENCES projects (business_id, id)
 );
 CREATE INDEX ON library_files (business_id, created_at, id);
+CREATE INDEX ON library_files (project_id, created_at, id);
+CREATE INDEX ON library_files USING gin (business_id, search_text gin_trgm_ops);
 CREATE INDEX ON library_files (media_id);

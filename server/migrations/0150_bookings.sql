@@ -42,7 +42,9 @@ CREATE TABLE bookings (
 CREATE UNIQUE INDEX booking_occupant ON bookings (resource_id) WHERE status = 'checkedIn';
 CREATE INDEX ON bookings (business_id, start_date, id);
 CREATE INDEX ON bookings (business_id, start_date, id) WHERE status IN ('booked', 'checkedIn');
+CREATE INDEX ON bookings (business_id, start_date, id) WHERE status IN ('checkedOut', 'cancelled');
 CREATE INDEX ON bookings (resource_id, start_date, id);
+CREATE INDEX ON bookings (contact_id);
 CREATE INDEX ON bookings (next_rent_date)
   WHERE status = 'booked' AND next_rent_date <= coalesce(end_date, 'infinity');
 

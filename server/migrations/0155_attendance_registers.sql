@@ -68,6 +68,7 @@ CREATE INDEX ON scheduled_sessions (location_id, date);
 CREATE INDEX ON scheduled_sessions (membership_id, date);
 CREATE INDEX ON scheduled_sessions (series_id) WHERE series_id IS NOT NULL;
 CREATE INDEX ON scheduled_sessions (business_id, date) WHERE status IN ('scheduled', 'started');
+CREATE INDEX ON scheduled_sessions (business_id, starts_at, id) WHERE status IN ('scheduled', 'started');
 
 -- A visit has its client from the start. A lesson gains each pupil when they are marked.
 CREATE TABLE session_attendees (

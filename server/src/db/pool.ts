@@ -2,6 +2,9 @@ import pg, { type Pool } from "pg";
 import type { Logger } from "pino";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Compiling a statement takes longer than any request runs it, and the default page cost is that
+// of a spinning disk, which makes the planner scan whole tables in place of an index.
+const PLANNER_OPTIONS = "-c jit=off -c random_page_cost=1.1";
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 
 // Rows hold what the API returns: ISO 8601 strings, and calendar dates without a time zone.
@@ -15,6 +18,7 @@ export function createPool(connectionString: string, poolSize: number, logger: L
     connectionString,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     types
   });
   // An "error" event without a listener ends the process. The pool emits it for idle clients only.

@@ -12,6 +12,7 @@ import {
   postRefund,
   syncSale
 } from "../support/sales";
+import { context } from "../support/test_server";
 
 async function createShop() {
   const business = await createTestBusiness();
@@ -89,6 +90,20 @@ describe("the sale history", () => {
     expect((await getBusinessResource(business, `/sales?${query}`)).items).toHaveLength(
       expectedCount
     );
+  });
+
+  it("finds a sale by a name that hundreds of contacts share", async () => {
+    const { business, sale } = await createShop();
+    await syncSale(business.owner, sale);
+    await context.pool.query(
+      `INSERT INTO contacts (id, business_id, name, kind, created_at)
+       SELECT gen_random_uuid(), $1, 'Hopper ' || number, 'customer', now() FROM generate_series(1, 200) number`,
+      [sale.businessId]
+    );
+    const query = new URLSearchParams({ locationId: business.locationId, search: "hopper" });
+    expect((await getBusinessResource(business, `/sales?${query}`)).items).toMatchObject([
+      { id: sale.id }
+    ]);
   });
 
   it("leaves the cost out of a sale's lines", async () => {

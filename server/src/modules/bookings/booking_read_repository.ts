@@ -6,6 +6,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
+import { buildNameCondition } from "../../db/search_repository";
 import type { createReadScope } from "../documents/document_access";
 import type {
   AvailabilityQuery,
@@ -51,13 +52,14 @@ const SUMMARY_SELECT = `
   ) invoiced
   WHERE booking.business_id = $1`;
 
+// $4 is the resources' kind. The planner can neither estimate STAGE nor find it in an index.
 const CONDITION_BY_VIEW: Record<BookingView, string> = {
-  current: `${IS_OPEN} AND ${STAGE} = 'current'`,
+  current: `${IS_OPEN} AND (booking.status = 'checkedIn' OR $4 = 'unit') AND ${STAGE} = 'current'`,
   arriving: IS_ARRIVING,
   departing: IS_DEPARTING,
-  upcoming: `${IS_OPEN} AND ${STAGE} = 'upcoming'`,
+  upcoming: "booking.status = 'booked' AND ($4 <> 'unit' OR booking.start_date > $2)",
   arrears: `booking.id IN (SELECT booking_id FROM ${INVOICES} WHERE link.business_id = $1 AND ${IS_OVERDUE})`,
-  past: `${STAGE} IN ('ended', 'cancelled')`
+  past: "(booking.status IN ('checkedOut', 'cancelled') OR $4 = 'unit' AND booking.end_date < $2)"
 };
 
 export function selectBooking(
@@ -73,7 +75,7 @@ export function selectBooking(
 }
 
 /** Past bookings come latest first, and the others earliest first. */
-export function selectBookingPage(
+export async function selectBookingPage(
   database: Database,
   { businessId, today }: ReadScope,
   { locationId, kind, view, resourceId, search }: BookingListQuery,
@@ -81,11 +83,25 @@ export function selectBookingPage(
   rowLimit: number
 ): Promise<BookingSummary[]> {
   const [operator, direction] = view === "past" ? ["<", "DESC"] : [">", "ASC"];
+  const [contactCondition, resourceCondition] = await Promise.all([
+    buildNameCondition(
+      database,
+      { column: "booking.contact_id", table: "contacts", businessId },
+      search,
+      "$6"
+    ),
+    buildNameCondition(
+      database,
+      { column: "booking.resource_id", table: "bookable_resources", businessId },
+      search,
+      "$6"
+    )
+  ]);
   return queryRows(
     database,
     `${SUMMARY_SELECT} AND resource.location_id = $3 AND resource.kind = $4 AND ${CONDITION_BY_VIEW[view]}
        AND ($5::uuid IS NULL OR booking.resource_id = $5)
-       AND (contact.name ILIKE $6 OR resource.name ILIKE $6)
+       AND ($6::text IS NULL OR ${contactCondition} OR ${resourceCondition})
        AND ($7::date IS NULL OR (booking.start_date, booking.id) ${operator} ($7, $8))
      ORDER BY booking.start_date ${direction}, booking.id ${direction} LIMIT $9`,
     [

@@ -16,12 +16,14 @@ const PRODUCT_COLUMNS = `
 
 const SELECT_PRODUCTS = `
   SELECT ${PRODUCT_COLUMNS}, product.cost, product.photo_ids, product.preferred_supplier_id,
-    supplier.name AS preferred_supplier_name
-  FROM products product
-  LEFT JOIN contacts supplier ON supplier.id = product.preferred_supplier_id`;
+    (SELECT name FROM contacts WHERE id = product.preferred_supplier_id) AS preferred_supplier_name,
+    (SELECT json_object_agg(location_id, quantity::text) FROM stock_levels WHERE product_id = product.id)
+      AS levels_by_location_id
+  FROM products product`;
 
 export interface ProductRow extends ProductRecord {
   preferredSupplierName: string | null;
+  levelsByLocationId: Record<string, string> | null;
 }
 
 export interface RegisterProductRow extends Omit<RegisterProduct, "thumbnailUrl"> {

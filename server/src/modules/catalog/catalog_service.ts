@@ -14,13 +14,7 @@ import { ApiError, requireRecord } from "../../http/api_error";
 import { loadPage, type Page } from "../../http/pagination";
 import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
-import type { StockLevel } from "../inventory/stock_schemas";
-import {
-  getStockLevels,
-  lockStock,
-  recordOpeningStock,
-  revalueStock
-} from "../inventory/stock_service";
+import { lockStock, recordOpeningStock, revalueStock } from "../inventory/stock_service";
 import {
   changeProductArchived,
   createProduct,
@@ -31,21 +25,14 @@ import { createMediaUrl, createThumbnailUrl } from "../uploads/media_link_servic
 import { selectProduct, selectProductPage, type ProductRow } from "./catalog_repository";
 import type { Product, ProductListQuery } from "./catalog_schemas";
 
-function toProduct(
-  context: ServerContext,
-  member: Member,
-  record: ProductRow,
-  levels: StockLevel[]
-): Product {
-  const stock = member.locations.map(({ id: locationId }) => {
-    const level = levels.find(
-      level => level.productId === record.id && level.locationId === locationId
-    );
-    return {
-      locationId,
-      ...getStockStatus(level?.quantity ?? 0, member.business.allowsNegativeStock)
-    };
-  });
+function toProduct(context: ServerContext, member: Member, record: ProductRow): Product {
+  const stock = member.locations.map(({ id: locationId }) => ({
+    locationId,
+    ...getStockStatus(
+      record.levelsByLocationId?.[locationId] ?? 0,
+      member.business.allowsNegativeStock
+    )
+  }));
   return {
     ...record,
     thumbnailUrl: createThumbnailUrl(context, record.photoIds[0] ?? null),
@@ -71,7 +58,7 @@ export async function getProduct(
     await selectProduct(context.pool, member.business.id, productId),
     `productId ${productId}`
   );
-  return toProduct(context, member, record, await getStockLevels(context.pool, [productId]));
+  return toProduct(context, member, record);
 }
 
 export async function listProducts(
@@ -88,11 +75,7 @@ export async function listProducts(
     selectRows: (afterKey, rowLimit) =>
       selectProductPage(context.pool, member.business.id, query, locationIds, afterKey, rowLimit)
   });
-  const levels = await getStockLevels(
-    context.pool,
-    page.items.map(product => product.id)
-  );
-  return { ...page, items: page.items.map(record => toProduct(context, member, record, levels)) };
+  return { ...page, items: page.items.map(record => toProduct(context, member, record)) };
 }
 
 export async function addProduct(

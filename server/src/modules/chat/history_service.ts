@@ -108,7 +108,13 @@ export async function searchMessages(
     keySchema: z.tuple([keyTimeSchema, z.int32(), z.uuid()]),
     getKey: record => [record.sentAt, record.number, record.id],
     selectRows: (afterKey, rowLimit) =>
-      selectMatchingMessages(context.pool, userId, query, afterKey, rowLimit)
+      selectMatchingMessages(
+        context.pool,
+        { userId, now: context.clock.getNow() },
+        query,
+        afterKey,
+        rowLimit
+      )
   });
   return { ...page, items: await toMessages(context.pool, context, page.items) };
 }

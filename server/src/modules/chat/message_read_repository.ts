@@ -1,3 +1,4 @@
+import { subDays } from "date-fns";
 import {
   prepareStatement,
   queryOptionalRow,
@@ -98,35 +99,51 @@ export function selectFileMessages(
   );
 }
 
-export function selectMatchingMessages(
+type MatchingMessage = MessageRecord & { conversationTitle: string };
+
+const RECENT_DAY_COUNT = 7;
+
+// $8 is the time from which messages are searched.
+const MESSAGE_MATCHES = `text ILIKE $3 AND group_event IS NULL AND sent_at >= $8
+  AND ($4::timestamptz IS NULL OR (sent_at, number, messages.id) < ($4, $5::integer, $6::uuid))`;
+const NEWEST_FIRST = "ORDER BY sent_at DESC, number DESC, id DESC";
+
+/** `matchSelect` selects the matches in the conversations named `searched`. */
+function buildSearchSelect(matchSelect: string): string {
+  return `
+    WITH searched AS MATERIALIZED (
+      SELECT conversation.id AS searched_id, conversation.title, other.party_id AS other_party_id
+      FROM ${CONVERSATIONS_OF_USER} AND ($2::uuid IS NULL OR conversation.id = $2) AND last_message_at >= $8
+    ), message AS (${matchSelect} ${NEWEST_FIRST} LIMIT $7)
+    SELECT ${MESSAGE_COLUMNS}, coalesce(title,
+      (SELECT name FROM users WHERE id = other_party_id),
+      (SELECT name FROM businesses WHERE id = other_party_id)) AS conversation_title
+    FROM message ${NEWEST_FIRST}`;
+}
+
+const SELECT_RECENT_MATCHES = buildSearchSelect(`
+  SELECT * FROM searched, LATERAL (
+    SELECT * FROM messages WHERE conversation_id = searched_id AND ${MESSAGE_MATCHES}
+    ORDER BY sent_at DESC, number DESC LIMIT $7) recent`);
+const SELECT_ALL_MATCHES = buildSearchSelect(
+  `SELECT * FROM searched JOIN messages ON conversation_id = searched_id WHERE ${MESSAGE_MATCHES}`
+);
+
+export async function selectMatchingMessages(
   database: Database,
-  userId: string,
-  query: MessageSearchQuery,
+  { userId, now }: { userId: string; now: Date },
+  { conversationId, search }: MessageSearchQuery,
   afterKey: [sentAt: string, number: number, id: string] | null,
   rowLimit: number
-): Promise<(MessageRecord & { conversationTitle: string })[]> {
-  return queryRows(
-    database,
-    `WITH searched AS MATERIALIZED (
-       SELECT conversation.id, conversation.title, other.party_id AS other_party_id
-       FROM ${CONVERSATIONS_OF_USER} AND ($2::uuid IS NULL OR conversation.id = $2)
-     ), message AS (
-       SELECT messages.*, searched.title, searched.other_party_id
-       FROM searched JOIN messages ON conversation_id = searched.id
-       WHERE text ILIKE $3 AND group_event IS NULL
-         AND ($4::timestamptz IS NULL OR (sent_at, number, messages.id) < ($4, $5::integer, $6::uuid))
-       ORDER BY sent_at DESC, number DESC, messages.id DESC LIMIT $7
-     )
-     SELECT ${MESSAGE_COLUMNS}, coalesce(title,
-       (SELECT name FROM users WHERE id = other_party_id),
-       (SELECT name FROM businesses WHERE id = other_party_id)) AS conversation_title
-     FROM message ORDER BY sent_at DESC, number DESC, id DESC`,
-    [
-      userId,
-      query.conversationId,
-      toContainsPattern(query.search),
-      ...(afterKey ?? [null, null, null]),
-      rowLimit
-    ]
-  );
+): Promise<MatchingMessage[]> {
+  const key = afterKey ?? [null, null, null];
+  const values = [userId, conversationId, toContainsPattern(search), ...key, rowLimit];
+  // A common word fills the page from a few days, and all its matches would take long to sort.
+  const recentRows = await queryRows<MatchingMessage>(database, SELECT_RECENT_MATCHES, [
+    ...values,
+    subDays(afterKey?.[0] ?? now, RECENT_DAY_COUNT)
+  ]);
+  return recentRows.length === rowLimit
+    ? recentRows
+    : queryRows(database, SELECT_ALL_MATCHES, [...values, "-infinity"]);
 }

@@ -36,9 +36,10 @@ export const CONVERSATIONS_OF_USER = `
     AND NOT (conversation.kind = 'direct' AND EXISTS (
       SELECT 1 FROM blocked_pairs WHERE user_id = $1 AND other_user_id = other.user_id))`;
 
-export const IS_CLOSED = `(
-  EXISTS (SELECT 1 FROM users WHERE id = other.user_id AND purged_at IS NOT NULL)
-  OR EXISTS (SELECT 1 FROM businesses WHERE id = other.business_id AND closed_at IS NOT NULL))`;
+// Not EXISTS: the planner may answer that by reading every user into a hash table.
+export const IS_CLOSED = `(coalesce(
+  (SELECT purged_at FROM users WHERE id = other.user_id),
+  (SELECT closed_at FROM businesses WHERE id = other.business_id)) IS NOT NULL)`;
 
 interface Participant {
   partyId: string;

@@ -5,6 +5,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
+import { buildNameCondition } from "../../db/search_repository";
 import type { Lead, LeadListQuery, StageTotal } from "./crm_schemas";
 import type { TimeKey } from "../../http/pagination";
 
@@ -21,10 +22,15 @@ const LEAD_COLUMNS = `lead.id, lead.contact_id, contact.name AS contact_name, ti
 
 // $1 is the business's id.
 const LEADS_OF_BUSINESS = `leads lead JOIN contacts contact ON contact.id = lead.contact_id WHERE lead.business_id = $1`;
-const MATCHES_SEARCH = "($2::text IS NULL OR title ILIKE $2 OR contact.name ILIKE $2)";
 
-function toSearchPattern(search: string): string | null {
-  return search ? toContainsPattern(search) : null;
+/** $2 is `toContainsPattern(search)`. */
+async function buildSearchCondition(
+  database: Database,
+  businessId: string,
+  search: string
+): Promise<string> {
+  const contact = { column: "lead.contact_id", table: "contacts", businessId } as const;
+  return `(title ILIKE $2 OR ${await buildNameCondition(database, contact, search, "$2")})`;
 }
 
 export function selectLead(
@@ -39,7 +45,7 @@ export function selectLead(
   );
 }
 
-export function selectLeadPage(
+export async function selectLeadPage(
   database: Database,
   businessId: string,
   { search, stage }: LeadListQuery,
@@ -48,11 +54,12 @@ export function selectLeadPage(
 ): Promise<Lead[]> {
   return queryRows(
     database,
-    `SELECT ${LEAD_COLUMNS} FROM ${LEADS_OF_BUSINESS} AND ${MATCHES_SEARCH}
+    `SELECT ${LEAD_COLUMNS} FROM ${LEADS_OF_BUSINESS}
+       AND ${await buildSearchCondition(database, businessId, search)}
        AND ($3::text IS NULL OR stage = $3)
        AND ($4::timestamptz IS NULL OR (updated_at, lead.id) < ($4, $5::uuid))
      ORDER BY updated_at DESC, lead.id DESC LIMIT $6`,
-    [businessId, toSearchPattern(search), stage, afterKey?.[0], afterKey?.[1], rowLimit]
+    [businessId, toContainsPattern(search), stage, afterKey?.[0], afterKey?.[1], rowLimit]
   );
 }
 
@@ -63,7 +70,7 @@ export interface StageTotalFilter {
 }
 
 /** Returns no row for a stage without leads. */
-export function selectStageTotals(
+export async function selectStageTotals(
   database: Database,
   business: { id: string; timeZone: string },
   { search = "", closedIn }: StageTotalFilter
@@ -71,12 +78,13 @@ export function selectStageTotals(
   return queryRows(
     database,
     `SELECT stage, count(*)::integer AS count, sum(value) AS value
-     FROM ${LEADS_OF_BUSINESS} AND ${MATCHES_SEARCH}
+     FROM leads lead
+     WHERE business_id = $1 AND ${await buildSearchCondition(database, business.id, search)}
        AND (closed_at IS NULL OR $3::date IS NULL OR (closed_at AT TIME ZONE $5)::date BETWEEN $3 AND $4::date)
      GROUP BY stage`,
     [
       business.id,
-      toSearchPattern(search),
+      toContainsPattern(search),
       closedIn?.startDate,
       closedIn?.endDate,
       business.timeZone

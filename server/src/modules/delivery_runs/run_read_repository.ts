@@ -27,8 +27,9 @@ const RUN_SELECT = `
              count(*) FILTER (WHERE status = 'failed')::int AS failed_count
            FROM delivery_stops WHERE run_id = run.id) stop`;
 
-const RUN_FILTER =
-  "run.location_id = ANY($1) AND ($2::uuid IS NULL OR run.driver_membership_id = $2)";
+// An index returns rows in order for `=`, but not for `= ANY`.
+const RUN_FILTER = `run.location_id = ANY($1::uuid[]) AND (cardinality($1) > 1 OR run.location_id = $1[1])
+  AND ($2::uuid IS NULL OR run.driver_membership_id = $2)`;
 
 const ORDER_NUMBER = "coalesce('#' || market.number, document.number) AS order_number";
 

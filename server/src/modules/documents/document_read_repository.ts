@@ -6,6 +6,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
+import { buildNameCondition } from "../../db/search_repository";
 import type {
   AwaitedOrderCounts,
   Delivery,
@@ -100,26 +101,31 @@ export function selectDocumentChain(
 
 export type DocumentKey = [issueDate: string, createdAt: string, id: string];
 
-export function selectDocumentPage(
+const CONDITIONS_BY_STATE: Record<string, string> = {
+  unpaid: IS_UNPAID,
+  overdue: IS_OVERDUE,
+  awaited: IS_AWAITED,
+  recurring: "document.id IN (SELECT document_id FROM recurring_invoices)"
+};
+
+export async function selectDocumentPage(
   database: Database,
   { businessId, today }: ReadScope,
   filter: DocumentListQuery & { side: DocumentSide; locationIds: string[] },
   afterKey: DocumentKey | null,
   rowLimit: number
 ): Promise<DocumentSummary[]> {
+  const stateCondition = CONDITIONS_BY_STATE[filter.state ?? ""] ?? "status = $7";
+  const contact = { column: "document.contact_id", table: "contacts", businessId } as const;
   return queryRows(
     database,
     `SELECT ${SUMMARY_COLUMNS} ${FROM_DOCUMENTS}
      WHERE document.business_id = $1 AND side = $3 AND location_id = ANY($4)
        AND ($5::text IS NULL OR document.kind = $5)
        AND ($6::uuid IS NULL OR contact_id = $6)
-       AND ($7::text IS NULL OR CASE $7
-         WHEN 'unpaid' THEN ${IS_UNPAID}
-         WHEN 'overdue' THEN ${IS_OVERDUE}
-         WHEN 'awaited' THEN ${IS_AWAITED}
-         WHEN 'recurring' THEN EXISTS (SELECT FROM recurring_invoices WHERE document_id = document.id)
-         ELSE status = $7 END)
-       AND concat_ws(' ', number, contact.name, supplier_reference) ILIKE $8
+       AND ($7::text IS NULL OR ${stateCondition})
+       AND (coalesce(number, '') || ' ' || supplier_reference ILIKE $8
+         OR ${await buildNameCondition(database, contact, filter.search, "$8")})
        AND ($10::date IS NULL OR (issue_date, document.created_at, document.id) < ($10, $11::timestamptz, $12::uuid))
      ORDER BY issue_date DESC, document.created_at DESC, document.id DESC
      LIMIT $9`,

@@ -30,9 +30,9 @@ const APPLICATION_SELECT = `
   JOIN vacancies vacancy ON vacancy.id = vacancy_id
   JOIN businesses business ON business.id = application.business_id
   JOIN users applicant ON applicant.id = applicant_id
-  WHERE CASE WHEN $2::uuid IS NULL THEN applicant_id = $1
-    ELSE application.business_id = $2 AND applicant_id <> $1
-      AND EXISTS (SELECT FROM visible_users($1) WHERE id = applicant_id) END`;
+  WHERE ($2::uuid IS NULL AND applicant_id = $1
+    OR application.business_id = $2 AND applicant_id <> $1
+      AND (SELECT true FROM visible_users($1) WHERE id = applicant_id))`;
 
 export function selectApplication(
   database: Database,

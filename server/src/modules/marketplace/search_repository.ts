@@ -77,10 +77,22 @@ function buildMatchSelect(source: string): string {
 }
 
 const RECENT_LISTING_COUNT = 3000;
+const IS_TITLE_MATCH = "ts_filter(search_vector, '{a}') @@ $11::tsquery";
+
+function buildRecentSelect(condition: string): string {
+  return `SELECT * FROM listings WHERE ${condition} ORDER BY sequence DESC LIMIT ${RECENT_LISTING_COUNT}`;
+}
+
+// No match outside one of these sources could rank above a full page from inside it.
+const SELECT_RECENT_MATCHES = buildMatchSelect(
+  `(${buildRecentSelect("$8::integer IS NULL OR sequence < $8")})`
+);
+const SELECT_TITLE_AND_RECENT_MATCHES = buildMatchSelect(`(
+  SELECT * FROM listings WHERE $9::boolean IS NOT FALSE AND ${IS_TITLE_MATCH}
+  UNION ALL
+  SELECT * FROM (${buildRecentSelect("$9 IS NOT FALSE OR sequence < $8")}) recent
+  WHERE NOT search_vector @@ $11::tsquery)`);
 const SELECT_ALL_MATCHES = buildMatchSelect("listings");
-const SELECT_RECENT_MATCHES = buildMatchSelect(`(
-  SELECT * FROM listings WHERE $8::integer IS NULL OR sequence < $8
-  ORDER BY sequence DESC LIMIT ${RECENT_LISTING_COUNT})`);
 
 /** Title matches come first, then the newest. */
 export async function selectMatchingListings(
@@ -95,11 +107,16 @@ export async function selectMatchingListings(
   const values = [viewerId, category, type, minPrice, maxPrice, sellerId, rowLimit, sequence];
   if (!queries) return queryRows(database, SELECT_NEWEST, values);
 
-  const selectMatches = (statement: string, query: string): Promise<RankedListing[]> =>
-    queryRows(database, statement, [...values, isTitleMatch, query, queries.inTitle]);
-  // A common word fills the page from the newest titles, and no older match could rank above them.
-  const recentRows = await selectMatches(SELECT_RECENT_MATCHES, queries.inTitle);
-  return recentRows.length === rowLimit
-    ? recentRows
-    : selectMatches(SELECT_ALL_MATCHES, queries.anywhere);
+  // The first fills the page for a word in many titles, and the second for one in many descriptions.
+  const attempts = [
+    [SELECT_RECENT_MATCHES, queries.inTitle],
+    [SELECT_TITLE_AND_RECENT_MATCHES, queries.anywhere],
+    [SELECT_ALL_MATCHES, queries.anywhere]
+  ] as const;
+  let rows: RankedListing[] = [];
+  for (const [statement, query] of attempts) {
+    rows = await queryRows(database, statement, [...values, isTitleMatch, query, queries.inTitle]);
+    if (rows.length === rowLimit) break;
+  }
+  return rows;
 }

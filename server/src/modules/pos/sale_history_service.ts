@@ -48,10 +48,11 @@ export async function getSale(
 
 export function listSales(
   context: ServerContext,
+  member: Member,
   query: SaleListQuery
 ): Promise<Page<SaleSummary>> {
   return loadTimePage(query, (afterKey, rowLimit) =>
-    selectSalePage(context.pool, query, afterKey, rowLimit)
+    selectSalePage(context.pool, member.business.id, query, afterKey, rowLimit)
   );
 }
 

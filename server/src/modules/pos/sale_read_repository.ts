@@ -5,6 +5,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
+import { buildNameCondition } from "../../db/search_repository";
 import type { Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
 import type { TimeKey } from "../../http/pagination";
 
@@ -55,24 +56,30 @@ const SELECT_LATEST_SALES = prepareStatement(
    ORDER BY sale.created_at DESC, sale.id DESC LIMIT $2`
 );
 
-export function selectSalePage(
+/** A search matches part of the number, the total, a description or the customer's name. */
+export async function selectSalePage(
   database: Database,
+  businessId: string,
   { locationId, search }: SaleListQuery,
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<SaleSummary[]> {
   if (!search && !afterKey) return queryRows(database, SELECT_LATEST_SALES, [locationId, rowLimit]);
+  const contact = { column: "sale.contact_id", table: "contacts", businessId } as const;
+  // Totals are stored with a decimal point.
+  const totalPattern = /^\d+,\d+$/.test(search)
+    ? toContainsPattern(search.replace(",", "."))
+    : null;
   return queryRows(
     database,
     `SELECT ${SUMMARY_COLUMNS} FROM sales sale
      WHERE sale.location_id = $1
        AND ($2::timestamptz IS NULL OR (sale.created_at, sale.id) < ($2, $3))
-       AND ($5 = '' OR sale.number ILIKE $6 OR sale.total::text = replace($5, ',', '.')
-         OR EXISTS (SELECT FROM contacts WHERE id = sale.contact_id AND name ILIKE $6)
-         OR EXISTS (SELECT FROM sale_lines WHERE sale_id = sale.id AND description ILIKE $6))
+       AND (search_text ILIKE $5 OR search_text LIKE $6
+         OR ${await buildNameCondition(database, contact, search, "$5")})
      ORDER BY sale.created_at DESC, sale.id DESC
      LIMIT $4`,
-    [locationId, afterKey?.[0], afterKey?.[1], rowLimit, search, toContainsPattern(search)]
+    [locationId, afterKey?.[0], afterKey?.[1], rowLimit, toContainsPattern(search), totalPattern]
   );
 }
 

@@ -11,32 +11,38 @@ import type { SaleReview } from "./sale_review_schemas";
 import type { SaleInput } from "./sale_schemas";
 import type { TimeKey } from "../../http/pagination";
 
-const REVIEW_SELECT = `
-  SELECT review.*, cashier.name AS cashier_name, reviewer.name AS reviewer_name
-  FROM (
-    SELECT flag.business_id, sale.id, sale.location_id, sale.number, sale.total, sale.user_id,
-      sale.received_at, flag.reasons, flag.reviewer_user_id,
-      CASE WHEN flag.reviewer_user_id IS NULL THEN 'flagged' ELSE 'reviewed' END AS state
-    FROM flagged_sales flag JOIN sales sale ON sale.id = flag.sale_id
-    UNION ALL
-    SELECT business_id, id, location_id, sale ->> 'number', total, user_id,
-      received_at, '{NOT_A_MEMBER}', NULL, 'held'
-    FROM held_sales
-    -- A member who rejoins can sync a sale that is still held.
-    WHERE NOT EXISTS (SELECT FROM sales WHERE id = held_sales.id)
-  ) review
-  JOIN users cashier ON cashier.id = review.user_id
-  LEFT JOIN users reviewer ON reviewer.id = review.reviewer_user_id
-  WHERE review.business_id = $1`;
+const FLAGGED_SELECT = `
+  SELECT flag.business_id, flag.sale_id AS id, sale.location_id, sale.number, sale.total, sale.user_id,
+    flag.received_at, flag.reasons, flag.reviewer_user_id,
+    CASE WHEN flag.reviewer_user_id IS NULL THEN 'flagged' ELSE 'reviewed' END AS state
+  FROM flagged_sales flag JOIN sales sale ON sale.id = flag.sale_id`;
 
-const PENDING_SELECT = `${REVIEW_SELECT} AND review.location_id = ANY($2) AND review.state <> 'reviewed'`;
+// A member who rejoins can sync a sale that is still held.
+const HELD_SELECT = `
+  SELECT business_id, id, location_id, sale ->> 'number' AS number, total, user_id, received_at,
+    '{NOT_A_MEMBER}'::text[] AS reasons, NULL::uuid AS reviewer_user_id, 'held' AS state
+  FROM held_sales WHERE NOT EXISTS (SELECT FROM sales WHERE id = held_sales.id)`;
+
+const IS_PENDING = "location_id = ANY($2) AND reviewer_user_id IS NULL";
+const NEWEST_FIRST = "ORDER BY received_at DESC, id DESC LIMIT $5";
+
+/** Applies `clauses` to each kind of review, so that a LIMIT among them ends an index scan. */
+function buildReviewSelect(clauses: string): string {
+  const selects = [FLAGGED_SELECT, HELD_SELECT].map(
+    select => `(SELECT * FROM (${select}) review WHERE business_id = $1 AND ${clauses})`
+  );
+  return `
+    SELECT *, (SELECT name FROM users WHERE id = review.user_id) AS cashier_name,
+      (SELECT name FROM users WHERE id = review.reviewer_user_id) AS reviewer_name
+    FROM (${selects.join(" UNION ALL ")}) review`;
+}
 
 export function selectSaleReview(
   database: Database,
   businessId: string,
   saleId: string
 ): Promise<SaleReview | null> {
-  return queryOptionalRow(database, `${REVIEW_SELECT} AND review.id = $2`, [businessId, saleId]);
+  return queryOptionalRow(database, buildReviewSelect("id = $2"), [businessId, saleId]);
 }
 
 export function selectPendingReviewPage(
@@ -48,9 +54,9 @@ export function selectPendingReviewPage(
 ): Promise<SaleReview[]> {
   return queryRows(
     database,
-    `${PENDING_SELECT} AND ($3::timestamptz IS NULL OR (review.received_at, review.id) < ($3, $4))
-     ORDER BY review.received_at DESC, review.id DESC
-     LIMIT $5`,
+    `${buildReviewSelect(
+      `${IS_PENDING} AND ($3::timestamptz IS NULL OR (received_at, id) < ($3, $4)) ${NEWEST_FIRST}`
+    )} ${NEWEST_FIRST}`,
     [businessId, locationIds, afterKey?.[0], afterKey?.[1], rowLimit]
   );
 }
@@ -62,7 +68,7 @@ export async function countPendingReviews(
 ): Promise<number> {
   const { rowCount } = await queryRow<{ rowCount: number }>(
     database,
-    `SELECT count(*)::int AS row_count FROM (${PENDING_SELECT}) pending`,
+    `SELECT count(*)::int AS row_count FROM (${buildReviewSelect(IS_PENDING)}) pending`,
     [businessId, locationIds]
   );
   return rowCount;

@@ -36,7 +36,7 @@ export const saleRoutes = [
     access: "pos.sell",
     query: saleListQuerySchema,
     response: createPageSchema(saleSummarySchema),
-    handle: ({ context, query }) => listSales(context, query)
+    handle: ({ context, member, query }) => listSales(context, member, query)
   }),
   defineRoute({
     method: "get",

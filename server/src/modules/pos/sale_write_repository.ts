@@ -11,8 +11,8 @@ export interface SaleStamp {
 
 const INSERT_SALE = prepareStatement(`
   INSERT INTO sales (business_id, id, location_id, shift_id, number, prices_include_tax, cash_received,
-    subtotal, tax, total, user_id, created_at, received_at, contact_id, tip)
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+    subtotal, tax, total, user_id, created_at, received_at, contact_id, tip, search_text)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
   ON CONFLICT DO NOTHING`);
 
 /** Claims `sale.id`. Returns false if it is taken, after waiting for a concurrent claim to end. */
@@ -37,7 +37,8 @@ export async function insertSale(
     stamp.createdAt,
     stamp.receivedAt,
     sale.contactId,
-    sale.tip ?? 0
+    sale.tip ?? 0,
+    [sale.number, totals.total, ...sale.lines.map(line => line.description)].join("\n")
   ]);
   return insertedCount === 1;
 }
@@ -90,7 +91,8 @@ export async function insertFlaggedSale(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    "INSERT INTO flagged_sales (business_id, sale_id, reasons) VALUES ($1, $2, $3)",
+    `INSERT INTO flagged_sales (business_id, sale_id, reasons, received_at)
+     SELECT business_id, id, $3, received_at FROM sales WHERE business_id = $1 AND id = $2`,
     [sale.businessId, sale.id, reasons]
   );
 }

@@ -7,6 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
+import { buildNameCondition } from "../../db/search_repository";
 import type { TimeKey } from "../../http/pagination";
 import type { LibraryFileRecord, LibraryQuery } from "./library_schemas";
 
@@ -21,28 +22,30 @@ export function selectLibraryFile(
   return queryOptionalRow(database, `${FILE_SELECT} WHERE file.id = $1`, [fileId]);
 }
 
-export function selectLibraryPage(
+/** Each word of the search must be in the file's own text or in its project's name. */
+export async function selectLibraryPage(
   database: Database,
   businessId: string,
   { search, projectId }: LibraryQuery,
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<LibraryFileRecord[]> {
+  const project = { column: "file.project_id", table: "projects", businessId } as const;
+  const values: unknown[] = [businessId, projectId, afterKey?.[0], afterKey?.[1], rowLimit];
+  const wordConditions: string[] = [];
+  for (const word of new Set(search.split(/\s+/))) {
+    values.push(toContainsPattern(word));
+    const parameter = `$${values.length}`;
+    const projectCondition = await buildNameCondition(database, project, word, parameter);
+    wordConditions.push(`(search_text ILIKE ${parameter} OR ${projectCondition})`);
+  }
   return queryRows(
     database,
-    `${FILE_SELECT} JOIN media ON media.id = media_id
-     WHERE file.business_id = $1 AND ($2::uuid IS NULL OR project_id = $2)
-       AND concat_ws(' ', title, notes, file_name, project.name) ILIKE ALL($3)
-       AND ($4::timestamptz IS NULL OR (file.created_at, file.id) < ($4, $5))
-     ORDER BY file.created_at DESC, file.id DESC LIMIT $6`,
-    [
-      businessId,
-      projectId,
-      search.split(/\s+/).map(toContainsPattern),
-      afterKey?.[0],
-      afterKey?.[1],
-      rowLimit
-    ]
+    `${FILE_SELECT}
+     WHERE file.business_id = $1 AND ($2::uuid IS NULL OR project_id = $2) AND ${wordConditions.join(" AND ")}
+       AND ($3::timestamptz IS NULL OR (file.created_at, file.id) < ($3, $4))
+     ORDER BY file.created_at DESC, file.id DESC LIMIT $5`,
+    values
   );
 }
 
@@ -55,9 +58,11 @@ export async function upsertLibraryFile(
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     transaction,
-    `INSERT INTO library_files (id, business_id, project_id, title, notes, media_id, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
-     ON CONFLICT (id) DO UPDATE SET project_id = $3, title = $4, notes = $5, media_id = $6
+    `INSERT INTO library_files (id, business_id, project_id, title, notes, media_id, created_at, search_text)
+     VALUES ($1, $2, $3, $4, $5, $6, $7,
+       concat_ws(' ', $4::text, $5::text, (SELECT file_name FROM media WHERE id = $6)))
+     ON CONFLICT (id) DO UPDATE
+     SET project_id = $3, title = $4, notes = $5, media_id = $6, search_text = excluded.search_text
      WHERE library_files.business_id = $2`,
     [file.id, businessId, file.projectId, file.title, file.notes, file.mediaId, now]
   );

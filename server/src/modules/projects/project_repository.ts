@@ -7,6 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
+import { buildNameCondition } from "../../db/search_repository";
 import type { TimeKey } from "../../http/pagination";
 import type { PersonRecord, ProjectListQuery, ProjectRecord } from "./project_schemas";
 
@@ -34,20 +35,21 @@ export function selectProject(
 }
 
 /** A null `membershipId` selects every project of the business. */
-export function selectProjectPage(
+export async function selectProjectPage(
   database: Database,
   { businessId, membershipId }: { businessId: string; membershipId: string | null },
   { search, status }: ProjectListQuery,
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<ProjectRecord[]> {
+  const contact = { column: "project.contact_id", table: "contacts", businessId } as const;
   return queryRows(
     database,
     `${PROJECT_SELECT}
      WHERE project.business_id = $1
        AND ($2::uuid IS NULL OR EXISTS (
          SELECT FROM project_members WHERE project_id = project.id AND membership_id = $2))
-       AND (project.name ILIKE $3 OR contact.name ILIKE $3)
+       AND (project.name ILIKE $3 OR ${await buildNameCondition(database, contact, search, "$3")})
        AND ($4::text IS NULL OR project.status = $4)
        AND ($5::timestamptz IS NULL OR (project.created_at, project.id) < ($5, $6))
      ORDER BY project.created_at DESC, project.id DESC LIMIT $7`,

@@ -2,6 +2,7 @@ import type { TaskCommentInput, TaskInput, TaskStatus } from "@tradehall/shared"
 import {
   executeStatement,
   queryOptionalRow,
+  queryRow,
   queryRows,
   toContainsPattern,
   type Database,
@@ -68,19 +69,32 @@ export function selectTaskPage(
   );
 }
 
-/** Selects a member's unfinished tasks in active projects. A null `startDate` has no lower bound. */
+/** The unfinished tasks of member $1 in active projects, due by $2. */
+const IS_DUE = `assignee_membership_id = $1 AND due_date <= $2
+  AND task.status <> 'done' AND project.status = 'active'`;
+
 export function selectDueTasks(
   database: Database,
   membershipId: string,
-  startDate: string | null,
+  startDate: string,
   endDate: string
 ): Promise<(TaskRecord & { dueDate: string })[]> {
-  return queryRows(
+  return queryRows(database, `${TASK_SELECT} WHERE ${IS_DUE} AND due_date >= $3`, [
+    membershipId,
+    endDate,
+    startDate
+  ]);
+}
+
+export function selectDueTaskCount(
+  database: Database,
+  membershipId: string,
+  endDate: string
+): Promise<{ count: number }> {
+  return queryRow(
     database,
-    `${TASK_SELECT}
-     WHERE assignee_membership_id = $1 AND ($2::date IS NULL OR due_date >= $2) AND due_date <= $3
-       AND task.status <> 'done' AND project.status = 'active'`,
-    [membershipId, startDate, endDate]
+    `SELECT count(*)::int FROM tasks task JOIN projects project ON project.id = project_id WHERE ${IS_DUE}`,
+    [membershipId, endDate]
   );
 }
 

@@ -25,6 +25,7 @@ import { notifyTaskMembers } from "./task_notifications";
 import {
   deleteTask,
   selectComments,
+  selectDueTaskCount,
   selectDueTasks,
   selectTask,
   selectTaskPage,
@@ -79,7 +80,7 @@ export async function countDueTasks(
 ): Promise<{ count: number }> {
   assertModuleActive(member, "projects");
   const today = toBusinessDate(member.business, context.clock.getNow());
-  return { count: (await selectDueTasks(context.pool, member.membershipId, null, today)).length };
+  return selectDueTaskCount(context.pool, member.membershipId, today);
 }
 
 export async function getTask(

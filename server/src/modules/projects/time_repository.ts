@@ -11,8 +11,9 @@ import type { Member } from "../businesses/business_schemas";
 import type { TimeKey } from "../../http/pagination";
 import type { TimeEntryRecord } from "./task_schemas";
 
+// Not EXISTS: the planner may answer that by reading every document into a hash table.
 const IS_BILLED =
-  "EXISTS (SELECT FROM documents WHERE id = entry.invoice_id AND status <> 'cancelled')";
+  "coalesce((SELECT status <> 'cancelled' FROM documents WHERE id = entry.invoice_id), false)";
 
 const ENTRY_SELECT = `
   SELECT entry.id, task_id, task.project_id, task.title AS task_title, membership_id,
@@ -43,7 +44,8 @@ export function selectTimeEntryPage(
   return queryRows(
     database,
     `${ENTRY_SELECT}
-     WHERE task.project_id = $1 AND ($2::uuid IS NULL OR membership_id = $2)
+     WHERE entry.business_id = (SELECT business_id FROM projects WHERE id = $1)
+       AND task.project_id = $1 AND ($2::uuid IS NULL OR membership_id = $2)
        AND ($3::timestamptz IS NULL OR (entry.created_at, entry.id) < ($3, $4))
      ORDER BY entry.created_at DESC, entry.id DESC LIMIT $5`,
     [filter.projectId, filter.membershipId, afterKey?.[0], afterKey?.[1], rowLimit]

@@ -1,4 +1,4 @@
-import { executeStatement, queryRows, type Transaction } from "../../db/query";
+import { queryRows } from "../../db/query";
 import type { AccountType } from "../ledger/chart_of_accounts";
 import type { DailyAmount, ReportScope } from "./report_scope";
 
@@ -14,11 +14,6 @@ export interface AccountTotal {
   previousChange: string;
   balance: string;
   previousBalance: string;
-}
-
-/** Stale statistics of unfolded_entries trigger JIT, which takes longer than a report's queries. */
-export async function disableJit(transaction: Transaction): Promise<void> {
-  await executeStatement(transaction, "SET LOCAL jit = off");
 }
 
 export function selectAccountTotals(scope: ReportScope): Promise<AccountTotal[]> {

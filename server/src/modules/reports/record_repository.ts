@@ -16,14 +16,24 @@ export interface RecordSource {
 
 // Only the days whose totals include the figure are searched, which keeps a rare one cheap.
 // The index range is wider than the day, because a clock change can skip or repeat midnight.
-const ENTRIES_OF_DAYS = `LATERAL (
+const ENTRIES_OF_DAY = `
   SELECT * FROM journal_entries
   WHERE business_id = $1 AND location_id = ANY($2)
     AND occurred_at > (days.day - interval '2 hours') AT TIME ZONE $5
     AND occurred_at < (days.day + interval '26 hours') AT TIME ZONE $5
     AND (occurred_at AT TIME ZONE $5)::date = days.day
-  OFFSET 0
-) entry`;
+  OFFSET 0`;
+
+/** The entries are sorted first, so that `amountSelect` runs only until the page is full. */
+function buildEntrySelect(daySelect: string, amountSelect: string): string {
+  return `
+    SELECT record_id AS id, source_kind, source_id, day, occurred_at, NULL::date AS due_date, amount
+    FROM (
+      SELECT id, id::text AS record_id, source_kind, source_id, day, occurred_at
+      FROM (${daySelect} ORDER BY day DESC) days, LATERAL (${ENTRIES_OF_DAY}) entry
+      ORDER BY day DESC, occurred_at DESC, record_id DESC
+    ) entry, LATERAL (${amountSelect}) share`;
+}
 
 function toEntryParameters({ business, locationIds, period }: ReportScope): unknown[] {
   return [business.id, locationIds, period.startDate, period.endDate, business.timeZone];
@@ -32,21 +42,16 @@ function toEntryParameters({ business, locationIds, period }: ReportScope): unkn
 export function createAccountSource(scope: ReportScope, filter: RecordFilter): RecordSource {
   const isMatch = "(account_key = $6 OR ($7 = 'expenses' AND account_key LIKE 'expense:%'))";
   return {
-    text: `
-      SELECT entry.id::text, source_kind, source_id, day, occurred_at, NULL::date AS due_date, amount
-      FROM (
-        SELECT DISTINCT day FROM account_totals
-        WHERE business_id = $1 AND location_id = ANY($2) AND ${isMatch}
-          AND (day >= $3 OR $7 = 'balance') AND day <= $4
-        ORDER BY day DESC
-      ) days, ${ENTRIES_OF_DAYS},
-      LATERAL (
-        SELECT sum(CASE WHEN type IN ('income', 'liability', 'equity') THEN -amount ELSE amount END)
-          AS amount
-        FROM journal_lines line
-        JOIN accounts account ON account.business_id = $1 AND account.key = line.account_key
-        WHERE line.entry_id = entry.id AND ${isMatch}
-      ) share`,
+    text: buildEntrySelect(
+      `SELECT DISTINCT day FROM account_totals
+       WHERE business_id = $1 AND location_id = ANY($2) AND ${isMatch}
+         AND (day >= $3 OR $7 = 'balance') AND day <= $4`,
+      `SELECT sum(CASE WHEN type IN ('income', 'liability', 'equity') THEN -amount ELSE amount END)
+         AS amount
+       FROM journal_lines line
+       JOIN accounts account ON account.business_id = $1 AND account.key = line.account_key
+       WHERE line.entry_id = entry.id AND ${isMatch}`
+    ),
     values: [...toEntryParameters(scope), filter.key, filter.type]
   };
 }
@@ -56,22 +61,17 @@ export function createSalesSource(scope: ReportScope, filter: RecordFilter): Rec
     AND (key = $6 AND ($7 <> 'category' OR $6 = '') OR $7 = 'category'
       AND key IN (SELECT id::text FROM products WHERE business_id = $1 AND category = $6))`;
   return {
-    text: `
-      SELECT entry.id::text, source_kind, source_id, day, occurred_at, NULL::date AS due_date, amount
-      FROM (
-        SELECT start_date AS day FROM folded_sales_totals
-        WHERE business_id = $1 AND location_id = ANY($2) AND span = 'day'
-          AND start_date BETWEEN $3 AND $4 AND ${isMatch}
-        UNION
-        SELECT day FROM unfolded_sales_totals
-        WHERE business_id = $1 AND location_id = ANY($2) AND day BETWEEN $3 AND $4 AND ${isMatch}
-        ORDER BY day DESC
-      ) days, ${ENTRIES_OF_DAYS},
-      LATERAL (
-        SELECT sum(CASE WHEN dimension = 'taxRate' THEN tax ELSE amount END) AS amount
-        FROM source_sales
-        WHERE source_kind = entry.source_kind AND source_id = entry.source_id AND ${isMatch}
-      ) share`,
+    text: buildEntrySelect(
+      `SELECT start_date AS day FROM folded_sales_totals
+       WHERE business_id = $1 AND location_id = ANY($2) AND span = 'day'
+         AND start_date BETWEEN $3 AND $4 AND ${isMatch}
+       UNION
+       SELECT day FROM unfolded_sales_totals
+       WHERE business_id = $1 AND location_id = ANY($2) AND day BETWEEN $3 AND $4 AND ${isMatch}`,
+      `SELECT sum(CASE WHEN dimension = 'taxRate' THEN tax ELSE amount END) AS amount
+       FROM source_sales
+       WHERE source_kind = entry.source_kind AND source_id = entry.source_id AND ${isMatch}`
+    ),
     values: [...toEntryParameters(scope), filter.key, filter.type]
   };
 }

@@ -10,7 +10,8 @@ import { runInSnapshot } from "../../db/transaction";
 import { assertPermission } from "../businesses/access_service";
 import type { Member } from "../businesses/business_schemas";
 import { getPipeline } from "../crm/lead_service";
-import { disableJit, selectAccountTotals, selectDailyAmounts } from "./account_figures_repository";
+import { getAccountBalances } from "../ledger/ledger_service";
+import { selectAccountTotals, selectDailyAmounts } from "./account_figures_repository";
 import { buildAgedReport, buildPurchaseReport } from "./document_reports";
 import {
   buildBalanceSheet,
@@ -68,10 +69,9 @@ export function runInReportScope<Result>(
   query: ReportQuery,
   read: (scope: ReportScope) => Promise<Result>
 ): Promise<Result> {
-  return runInSnapshot(context.pool, async transaction => {
-    await disableJit(transaction);
-    return read(createReportScope(transaction, member, query));
-  });
+  return runInSnapshot(context.pool, transaction =>
+    read(createReportScope(transaction, member, query))
+  );
 }
 
 async function buildReport(scope: ReportScope, member: Member, kind: ReportKind): Promise<Report> {
@@ -113,6 +113,13 @@ export function exportReport(
   );
 }
 
+/** The inventory account equals the value of all stock, and is summed without reading every product. */
+async function getStockValue(scope: ReportScope): Promise<Big | string> {
+  if (!scope.hasAllLocations) return selectStockValue(scope);
+  const balances = await getAccountBalances(scope.database, scope.business.id, null);
+  return balances.get("inventory") ?? "0";
+}
+
 export function getDashboard(
   context: ServerContext,
   member: Member,
@@ -135,7 +142,7 @@ export function getDashboard(
       expenses: sumAccounts(scope, accounts.filter(isExpense), "change", DEBIT),
       receivables: sumAccounts(scope, accounts.filter(matchKeys("receivables")), "balance", DEBIT),
       stockValue: canViewCost
-        ? toAmountString(await selectStockValue(scope), scope.business.currency)
+        ? toAmountString(await getStockValue(scope), scope.business.currency)
         : null,
       bestSellers: products
         .filter(total => new Big(total.amount).gt(0))

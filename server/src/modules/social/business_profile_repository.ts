@@ -16,6 +16,11 @@ const SUMMARY_COLUMNS = `id, name, industry, description, logo_media_id,
     SELECT 1 FROM memberships WHERE user_id = $1 AND business_id = business.id AND status = 'active'
   ) AS is_member`;
 
+const SCOPE_CONDITIONS: Record<BusinessScope, string> = {
+  all: "true",
+  followed: "id IN (SELECT business_id FROM follows WHERE user_id = $1)"
+};
+
 export function selectBusinesses(
   database: Database,
   filter: { viewerId: string; scope: BusinessScope; search: string },
@@ -26,18 +31,11 @@ export function selectBusinesses(
     database,
     `SELECT ${SUMMARY_COLUMNS} FROM businesses business
      WHERE closed_at IS NULL AND name ILIKE $2
-       AND ($3 = 'all' OR id IN (SELECT business_id FROM follows WHERE user_id = $1))
-       AND ($4::text IS NULL OR (name, id) > ($4, $5::uuid))
+       AND ${SCOPE_CONDITIONS[filter.scope]}
+       AND ($3::text IS NULL OR (name, id) > ($3, $4::uuid))
      ORDER BY name, id
-     LIMIT $6`,
-    [
-      filter.viewerId,
-      toContainsPattern(filter.search),
-      filter.scope,
-      afterKey?.[0],
-      afterKey?.[1],
-      rowLimit
-    ]
+     LIMIT $5`,
+    [filter.viewerId, toContainsPattern(filter.search), afterKey?.[0], afterKey?.[1], rowLimit]
   );
 }
 

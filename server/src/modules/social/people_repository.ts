@@ -24,13 +24,12 @@ const PERSON_COLUMNS = `person.id, person.name, person.headline, person.avatar_m
       AND greatest(from_user_id, to_user_id) = greatest($1::uuid, person.id) AND status <> 'declined'
   ), 'none') END AS connection_status`;
 
-const USER_ID_SELECTS: Record<PeopleScope, string> = {
+const USER_ID_SELECTS: Record<Exclude<PeopleScope, "everyone">, string> = {
   connected: "SELECT other_user_id FROM connected_pairs WHERE user_id = $1",
   received: "SELECT from_user_id FROM connections WHERE to_user_id = $1 AND status = 'pending'",
   sent: "SELECT to_user_id FROM connections WHERE from_user_id = $1 AND status = 'pending'",
   known: `SELECT other_user_id FROM connected_pairs WHERE user_id = $1
-    UNION SELECT other_user_id FROM teammate_pairs WHERE user_id = $1`,
-  everyone: "SELECT id FROM users WHERE id <> $1"
+    UNION SELECT other_user_id FROM teammate_pairs WHERE user_id = $1`
 };
 
 /** Bounds the work for a user with very many connections. */
@@ -44,10 +43,14 @@ export function selectPeople(
   afterKey: NameKey | null,
   rowLimit: number
 ): Promise<WithAvatarId<Person>[]> {
+  const scopeCondition =
+    filter.scope === "everyone"
+      ? "person.id <> $1"
+      : `person.id IN (${USER_ID_SELECTS[filter.scope]})`;
   return queryRows(
     database,
     `SELECT ${PERSON_COLUMNS} FROM visible_users($1) person
-     WHERE person.id IN (${USER_ID_SELECTS[filter.scope]})
+     WHERE ${scopeCondition}
        AND (person.name ILIKE $2 OR person.email = lower($3))
        AND ($4::text IS NULL OR (person.name, person.id) > ($4, $5::uuid))
      ORDER BY person.name, person.id
