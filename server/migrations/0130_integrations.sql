@@ -52,8 +52,17 @@ CREATE TABLE journal_exports (
   email text NOT NULL,
   -- The first day of the next month to send.
   next_month date NOT NULL,
-  -- Entries after this one that are dated in an earlier month go into the next export.
-  last_entry_id bigint NOT NULL,
+  -- Entries dated before first_month are sent only if their id follows last_prior_entry_id.
+  first_month date NOT NULL,
+  last_prior_entry_id bigint NOT NULL,
   last_sent_at timestamptz(3),
   is_failing boolean NOT NULL DEFAULT false
+);
+
+-- Ids are not committed in order, so a highest sent id would skip an entry that commits late.
+CREATE TABLE exported_entries (
+  business_id uuid NOT NULL REFERENCES journal_exports ON DELETE CASCADE,
+  entry_id bigint NOT NULL,
+  PRIMARY KEY (business_id, entry_id),
+  FOREIGN KEY (business_id, entry_id) REFERENCES journal_entries (business_id, id)
 );

@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
+import { runInTransaction } from "../../src/db/transaction";
 import { sendDueJournals } from "../../src/modules/integrations/journal_export_service";
+import {
+  creditAccount,
+  debitAccount,
+  postJournalEntry
+} from "../../src/modules/ledger/ledger_service";
 import { buildExpense, postExpense } from "../support/finances";
 import { createIntegratedBusiness, getIntegrations } from "../support/integrations";
 import { createTestProduct } from "../support/products";
@@ -78,6 +84,24 @@ describe("the journal export", () => {
     await postExpense(business, buildExpense(business, { description: "Late" })).expect(200);
     const [{ rows }] = await runExport(business, "2026-08-01T08:00:00Z");
     expect(new Set(rows.map(row => row.Reference))).toEqual(new Set(["Late"]));
+  });
+
+  it("includes an entry that was uncommitted while its own month was sent", async () => {
+    const business = await createExportingBusiness();
+    await runInTransaction(context.pool, async transaction => {
+      await postJournalEntry(transaction, {
+        businessId: business.id,
+        locationId: business.locationId,
+        sourceKind: "stockAdjustment",
+        sourceId: randomUUID(),
+        occurredAt: new Date("2026-06-30T12:00:00Z"),
+        lines: [debitAccount("inventory", "7"), creditAccount("costOfGoodsSold", "7")]
+      });
+      await postExpense(business, buildExpense(business)).expect(200);
+      await runExport(business, "2026-07-01T08:00:00Z");
+    });
+    const [{ rows }] = await runExport(business, "2026-08-01T08:00:00Z");
+    expect(rows.map(row => row.Debit || row.Credit)).toEqual(["7.00", "7.00"]);
   });
 
   it("keeps a formula in a description as text", async () => {

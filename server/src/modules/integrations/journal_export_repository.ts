@@ -1,7 +1,6 @@
 import {
   executeStatement,
   queryOptionalRow,
-  queryRow,
   queryRows,
   type Database,
   type Transaction
@@ -14,7 +13,6 @@ export interface ExportRecord extends JournalExport {
   locale: string;
   currency: string;
   timeZone: string;
-  lastEntryId: string;
 }
 
 const SELECT_EXPORTS = `
@@ -23,8 +21,6 @@ const SELECT_EXPORTS = `
 
 const IS_DUE = `business.closed_at IS NULL AND 'integrations' = ANY(business.active_modules)
   AND (next_month + interval '1 month') AT TIME ZONE business.time_zone <= $1`;
-
-const LAST_ENTRY_ID = "(SELECT coalesce(max(id), 0) FROM journal_entries WHERE business_id = $1)";
 
 export function selectExport(database: Database, businessId: string): Promise<ExportRecord | null> {
   return queryOptionalRow(database, `${SELECT_EXPORTS} WHERE business_id = $1`, [businessId]);
@@ -55,7 +51,8 @@ export async function upsertExport(
 ): Promise<void> {
   await executeStatement(
     database,
-    `INSERT INTO journal_exports (business_id, email, next_month, last_entry_id) VALUES ($1, $2, $3, ${LAST_ENTRY_ID})
+    `INSERT INTO journal_exports (business_id, email, next_month, first_month, last_prior_entry_id)
+     SELECT $1, $2, $3, $3, coalesce(max(id), 0) FROM journal_entries WHERE business_id = $1
      ON CONFLICT (business_id) DO UPDATE SET email = $2, is_failing = false`,
     [businessId, email, firstMonth]
   );
@@ -67,20 +64,44 @@ export async function deleteExport(database: Database, businessId: string): Prom
   ]);
 }
 
-export async function selectLastEntryId(database: Database, businessId: string): Promise<string> {
-  return (await queryRow<{ id: string }>(database, `SELECT ${LAST_ENTRY_ID} AS id`, [businessId]))
-    .id;
+export async function selectMonthEntryIds(
+  database: Database,
+  { businessId, timeZone }: ExportRecord,
+  month: string
+): Promise<string[]> {
+  const entries = await queryRows<{ id: string }>(
+    database,
+    `SELECT id FROM journal_entries
+     WHERE business_id = $1 AND occurred_at >= $3::date::timestamp AT TIME ZONE $2
+       AND occurred_at < ($3::date + interval '1 month') AT TIME ZONE $2`,
+    [businessId, timeZone, month]
+  );
+  return entries.map(entry => entry.id);
 }
 
-export async function updateNextMonth(
+/** Marks the unsent entries dated up to the end of `nextMonth` as sent, and returns their ids. */
+export async function insertExportedEntries(
   transaction: Transaction,
-  businessId: string,
-  lastEntryId: string
-): Promise<void> {
+  { businessId, timeZone }: ExportRecord
+): Promise<string[]> {
+  const entries = await queryRows<{ entryId: string }>(
+    transaction,
+    `INSERT INTO exported_entries (business_id, entry_id)
+     SELECT business_id, entry.id FROM journal_entries entry JOIN journal_exports USING (business_id)
+     WHERE business_id = $1 AND occurred_at < (next_month + interval '1 month') AT TIME ZONE $2
+       AND (occurred_at >= first_month::timestamp AT TIME ZONE $2 OR entry.id > last_prior_entry_id)
+       AND NOT EXISTS (SELECT 1 FROM exported_entries WHERE business_id = $1 AND entry_id = entry.id)
+     RETURNING entry_id`,
+    [businessId, timeZone]
+  );
+  return entries.map(entry => entry.entryId);
+}
+
+export async function updateNextMonth(transaction: Transaction, businessId: string): Promise<void> {
   await executeStatement(
     transaction,
-    "UPDATE journal_exports SET next_month = next_month + interval '1 month', last_entry_id = $2 WHERE business_id = $1",
-    [businessId, lastEntryId]
+    "UPDATE journal_exports SET next_month = next_month + interval '1 month' WHERE business_id = $1",
+    [businessId]
   );
 }
 
@@ -108,21 +129,17 @@ export interface JournalRow {
   amount: string;
 }
 
-/**
- * Returns the lines dated in `month`, and those dated earlier whose entry follows `afterEntryId`,
- * up to `lastEntryId`. A location's till sales of one day are summed into one entry.
- */
+/** Returns the lines of `entryIds`. A location's till sales of one day are summed into one entry. */
 export function selectJournalRows(
   database: Database,
   { businessId, timeZone }: ExportRecord,
-  range: { month: string; afterEntryId: string; lastEntryId: string }
+  entryIds: string[]
 ): Promise<JournalRow[]> {
   return queryRows(
     database,
     `WITH entries AS (
        SELECT *, (occurred_at AT TIME ZONE $2)::date AS date FROM journal_entries
-       WHERE business_id = $1 AND id <= $5 AND occurred_at < ($3::date + interval '1 month') AT TIME ZONE $2
-         AND (occurred_at >= $3::date::timestamp AT TIME ZONE $2 OR id > $4)
+       WHERE business_id = $1 AND id = ANY($3::bigint[])
      ), grouped_entries AS (
        SELECT *, CASE WHEN source_kind = 'sale' THEN min(id) OVER (PARTITION BY date, location_id, source_kind) ELSE id END AS group_id,
          coalesce((SELECT number FROM documents WHERE id = source_id), (SELECT description FROM expenses WHERE id = source_id)) AS reference
@@ -136,6 +153,6 @@ export function selectJournalRows(
      LEFT JOIN locations cash_location ON cash_location.id = account.location_id
      GROUP BY 1, 2, 3, 4, 5, 6, 7 HAVING sum(line.amount) <> 0
      ORDER BY 1, 2, amount DESC`,
-    [businessId, timeZone, range.month, range.afterEntryId, range.lastEntryId]
+    [businessId, timeZone, entryIds]
   );
 }

@@ -6,6 +6,7 @@ import type { Database } from "../../db/query";
 import { runInTransaction } from "../../db/transaction";
 import { ApiError, requireRecord } from "../../http/api_error";
 import { formatCsv, formatTerm } from "../../http/csv";
+import { createLocalizer } from "../../i18n/localizer";
 import type { Member } from "../businesses/business_schemas";
 import { toBusinessDate } from "../businesses/business_time";
 import { shiftDate } from "../documents/document_dates";
@@ -13,18 +14,18 @@ import { assertWithinAccess } from "./integration_access";
 import type { JournalExport } from "./integration_schemas";
 import {
   deleteExport,
+  insertExportedEntries,
   lockDueExport,
   selectDueExports,
   selectExport,
   selectJournalRows,
-  selectLastEntryId,
+  selectMonthEntryIds,
   updateNextMonth,
   updateOutcome,
   upsertExport,
   type ExportRecord,
   type JournalRow
 } from "./journal_export_repository";
-import { createLocalizer } from "../../i18n/localizer";
 
 const CSV_FIELDS = [
   "Date",
@@ -60,12 +61,13 @@ async function mailJournal(
   database: Database,
   context: ServerContext,
   record: ExportRecord,
-  range: { month: string; afterEntryId: string; lastEntryId: string }
+  month: string,
+  entryIds: string[]
 ): Promise<void> {
-  const rows = await selectJournalRows(database, record, range);
+  const rows = await selectJournalRows(database, record, entryIds);
   const { t, formatMonth } = createLocalizer(record);
-  const values = { month: formatMonth(range.month), name: record.businessName };
-  const hasLateEntries = rows.some(row => row.date < range.month);
+  const values = { month: formatMonth(month), name: record.businessName };
+  const hasLateEntries = rows.some(row => row.date < month);
   await context.mailer.sendMail({
     to: record.email,
     subject: t("journalMail.subject", values).replace(/\s+/g, " "),
@@ -74,7 +76,7 @@ async function mailJournal(
       .join(" "),
     attachments: [
       {
-        filename: `journal-${range.month.slice(0, 7)}.csv`,
+        filename: `journal-${month.slice(0, 7)}.csv`,
         contentType: "text/csv",
         content: Buffer.from(
           formatCsv(
@@ -134,15 +136,13 @@ export async function sendLastMonthsJournal(context: ServerContext, member: Memb
     `journal export of businessId ${businessId}`
   );
   const month = shiftDate(getCurrentMonth(context, member), date => subMonths(date, 1));
-  const lastEntryId = await selectLastEntryId(context.pool, businessId);
-  await mailJournal(context.pool, context, record, {
-    month,
-    afterEntryId: lastEntryId,
-    lastEntryId
-  }).catch(async (error: unknown) => {
-    await recordFailure(context, businessId, error);
-    throw new ApiError("JOURNAL_EXPORT_FAILED", `the journal for ${month} could not be mailed`);
-  });
+  const entryIds = await selectMonthEntryIds(context.pool, record, month);
+  await mailJournal(context.pool, context, record, month, entryIds).catch(
+    async (error: unknown) => {
+      await recordFailure(context, businessId, error);
+      throw new ApiError("JOURNAL_EXPORT_FAILED", `the journal for ${month} could not be mailed`);
+    }
+  );
 }
 
 /** Each run sends one month for each business, so months missed during an outage follow in order. */
@@ -152,13 +152,9 @@ export async function sendDueJournals(context: ServerContext): Promise<void> {
     await runInTransaction(context.pool, async transaction => {
       const record = await lockDueExport(transaction, businessId, now);
       if (!record) return;
-      const lastEntryId = await selectLastEntryId(transaction, businessId);
-      await mailJournal(transaction, context, record, {
-        month: record.nextMonth,
-        afterEntryId: record.lastEntryId,
-        lastEntryId
-      });
-      await updateNextMonth(transaction, businessId, lastEntryId);
+      const entryIds = await insertExportedEntries(transaction, record);
+      await mailJournal(transaction, context, record, record.nextMonth, entryIds);
+      await updateNextMonth(transaction, businessId);
     }).catch((error: unknown) => recordFailure(context, businessId, error));
   }
 }
