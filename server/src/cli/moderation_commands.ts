@@ -41,7 +41,7 @@ export function addModerationCommands(program: Command): void {
 
   program
     .command("remove-content")
-    .description("delete a reported post or comment, or a reported person's headline and photo")
+    .description("remove the reported content, or a reported person's headline and photo")
     .argument("<reportId>")
     .action(createAction(removeReportedContent, "Content removed"));
 
