@@ -1,3 +1,5 @@
+import { hasPermission, type PermissionHolder } from "./permissions";
+
 /** A longer attendance record counts as a forgotten clock-out until a manager corrects it. */
 export const MAX_UNREVIEWED_HOURS = 14;
 export const MAX_SHIFT_HOURS = 24;
@@ -43,4 +45,13 @@ export function getWeekRange(date: string): DateRange {
 /** Returns the days of a leave request that fall on one of its ISO `weekdays`. */
 export function listLeaveDays(leave: DateRange & { weekdays: readonly number[] }): string[] {
   return listCalendarDays(leave).filter(date => leave.weekdays.includes(getIsoWeekday(date)));
+}
+
+/** Approved leave can be paid, so only an owner may decide their own request. */
+export function canDecideLeave(
+  member: PermissionHolder & { membershipId: string },
+  leave: { membershipId: string }
+): boolean {
+  const isOwnRequest = leave.membershipId === member.membershipId;
+  return hasPermission(member, isOwnRequest ? "business.own" : "hr.manage");
 }

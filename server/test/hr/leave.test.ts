@@ -64,6 +64,25 @@ it("notifies the member of a rejection", async () => {
   expect(await listNotifications(business.employee)).toMatchObject([{ kind: "leaveRejected" }]);
 });
 
+it("refuses a manager's approval of their own request", async () => {
+  const business = await createEmployer();
+  const manager = await addEmployee(business, "manager");
+  const { body } = await postLeave({ ...business, employee: manager }, "2026-06-22", "2026-06-23");
+  const decision = { status: "approved", acceptsShiftOverlap: false };
+  const response = await postResource(business, `/leave/${body.id}/decision`, decision, manager);
+  expect(describeResponse(response)).toBe("403 PERMISSION_DENIED");
+});
+
+it("lets an owner approve their own request", async () => {
+  const business = await createEmployer();
+  const { body } = await postLeave(
+    { ...business, employee: business.owner },
+    "2026-06-22",
+    "2026-06-23"
+  );
+  expect((await approveLeave(business, body.id)).status).toBe(204);
+});
+
 it("refuses to approve a cancelled request", async () => {
   const { business, leaveId } = await createPendingLeave();
   await cancelLeave(business, leaveId).expect(204);

@@ -1,4 +1,10 @@
-import { hasPermission, listLeaveDays, MAX_LEAVE_DAYS, type LeaveInput } from "@tradehall/shared";
+import {
+  canDecideLeave,
+  hasPermission,
+  listLeaveDays,
+  MAX_LEAVE_DAYS,
+  type LeaveInput
+} from "@tradehall/shared";
 import Big from "big.js";
 import type { ServerContext } from "../../context";
 import { isConstraintViolation, type Database, type Transaction } from "../../db/query";
@@ -135,6 +141,8 @@ export function decideLeave(
   const isApproved = decision.status === "approved";
   return runWithHoursLock(context, member, async transaction => {
     const leave = await loadLeave(transaction, member, leaveId);
+    if (!canDecideLeave(member, leave))
+      throw new ApiError("PERMISSION_DENIED", `leaveId ${leaveId} is the caller's own request`);
     if (leave.status === decision.status) return;
     if (leave.status !== "pending")
       throw new ApiError("LEAVE_ALREADY_DECIDED", `leaveId ${leaveId} is ${leave.status}`);

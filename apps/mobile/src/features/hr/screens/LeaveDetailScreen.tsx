@@ -1,4 +1,4 @@
-import { countCalendarDays, listLeaveDays } from "@tradehall/shared";
+import { canDecideLeave, countCalendarDays, listLeaveDays } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -175,7 +175,9 @@ function LeaveContent({ leave, onRefresh }: LeaveProps): ReactElement {
           />
         )}
       </ScrollContent>
-      {canManage && status === "pending" && <DecisionFooter leave={leave} onRefresh={onRefresh} />}
+      {canDecideLeave(member, leave) && status === "pending" && (
+        <DecisionFooter leave={leave} onRefresh={onRefresh} />
+      )}
     </>
   );
 }
