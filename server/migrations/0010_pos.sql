@@ -82,7 +82,8 @@ CREATE TABLE flagged_sales (
   business_id uuid NOT NULL,
   sale_id uuid PRIMARY KEY,
   reasons text[] NOT NULL,
-  -- A copy of the sale's, so that an index orders the pending reviews.
+  -- Copies of the sale's, so that pending reviews are ordered and counted without a join.
+  location_id uuid NOT NULL,
   received_at timestamptz(3) NOT NULL,
   -- Null until a manager has reviewed the sale.
   reviewer_user_id uuid REFERENCES users,

@@ -50,6 +50,7 @@ CREATE INDEX ON documents (business_id, side, status, issue_date, created_at, id
 CREATE INDEX ON documents (business_id, side, issue_date, created_at, id)
   WHERE kind IN ('invoice', 'bill') AND status IN ('sent', 'partlyPaid');
 CREATE INDEX ON documents (contact_id, issue_date, created_at, id);
+CREATE INDEX ON documents (contact_id, supplier_reference) WHERE kind = 'bill';
 CREATE INDEX ON documents
   USING gin (business_id, (coalesce(number, '') || ' ' || supplier_reference) gin_trgm_ops);
 CREATE INDEX ON documents (source_document_id) WHERE source_document_id IS NOT NULL;

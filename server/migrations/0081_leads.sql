@@ -44,6 +44,7 @@ CREATE TABLE contact_activities (
 );
 CREATE INDEX ON contact_activities (contact_id, created_at, id);
 CREATE INDEX ON contact_activities (lead_id, created_at, id);
+CREATE INDEX ON contact_activities (lead_id, due_at) WHERE due_at IS NOT NULL AND completed_at IS NULL;
 CREATE INDEX ON contact_activities (user_id);
 CREATE INDEX ON contact_activities (business_id, due_at, id) WHERE due_at IS NOT NULL AND completed_at IS NULL;
 CREATE INDEX ON contact_activities (due_at) WHERE due_at IS NOT NULL AND completed_at IS NULL AND reminded_at IS NULL;

@@ -9,8 +9,10 @@ CREATE TABLE delivery_runs (
   FOREIGN KEY (business_id, location_id) REFERENCES locations (business_id, id),
   FOREIGN KEY (business_id, driver_membership_id) REFERENCES memberships (business_id, id)
 );
-CREATE INDEX ON delivery_runs (location_id, (status = 'completed'), date, id);
-CREATE INDEX ON delivery_runs (driver_membership_id, (status = 'completed'), date, id);
+CREATE INDEX ON delivery_runs (location_id, date, id);
+CREATE INDEX ON delivery_runs (location_id, date, id) WHERE status <> 'completed';
+CREATE INDEX ON delivery_runs (driver_membership_id, date, id);
+CREATE INDEX ON delivery_runs (driver_membership_id, date, id) WHERE status <> 'completed';
 
 CREATE TABLE delivery_stops (
   id uuid PRIMARY KEY,

@@ -23,16 +23,6 @@ const LEAD_COLUMNS = `lead.id, lead.contact_id, contact.name AS contact_name, ti
 // $1 is the business's id.
 const LEADS_OF_BUSINESS = `leads lead JOIN contacts contact ON contact.id = lead.contact_id WHERE lead.business_id = $1`;
 
-/** $2 is `toContainsPattern(search)`. */
-async function buildSearchCondition(
-  database: Database,
-  businessId: string,
-  search: string
-): Promise<string> {
-  const contact = { column: "lead.contact_id", table: "contacts", businessId } as const;
-  return `(title ILIKE $2 OR ${await buildNameCondition(database, contact, search, "$2")})`;
-}
-
 export function selectLead(
   database: Database,
   businessId: string,
@@ -52,10 +42,11 @@ export async function selectLeadPage(
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<Lead[]> {
+  const contact = { column: "lead.contact_id", table: "contacts", businessId } as const;
   return queryRows(
     database,
     `SELECT ${LEAD_COLUMNS} FROM ${LEADS_OF_BUSINESS}
-       AND ${await buildSearchCondition(database, businessId, search)}
+       AND (title ILIKE $2 OR ${await buildNameCondition(database, contact, search, "$2")})
        AND ($3::text IS NULL OR stage = $3)
        AND ($4::timestamptz IS NULL OR (updated_at, lead.id) < ($4, $5::uuid))
      ORDER BY updated_at DESC, lead.id DESC LIMIT $6`,
@@ -70,7 +61,7 @@ export interface StageTotalFilter {
 }
 
 /** Returns no row for a stage without leads. */
-export async function selectStageTotals(
+export function selectStageTotals(
   database: Database,
   business: { id: string; timeZone: string },
   { search = "", closedIn }: StageTotalFilter
@@ -79,12 +70,14 @@ export async function selectStageTotals(
     database,
     `SELECT stage, count(*)::integer AS count, sum(value) AS value
      FROM leads lead
-     WHERE business_id = $1 AND ${await buildSearchCondition(database, business.id, search)}
+     WHERE business_id = $1
+       AND ($2::text IS NULL OR title ILIKE $2
+         OR contact_id IN (SELECT id FROM contacts WHERE business_id = $1 AND name ILIKE $2))
        AND (closed_at IS NULL OR $3::date IS NULL OR (closed_at AT TIME ZONE $5)::date BETWEEN $3 AND $4::date)
      GROUP BY stage`,
     [
       business.id,
-      toContainsPattern(search),
+      search ? toContainsPattern(search) : null,
       closedIn?.startDate,
       closedIn?.endDate,
       business.timeZone

@@ -35,32 +35,46 @@ const ORDER_NUMBER = "coalesce('#' || market.number, document.number) AS order_n
 
 // $1 is the business and $2 the location. An invoice moves an order's stock without delivering it,
 // so an order counts as delivered only if it also has a delivery.
-const WITH_CANDIDATES = `
-  WITH candidate AS (
-    SELECT document.id, document.id AS sales_order_id, NULL::uuid AS failed_stop_id, ${ORDER_NUMBER},
-      contact.id AS contact_id, contact.name AS contact_name,
-      coalesce(market.address, contact.address) AS address, coalesce(market.note, '') AS instructions,
-      failure.failed_at IS NOT NULL AS has_failed, coalesce(failure.failed_at, document.created_at) AS created_at
-    FROM documents document
-    JOIN contacts contact ON contact.id = document.contact_id
-    LEFT JOIN market_orders market ON market.sales_order_id = document.id,
-    LATERAL (SELECT max(resolved_at) AS failed_at FROM delivery_stops
-             WHERE sales_order_id = document.id AND status = 'failed') failure
-    WHERE document.business_id = $1 AND document.location_id = $2 AND document.kind = 'order'
-      AND document.status NOT IN ('draft', 'cancelled') AND NOT document.is_closed
+const ORDER_CANDIDATES = `
+  SELECT document.id, document.id AS sales_order_id, NULL::uuid AS failed_stop_id, ${ORDER_NUMBER},
+    contact.id AS contact_id, contact.name AS contact_name,
+    coalesce(market.address, contact.address) AS address, coalesce(market.note, '') AS instructions,
+    has_failed, document.created_at
+  FROM (
+    SELECT id, number, contact_id, failed_at IS NOT NULL AS has_failed,
+      coalesce(failed_at, created_at) AS created_at
+    FROM documents document LEFT JOIN (
+      SELECT sales_order_id AS id, max(resolved_at) AS failed_at FROM delivery_stops
+      WHERE business_id = $1 AND status = 'failed' GROUP BY 1
+    ) failure USING (id)
+    WHERE business_id = $1 AND side = 'sales' AND kind = 'order' AND location_id = $2
+      AND status NOT IN ('draft', 'cancelled') AND NOT is_closed
       AND NOT EXISTS (SELECT FROM delivery_stops WHERE sales_order_id = document.id AND status <> 'failed')
-      AND CASE WHEN market.id IS NOT NULL
-        THEN market.status IN ('confirmed', 'shipped') AND market.fulfilment_method = 'delivery'
-        ELSE EXISTS (SELECT FROM document_lines WHERE document_id = document.id AND moved_qty < qty)
-          OR NOT EXISTS (SELECT FROM deliveries WHERE document_id = document.id) END
-    UNION ALL
-    SELECT stop.id, NULL, stop.id, NULL, contact.id, contact.name, stop.address, stop.instructions, true, stop.resolved_at
-    FROM delivery_stops stop
-    JOIN delivery_runs run ON run.id = stop.run_id
-    JOIN contacts contact ON contact.id = stop.contact_id
-    WHERE stop.business_id = $1 AND run.location_id = $2 AND stop.status = 'failed' AND stop.sales_order_id IS NULL
-      AND NOT EXISTS (SELECT FROM delivery_stops retry WHERE retry.failed_stop_id = stop.id)
-  )`;
+    ORDER BY created_at DESC, id DESC
+  ) document
+  JOIN contacts contact ON contact.id = document.contact_id
+  LEFT JOIN LATERAL (SELECT * FROM market_orders WHERE sales_order_id = document.id LIMIT 1) market ON true
+  WHERE CASE WHEN market.id IS NOT NULL
+    THEN market.status IN ('confirmed', 'shipped') AND market.fulfilment_method = 'delivery'
+    ELSE (SELECT bool_or(moved_qty < qty) FROM document_lines WHERE document_id = document.id)
+      OR (SELECT count(*) = 0 FROM deliveries WHERE document_id = document.id) END`;
+
+const RETRY_CANDIDATES = `
+  SELECT stop.id, NULL::uuid AS sales_order_id, stop.id AS failed_stop_id, NULL AS order_number,
+    contact.id AS contact_id, contact.name AS contact_name, stop.address, stop.instructions,
+    true AS has_failed, stop.resolved_at AS created_at
+  FROM delivery_stops stop
+  JOIN delivery_runs run ON run.id = stop.run_id
+  JOIN contacts contact ON contact.id = stop.contact_id
+  WHERE stop.business_id = $1 AND run.location_id = $2 AND stop.status = 'failed' AND stop.sales_order_id IS NULL
+    AND NOT EXISTS (SELECT FROM delivery_stops retry WHERE retry.failed_stop_id = stop.id)`;
+
+/** Applies `clauses` to each kind. Orders are sorted first, so a LIMIT spares the checks of the rest. */
+function buildCandidateSelect(clauses: string): string {
+  return [ORDER_CANDIDATES, RETRY_CANDIDATES]
+    .map(select => `(SELECT * FROM (${select}) candidate ${clauses})`)
+    .join(" UNION ALL ");
+}
 
 export function selectRun(
   database: Database,
@@ -107,8 +121,8 @@ export function selectDayTotals(
     `SELECT count(*)::int AS run_count, coalesce(sum(pending_count), 0)::int AS pending_count,
        coalesce(sum(delivered_count), 0)::int AS delivered_count, coalesce(sum(failed_count), 0)::int AS failed_count
      FROM (${RUN_SELECT} WHERE ${RUN_FILTER}
-             AND ((run.status = 'completed') = true AND run.date = $3
-               OR (run.status = 'completed') = false AND run.date <= $3)) due_run`,
+             AND (run.status = 'completed' AND run.date = $3
+               OR run.status <> 'completed' AND run.date <= $3)) due_run`,
     [filter.locationIds, filter.driverMembershipId, date]
   );
 }
@@ -149,14 +163,18 @@ export function selectCandidatePage(
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<StopCandidate[]> {
-  return queryRows(
-    database,
-    `${WITH_CANDIDATES} SELECT * FROM candidate
-     WHERE concat_ws(' ', order_number, contact_name, address) ILIKE $3
-       AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5))
-     ORDER BY created_at DESC, id DESC LIMIT $6`,
-    [businessId, locationId, toContainsPattern(search), afterKey?.[0], afterKey?.[1], rowLimit]
-  );
+  const pageClause = "ORDER BY created_at DESC, id DESC LIMIT $6";
+  const select = buildCandidateSelect(`
+    WHERE concat_ws(' ', order_number, contact_name, address) ILIKE $3
+      AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5)) ${pageClause}`);
+  return queryRows(database, `${select} ${pageClause}`, [
+    businessId,
+    locationId,
+    toContainsPattern(search),
+    afterKey?.[0],
+    afterKey?.[1],
+    rowLimit
+  ]);
 }
 
 export function selectCandidates(
@@ -165,7 +183,7 @@ export function selectCandidates(
   locationId: string,
   ids: string[]
 ): Promise<StopCandidate[]> {
-  return queryRows(database, `${WITH_CANDIDATES} SELECT * FROM candidate WHERE id = ANY($3)`, [
+  return queryRows(database, buildCandidateSelect("WHERE id = ANY($3)"), [
     businessId,
     locationId,
     ids
@@ -180,9 +198,12 @@ export async function countFailedCandidates(
 ): Promise<number> {
   const { candidateCount } = await queryRow<{ candidateCount: number }>(
     database,
-    `${WITH_CANDIDATES} SELECT count(*)::int AS candidate_count FROM candidate
-     WHERE id = ANY(ARRAY(SELECT coalesce(sales_order_id, id) FROM delivery_stops
-                          WHERE business_id = $1 AND status = 'failed' AND resolved_at > $3))`,
+    `WITH failed AS (
+       SELECT array_agg(coalesce(sales_order_id, id)) AS ids FROM delivery_stops
+       WHERE business_id = $1 AND status = 'failed' AND resolved_at > $3
+     )
+     SELECT count(*)::int AS candidate_count
+     FROM (${buildCandidateSelect("WHERE id = ANY((SELECT ids FROM failed)::uuid[])")}) candidate`,
     [businessId, locationId, since]
   );
   return candidateCount;

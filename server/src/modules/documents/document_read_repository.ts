@@ -115,7 +115,7 @@ export async function selectDocumentPage(
   afterKey: DocumentKey | null,
   rowLimit: number
 ): Promise<DocumentSummary[]> {
-  const stateCondition = CONDITIONS_BY_STATE[filter.state ?? ""] ?? "status = $7";
+  const stateCondition = CONDITIONS_BY_STATE[filter.state ?? ""];
   const contact = { column: "document.contact_id", table: "contacts", businessId } as const;
   return queryRows(
     database,
@@ -123,7 +123,7 @@ export async function selectDocumentPage(
      WHERE document.business_id = $1 AND side = $3 AND location_id = ANY($4)
        AND ($5::text IS NULL OR document.kind = $5)
        AND ($6::uuid IS NULL OR contact_id = $6)
-       AND ($7::text IS NULL OR ${stateCondition})
+       AND ${stateCondition ?? "true"} AND ($7::text IS NULL OR status = $7)
        AND (coalesce(number, '') || ' ' || supplier_reference ILIKE $8
          OR ${await buildNameCondition(database, contact, filter.search, "$8")})
        AND ($10::date IS NULL OR (issue_date, document.created_at, document.id) < ($10, $11::timestamptz, $12::uuid))
@@ -136,7 +136,7 @@ export async function selectDocumentPage(
       filter.locationIds,
       filter.kind,
       filter.contactId,
-      filter.state,
+      stateCondition ? null : filter.state,
       toContainsPattern(filter.search),
       rowLimit,
       ...(afterKey ?? [null, null, null])

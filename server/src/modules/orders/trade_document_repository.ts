@@ -9,19 +9,20 @@ import {
 import type { BuyerIdentity } from "./order_access";
 import type { IncomingInvoice, TradeDocumentRecord } from "./trade_schemas";
 
-// An invoice's bill is the one that names its number, whether it was accepted or typed in.
 const FROM_TRADE_DOCUMENTS = `
   FROM trade_documents trade
   JOIN documents document ON document.id = document_id
   JOIN businesses seller ON seller.id = trade.business_id
   LEFT JOIN businesses buyer ON buyer.id = recipient_business_id
-  LEFT JOIN market_orders market ON market.id = order_id
-  LEFT JOIN LATERAL (
-    SELECT bill.id, bill.number, bill.status
-    FROM contacts supplier JOIN documents bill ON bill.contact_id = supplier.id
-    WHERE supplier.business_id = buyer.id AND supplier.linked_party_id = seller.id AND bill.kind = 'bill'
-      AND bill.status NOT IN ('draft', 'cancelled') AND bill.supplier_reference = document.number
-    LIMIT 1) bill ON true`;
+  LEFT JOIN market_orders market ON market.id = order_id`;
+
+// An invoice's bill is the one that names its number, whether it was accepted or typed in.
+const BILL = `(
+  SELECT json_build_object('id', bill.id, 'number', bill.number, 'status', bill.status)
+  FROM contacts supplier JOIN documents bill ON bill.contact_id = supplier.id
+  WHERE supplier.business_id = buyer.id AND supplier.linked_party_id = seller.id AND bill.kind = 'bill'
+    AND bill.status NOT IN ('draft', 'cancelled') AND bill.supplier_reference = document.number
+  OFFSET 0 LIMIT 1)`;
 
 export function selectTradeDocument(
   database: Database,
@@ -32,8 +33,7 @@ export function selectTradeDocument(
     `SELECT json_build_object('id', seller.id, 'timeZone', seller.time_zone) AS seller, seller.name AS seller_name,
        seller.currency, nullif(buyer.currency, seller.currency) AS buyer_currency, order_id,
        recipient_user_id AS buyer_user_id, recipient_business_id AS buyer_business_id, buyer_location_id,
-       CASE WHEN bill.id IS NOT NULL
-         THEN json_build_object('id', bill.id, 'number', bill.number, 'status', bill.status) END AS bill
+       ${BILL} AS bill
      ${FROM_TRADE_DOCUMENTS} WHERE document_id = $1`,
     [documentId]
   );
@@ -60,7 +60,7 @@ export async function insertTradeDocument(
 const FROM_PENDING_INVOICES = `${FROM_TRADE_DOCUMENTS}
   WHERE recipient_business_id = $1 AND (buyer_location_id IS NULL OR buyer_location_id = ANY($2))
     AND document.kind = 'invoice' AND document.status <> 'cancelled'
-    AND bill.id IS NULL AND buyer.currency = seller.currency`;
+    AND NOT EXISTS ${BILL} AND buyer.currency = seller.currency`;
 
 export function selectPendingInvoicePage(
   database: Database,

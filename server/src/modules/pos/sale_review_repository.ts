@@ -11,11 +11,12 @@ import type { SaleReview } from "./sale_review_schemas";
 import type { SaleInput } from "./sale_schemas";
 import type { TimeKey } from "../../http/pagination";
 
+// The planner drops a LEFT JOIN that a count does not need.
 const FLAGGED_SELECT = `
-  SELECT flag.business_id, flag.sale_id AS id, sale.location_id, sale.number, sale.total, sale.user_id,
+  SELECT flag.business_id, flag.sale_id AS id, flag.location_id, sale.number, sale.total, sale.user_id,
     flag.received_at, flag.reasons, flag.reviewer_user_id,
     CASE WHEN flag.reviewer_user_id IS NULL THEN 'flagged' ELSE 'reviewed' END AS state
-  FROM flagged_sales flag JOIN sales sale ON sale.id = flag.sale_id`;
+  FROM flagged_sales flag LEFT JOIN sales sale ON sale.id = flag.sale_id`;
 
 // A member who rejoins can sync a sale that is still held.
 const HELD_SELECT = `

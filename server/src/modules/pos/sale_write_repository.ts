@@ -91,8 +91,8 @@ export async function insertFlaggedSale(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    `INSERT INTO flagged_sales (business_id, sale_id, reasons, received_at)
-     SELECT business_id, id, $3, received_at FROM sales WHERE business_id = $1 AND id = $2`,
+    `INSERT INTO flagged_sales (business_id, sale_id, reasons, location_id, received_at)
+     SELECT business_id, id, $3, location_id, received_at FROM sales WHERE business_id = $1 AND id = $2`,
     [sale.businessId, sale.id, reasons]
   );
 }

@@ -32,8 +32,9 @@ const SELECT_SCHEDULES = `
   CROSS JOIN LATERAL (
     SELECT coalesce(-sum(line.subtotal) FILTER (WHERE line.subtotal < 0), 0) AS retained_amount,
       coalesce(-sum(line.subtotal), 0) AS held_amount
-    FROM document_lines line JOIN documents invoice ON invoice.id = document_id
-    WHERE retention_project_id = project.id AND invoice.status <> 'cancelled'
+    FROM document_lines line
+    WHERE retention_project_id = project.id
+      AND (SELECT status <> 'cancelled' FROM documents WHERE id = line.document_id)
   ) retention
   WHERE schedule.business_id = $1`;
 

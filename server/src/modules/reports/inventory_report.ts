@@ -1,3 +1,4 @@
+import { sumDecimals } from "@tradehall/shared";
 import Big from "big.js";
 import { selectAccountTotals } from "./account_figures_repository";
 import { matchKeys } from "./financial_reports";
@@ -7,10 +8,9 @@ import {
   createLabel,
   createSection,
   createTermRow,
-  sumFiguresByKey,
   type ReportScope
 } from "./report_scope";
-import { selectProductStock, type ProductStock } from "./stock_figures_repository";
+import { selectStockFigures, type StockList } from "./stock_figures_repository";
 
 async function buildStockChanges(scope: ReportScope): Promise<ReportSection> {
   const account = (await selectAccountTotals(scope)).find(matchKeys("inventory"));
@@ -24,29 +24,36 @@ async function buildStockChanges(scope: ReportScope): Promise<ReportSection> {
   ]);
 }
 
-export async function buildInventoryReport(scope: ReportScope): Promise<ReportContent> {
-  const stock = await selectProductStock(scope);
-  const heldStock = stock.filter(({ quantity }) => !new Big(quantity).eq(0));
-  const createRow = ({ name, product, quantity, value }: ProductStock): ReportRow => ({
+function createStockRows(scope: ReportScope, list: StockList): ReportRow[] {
+  const rows = list.rows.map(({ name, product, quantity, value }): ReportRow => ({
     labelType: "name",
     label: name,
     ...createFigure(scope, value, null),
     product,
     quantity
-  });
-  const categoryRows = sumFiguresByKey(
-    scope,
-    heldStock.map(({ category, value }) => ({ category, amount: value, previousAmount: null })),
-    product => product.category
-  ).map(({ key, figure }) => ({ ...createLabel(key, "noCategory"), ...figure }));
-  const byProduct = createSection(scope, "byProduct", heldStock.map(createRow));
-  const lowStockRows = stock.filter(product => product.isLow).map(createRow);
+  }));
+  if (rows.length === list.rowCount) return rows;
+  const remainder = new Big(list.value).minus(sumDecimals(list.rows.map(row => row.value)));
+  return [...rows, createTermRow("remainder", createFigure(scope, remainder, null))];
+}
+
+/** The database sums the products past `rowLimit`, which can be a hundred thousand. */
+export async function buildInventoryReport(
+  scope: ReportScope,
+  rowLimit: number | null
+): Promise<ReportContent> {
+  const { held, low, categories } = await selectStockFigures(scope, rowLimit);
+  const categoryRows = categories.map(({ category, value }) => ({
+    ...createLabel(category, "noCategory"),
+    ...createFigure(scope, value, null)
+  }));
+  const byProduct = createSection(scope, "byProduct", createStockRows(scope, held));
   return {
     headline: { amount: byProduct.total.amount, previousAmount: null },
     series: [],
     sections: [
       byProduct,
-      { key: "lowStock", rows: lowStockRows.reverse(), total: null },
+      { key: "lowStock", rows: createStockRows(scope, low), total: null },
       createSection(scope, "byCategory", categoryRows),
       // A transfer posts no entry, so the journal holds stock value only for the whole business.
       ...(scope.hasAllLocations ? [await buildStockChanges(scope)] : [])

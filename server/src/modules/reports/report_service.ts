@@ -49,7 +49,10 @@ import { selectStockValue } from "./stock_figures_repository";
 const BEST_SELLER_COUNT = 5;
 const MAX_SECTION_ROWS = 100;
 
-const REPORT_BUILDERS: Record<ReportKind, (scope: ReportScope) => Promise<ReportContent>> = {
+/** A builder may merge the rows of a section that come after `rowLimit` into one. */
+type ReportBuilder = (scope: ReportScope, rowLimit: number | null) => Promise<ReportContent>;
+
+const REPORT_BUILDERS: Record<ReportKind, ReportBuilder> = {
   sales: buildSalesReport,
   purchases: buildPurchaseReport,
   inventory: buildInventoryReport,
@@ -74,10 +77,18 @@ export function runInReportScope<Result>(
   );
 }
 
-async function buildReport(scope: ReportScope, member: Member, kind: ReportKind): Promise<Report> {
+async function buildReport(
+  scope: ReportScope,
+  member: Member,
+  kind: ReportKind,
+  rowLimit: number | null
+): Promise<Report> {
   if (COST_REPORT_KINDS.includes(kind)) assertPermission(member, "products.viewCost");
   if (kind === "labour") assertPermission(member, "payroll.manage");
-  return { ...(await REPORT_BUILDERS[kind](scope)), previousPeriod: scope.previousPeriod };
+  return {
+    ...(await REPORT_BUILDERS[kind](scope, rowLimit)),
+    previousPeriod: scope.previousPeriod
+  };
 }
 
 /** Merges the rows past MAX_SECTION_ROWS into one, so that the section still adds up. */
@@ -97,7 +108,7 @@ export function getReport(
   query: ReportQuery
 ): Promise<Report> {
   return runInReportScope(context, member, query, async scope => {
-    const report = await buildReport(scope, member, kind);
+    const report = await buildReport(scope, member, kind, MAX_SECTION_ROWS);
     return { ...report, sections: report.sections.map(section => limitRows(scope, section)) };
   });
 }
@@ -109,7 +120,7 @@ export function exportReport(
   query: ReportQuery
 ): Promise<string> {
   return runInReportScope(context, member, query, async scope =>
-    formatReportCsv(kind, scope.period, await buildReport(scope, member, kind))
+    formatReportCsv(kind, scope.period, await buildReport(scope, member, kind, null))
   );
 }
 

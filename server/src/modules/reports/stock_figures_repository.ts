@@ -1,16 +1,27 @@
 import { getCurrencyDigits } from "@tradehall/shared";
-import { queryRow, queryRows } from "../../db/query";
+import { queryRow } from "../../db/query";
 import type { ReportRow } from "./report_schemas";
 import type { ReportScope } from "./report_scope";
 
 export interface ProductStock {
   name: string;
-  category: string;
   product: NonNullable<ReportRow["product"]>;
   quantity: string;
   value: string;
-  /** Whether any of the open locations is at or below the reorder level. */
-  isLow: boolean;
+}
+
+/** The first `rows` of a list. `rowCount` and `value` are those of the whole list. */
+export interface StockList {
+  rows: ProductStock[];
+  rowCount: number;
+  value: string;
+}
+
+export interface StockFigures {
+  held: StockList;
+  /** The products that are at or below the reorder level at any of the open locations. */
+  low: StockList;
+  categories: { category: string; value: string }[];
 }
 
 // A value is rounded once for each product, as the inventory account's is.
@@ -35,23 +46,38 @@ export async function selectStockValue(scope: ReportScope): Promise<string> {
   return value;
 }
 
-export function selectProductStock(scope: ReportScope): Promise<ProductStock[]> {
-  return queryRows(
+function buildStockList(condition: string, order: string): string {
+  return `
+    SELECT json_build_object('rowCount', count(*), 'value', coalesce(sum(value), 0)::text, 'rows', ARRAY(
+      SELECT json_build_object('name', name, 'quantity', trim_scale(quantity)::text, 'value', value::text,
+        'product', json_build_object('id', id, 'icon', icon, 'unit', unit))
+      FROM (SELECT * FROM stock WHERE ${condition} ORDER BY ${order} LIMIT $4) first_rows))
+    FROM stock WHERE ${condition}`;
+}
+
+/** A null `rowLimit` selects whole lists. */
+export function selectStockFigures(
+  scope: ReportScope,
+  rowLimit: number | null
+): Promise<StockFigures> {
+  return queryRow(
     scope.database,
-    `SELECT product.name, product.category,
-       json_build_object('id', product.id, 'icon', product.icon, 'unit', product.unit) AS product,
-       trim_scale(coalesce(holding.quantity, 0)) AS quantity, coalesce(holding.value, 0) AS value,
-       product.reorder_level IS NOT NULL AND NOT product.is_archived AND EXISTS (
-         SELECT FROM locations location
-         LEFT JOIN stock_levels level
-           ON level.product_id = product.id AND level.location_id = location.id
-         WHERE location.id = ANY($2) AND NOT location.is_archived
-           AND coalesce(level.quantity, 0) <= product.reorder_level
-       ) AS is_low
-     FROM products product
-     LEFT JOIN (${HOLDINGS}) holding ON holding.id = product.id
-     WHERE product.business_id = $1 AND product.tracks_inventory
-     ORDER BY value DESC, product.name, product.id`,
-    toHoldingParameters(scope)
+    `WITH stock AS (
+       SELECT product.id, product.name, category, icon, unit, coalesce(sum(quantity), 0) AS quantity,
+         round(coalesce(sum(quantity), 0) * cost, $3) AS value,
+         NOT product.is_archived
+           AND min(coalesce(quantity, 0)) FILTER (WHERE NOT location.is_archived) <= reorder_level AS is_low
+       FROM products product
+       JOIN locations location ON location.id = ANY($2)
+       LEFT JOIN stock_levels level ON level.product_id = product.id AND level.location_id = location.id
+       WHERE product.business_id = $1 AND tracks_inventory
+       GROUP BY product.id
+     )
+     SELECT (${buildStockList("quantity <> 0", "value DESC, name, id")}) AS held,
+       (${buildStockList("is_low", "value, name DESC, id DESC")}) AS low,
+       array_to_json(ARRAY(
+         SELECT json_build_object('category', category, 'value', sum(value)::text)
+         FROM stock WHERE quantity <> 0 GROUP BY category ORDER BY sum(value) DESC, category)) AS categories`,
+    [...toHoldingParameters(scope), rowLimit]
   );
 }
