@@ -1,35 +1,37 @@
+// A search such as `title ILIKE … OR contact.name ILIKE …` spans a join, so no index can serve it.
+// Instead, a few matching names are listed by id, and many are looked up row by row, which soon
+// fills a page.
 import { queryRows, toContainsPattern, type Database } from "./query";
 
 const MAX_LISTED_ID_COUNT = 100;
 
-/** A column that refers to one of a business's named rows, such as a document's contact. */
-interface NamedReference {
-  column: string;
-  table: "contacts" | "projects" | "bookable_resources";
-  businessId: string;
-}
+type NamedTable = "contacts" | "projects" | "bookable_resources";
 
-/**
- * Returns an SQL condition: the name that `column` refers to contains `search`. `patternParameter`,
- * such as `$3`, must hold `toContainsPattern(search)` in the statement that uses the condition.
- *
- * A join would keep the planner from using an index for `title ILIKE … OR name ILIKE …`. So a few
- * matches are listed by id, and many are looked up row by row, which soon fills a page.
- */
-export async function buildNameCondition(
+/** Returns the ids of the rows whose name contains `search`, or null if there are many. */
+export async function selectIdsByName(
   database: Database,
-  { column, table, businessId }: NamedReference,
-  search: string,
-  patternParameter: string
-): Promise<string> {
-  if (!search) return "true";
-  const matches = await queryRows<{ id: string }>(
+  table: NamedTable,
+  businessId: string,
+  search: string
+): Promise<string[] | null> {
+  if (!search) return null;
+  const rows = await queryRows<{ id: string }>(
     database,
     `SELECT id FROM ${table} WHERE business_id = $1 AND name ILIKE $2 LIMIT $3`,
     [businessId, toContainsPattern(search), MAX_LISTED_ID_COUNT + 1]
   );
-  if (matches.length === 0) return "false";
-  if (matches.length > MAX_LISTED_ID_COUNT)
-    return `(SELECT name FROM ${table} WHERE id = ${column}) ILIKE ${patternParameter}`;
-  return `${column} = ANY('{${matches.map(match => match.id).join()}}'::uuid[])`;
+  return rows.length > MAX_LISTED_ID_COUNT ? null : rows.map(row => row.id);
+}
+
+/**
+ * Returns the SQL condition that `column` refers to a row of `table` with a matching name. `ids`
+ * and `pattern` name the parameters that hold the results of `selectIdsByName` and `toContainsPattern`.
+ */
+export function buildNameCondition(
+  column: string,
+  table: NamedTable,
+  { ids, pattern }: { ids: `$${number}`; pattern: `$${number}` }
+): string {
+  return `(${column} = ANY(${ids}::uuid[])
+    OR ${ids} IS NULL AND (SELECT name FROM ${table} WHERE id = ${column}) ILIKE ${pattern})`;
 }

@@ -6,7 +6,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
-import { buildNameCondition } from "../../db/search_repository";
+import { buildNameCondition, selectIdsByName } from "../../db/search_repository";
 import type { createReadScope } from "../documents/document_access";
 import type {
   AvailabilityQuery,
@@ -83,25 +83,15 @@ export async function selectBookingPage(
   rowLimit: number
 ): Promise<BookingSummary[]> {
   const [operator, direction] = view === "past" ? ["<", "DESC"] : [">", "ASC"];
-  const [contactCondition, resourceCondition] = await Promise.all([
-    buildNameCondition(
-      database,
-      { column: "booking.contact_id", table: "contacts", businessId },
-      search,
-      "$6"
-    ),
-    buildNameCondition(
-      database,
-      { column: "booking.resource_id", table: "bookable_resources", businessId },
-      search,
-      "$6"
-    )
-  ]);
+  const contactIds = await selectIdsByName(database, "contacts", businessId, search);
+  const resourceIds = await selectIdsByName(database, "bookable_resources", businessId, search);
   return queryRows(
     database,
     `${SUMMARY_SELECT} AND resource.location_id = $3 AND resource.kind = $4 AND ${CONDITION_BY_VIEW[view]}
        AND ($5::uuid IS NULL OR booking.resource_id = $5)
-       AND ($6::text IS NULL OR ${contactCondition} OR ${resourceCondition})
+       AND ($6::text IS NULL
+         OR ${buildNameCondition("booking.contact_id", "contacts", { ids: "$10", pattern: "$6" })}
+         OR ${buildNameCondition("booking.resource_id", "bookable_resources", { ids: "$11", pattern: "$6" })})
        AND ($7::date IS NULL OR (booking.start_date, booking.id) ${operator} ($7, $8))
      ORDER BY booking.start_date ${direction}, booking.id ${direction} LIMIT $9`,
     [
@@ -110,10 +100,12 @@ export async function selectBookingPage(
       locationId,
       kind,
       resourceId,
-      toContainsPattern(search),
+      search ? toContainsPattern(search) : null,
       afterKey?.[0],
       afterKey?.[1],
-      rowLimit
+      rowLimit,
+      contactIds,
+      resourceIds
     ]
   );
 }

@@ -5,7 +5,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
-import { buildNameCondition } from "../../db/search_repository";
+import { buildNameCondition, selectIdsByName } from "../../db/search_repository";
 import type { Lead, LeadListQuery, StageTotal } from "./crm_schemas";
 import type { TimeKey } from "../../http/pagination";
 
@@ -42,15 +42,23 @@ export async function selectLeadPage(
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<Lead[]> {
-  const contact = { column: "lead.contact_id", table: "contacts", businessId } as const;
+  const contactIds = await selectIdsByName(database, "contacts", businessId, search);
   return queryRows(
     database,
     `SELECT ${LEAD_COLUMNS} FROM ${LEADS_OF_BUSINESS}
-       AND (title ILIKE $2 OR ${await buildNameCondition(database, contact, search, "$2")})
+       AND (title ILIKE $2 OR ${buildNameCondition("lead.contact_id", "contacts", { ids: "$7", pattern: "$2" })})
        AND ($3::text IS NULL OR stage = $3)
        AND ($4::timestamptz IS NULL OR (updated_at, lead.id) < ($4, $5::uuid))
      ORDER BY updated_at DESC, lead.id DESC LIMIT $6`,
-    [businessId, toContainsPattern(search), stage, afterKey?.[0], afterKey?.[1], rowLimit]
+    [
+      businessId,
+      toContainsPattern(search),
+      stage,
+      afterKey?.[0],
+      afterKey?.[1],
+      rowLimit,
+      contactIds
+    ]
   );
 }
 

@@ -6,7 +6,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
-import { buildNameCondition } from "../../db/search_repository";
+import { buildNameCondition, selectIdsByName } from "../../db/search_repository";
 import type {
   AwaitedOrderCounts,
   Delivery,
@@ -116,7 +116,7 @@ export async function selectDocumentPage(
   rowLimit: number
 ): Promise<DocumentSummary[]> {
   const stateCondition = CONDITIONS_BY_STATE[filter.state ?? ""];
-  const contact = { column: "document.contact_id", table: "contacts", businessId } as const;
+  const contactIds = await selectIdsByName(database, "contacts", businessId, filter.search);
   return queryRows(
     database,
     `SELECT ${SUMMARY_COLUMNS} ${FROM_DOCUMENTS}
@@ -125,7 +125,7 @@ export async function selectDocumentPage(
        AND ($6::uuid IS NULL OR contact_id = $6)
        AND ${stateCondition ?? "true"} AND ($7::text IS NULL OR status = $7)
        AND (coalesce(number, '') || ' ' || supplier_reference ILIKE $8
-         OR ${await buildNameCondition(database, contact, filter.search, "$8")})
+         OR ${buildNameCondition("document.contact_id", "contacts", { ids: "$13", pattern: "$8" })})
        AND ($10::date IS NULL OR (issue_date, document.created_at, document.id) < ($10, $11::timestamptz, $12::uuid))
      ORDER BY issue_date DESC, document.created_at DESC, document.id DESC
      LIMIT $9`,
@@ -139,7 +139,8 @@ export async function selectDocumentPage(
       stateCondition ? null : filter.state,
       toContainsPattern(filter.search),
       rowLimit,
-      ...(afterKey ?? [null, null, null])
+      ...(afterKey ?? [null, null, null]),
+      contactIds
     ]
   );
 }

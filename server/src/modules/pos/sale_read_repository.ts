@@ -5,7 +5,7 @@ import {
   toContainsPattern,
   type Database
 } from "../../db/query";
-import { buildNameCondition } from "../../db/search_repository";
+import { buildNameCondition, selectIdsByName } from "../../db/search_repository";
 import type { Sale, SaleListQuery, SaleSummary } from "./sale_schemas";
 import type { TimeKey } from "../../http/pagination";
 
@@ -65,7 +65,7 @@ export async function selectSalePage(
   rowLimit: number
 ): Promise<SaleSummary[]> {
   if (!search && !afterKey) return queryRows(database, SELECT_LATEST_SALES, [locationId, rowLimit]);
-  const contact = { column: "sale.contact_id", table: "contacts", businessId } as const;
+  const contactIds = await selectIdsByName(database, "contacts", businessId, search);
   // Totals are stored with a decimal point.
   const totalPattern = /^\d+,\d+$/.test(search)
     ? toContainsPattern(search.replace(",", "."))
@@ -76,10 +76,18 @@ export async function selectSalePage(
      WHERE sale.location_id = $1
        AND ($2::timestamptz IS NULL OR (sale.created_at, sale.id) < ($2, $3))
        AND (search_text ILIKE $5 OR search_text LIKE $6
-         OR ${await buildNameCondition(database, contact, search, "$5")})
+         OR ${buildNameCondition("sale.contact_id", "contacts", { ids: "$7", pattern: "$5" })})
      ORDER BY sale.created_at DESC, sale.id DESC
      LIMIT $4`,
-    [locationId, afterKey?.[0], afterKey?.[1], rowLimit, toContainsPattern(search), totalPattern]
+    [
+      locationId,
+      afterKey?.[0],
+      afterKey?.[1],
+      rowLimit,
+      toContainsPattern(search),
+      totalPattern,
+      contactIds
+    ]
   );
 }
 

@@ -7,7 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import { buildNameCondition } from "../../db/search_repository";
+import { buildNameCondition, selectIdsByName } from "../../db/search_repository";
 import type { TimeKey } from "../../http/pagination";
 import type { LibraryFileRecord, LibraryQuery } from "./library_schemas";
 
@@ -30,14 +30,16 @@ export async function selectLibraryPage(
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<LibraryFileRecord[]> {
-  const project = { column: "file.project_id", table: "projects", businessId } as const;
   const values: unknown[] = [businessId, projectId, afterKey?.[0], afterKey?.[1], rowLimit];
   const wordConditions: string[] = [];
   for (const word of new Set(search.split(/\s+/))) {
-    values.push(toContainsPattern(word));
-    const parameter = `$${values.length}`;
-    const projectCondition = await buildNameCondition(database, project, word, parameter);
-    wordConditions.push(`(search_text ILIKE ${parameter} OR ${projectCondition})`);
+    values.push(
+      await selectIdsByName(database, "projects", businessId, word),
+      toContainsPattern(word)
+    );
+    const parameters = { ids: `$${values.length - 1}`, pattern: `$${values.length}` } as const;
+    const projectCondition = buildNameCondition("file.project_id", "projects", parameters);
+    wordConditions.push(`(search_text ILIKE ${parameters.pattern} OR ${projectCondition})`);
   }
   return queryRows(
     database,

@@ -7,7 +7,7 @@ import {
   type Database,
   type Transaction
 } from "../../db/query";
-import { buildNameCondition } from "../../db/search_repository";
+import { buildNameCondition, selectIdsByName } from "../../db/search_repository";
 import type { TimeKey } from "../../http/pagination";
 import type { PersonRecord, ProjectListQuery, ProjectRecord } from "./project_schemas";
 
@@ -42,14 +42,14 @@ export async function selectProjectPage(
   afterKey: TimeKey | null,
   rowLimit: number
 ): Promise<ProjectRecord[]> {
-  const contact = { column: "project.contact_id", table: "contacts", businessId } as const;
+  const contactIds = await selectIdsByName(database, "contacts", businessId, search);
   return queryRows(
     database,
     `${PROJECT_SELECT}
      WHERE project.business_id = $1
        AND ($2::uuid IS NULL OR EXISTS (
          SELECT FROM project_members WHERE project_id = project.id AND membership_id = $2))
-       AND (project.name ILIKE $3 OR ${await buildNameCondition(database, contact, search, "$3")})
+       AND (project.name ILIKE $3 OR ${buildNameCondition("project.contact_id", "contacts", { ids: "$8", pattern: "$3" })})
        AND ($4::text IS NULL OR project.status = $4)
        AND ($5::timestamptz IS NULL OR (project.created_at, project.id) < ($5, $6))
      ORDER BY project.created_at DESC, project.id DESC LIMIT $7`,
@@ -60,7 +60,8 @@ export async function selectProjectPage(
       status,
       afterKey?.[0],
       afterKey?.[1],
-      rowLimit
+      rowLimit,
+      contactIds
     ]
   );
 }
