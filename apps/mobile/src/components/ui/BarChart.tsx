@@ -1,9 +1,12 @@
 import { scaleLinear } from "d3-scale";
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
 import { spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
 const PLOT_HEIGHT = 132;
@@ -27,12 +30,7 @@ interface BarChartProps {
   formatTick(value: number): string;
 }
 
-export function BarChart({
-  bars,
-  selectedIndex,
-  onSelect,
-  formatTick
-}: BarChartProps): ReactElement {
+function BarPlot({ bars, selectedIndex, onSelect, formatTick }: BarChartProps): ReactElement {
   const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
   const values = bars.map(bar => bar.value);
@@ -109,6 +107,42 @@ export function BarChart({
         </View>
       </View>
     </View>
+  );
+}
+
+/** Moves the selection by one bar, where the bars are too narrow to be touch targets. */
+function BarStepper({ bars, selectedIndex, onSelect }: BarChartProps): ReactElement {
+  const { t } = useTranslation();
+  const currentIndex = selectedIndex ?? bars.length - 1;
+  const moveSelection = (offset: number): void =>
+    onSelect((currentIndex + offset + bars.length) % bars.length);
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        label={t("common.previousBar")}
+        onPress={() => moveSelection(-1)}
+      />
+      <Column isFlexible>
+        <Text variant="label" align="center" aria-live="polite">
+          {bars[currentIndex]?.description}
+        </Text>
+      </Column>
+      <IconButton
+        icon="chevron-right"
+        label={t("common.nextBar")}
+        onPress={() => moveSelection(1)}
+      />
+    </Row>
+  );
+}
+
+export function BarChart(props: BarChartProps): ReactElement {
+  return (
+    <Column>
+      <BarPlot {...props} />
+      {props.bars.length > MAX_LABEL_COUNT && <BarStepper {...props} />}
+    </Column>
   );
 }
 

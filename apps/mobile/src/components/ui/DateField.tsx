@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from "react";
 import { createFormatters, useFormatters } from "../../i18n/formatters";
 import type { DatePickerProps } from "../../platform/datePicker";
 import { useServices } from "../../services/appRuntime";
-import { Icon } from "./Icon";
 import { PickerField } from "./SelectField";
 import type { FieldProps } from "./TextField";
 import { useLocale } from "../../i18n/language";
@@ -35,7 +34,7 @@ export function DateField({
       <PickerField
         {...fieldProps}
         valueLabel={value ? formatDay(value) : undefined}
-        leading={<Icon name="calendar-blank-outline" size={20} color="textSecondary" />}
+        icon="calendar-blank-outline"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -74,6 +73,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
       <PickerField
         {...fieldProps}
         valueLabel={value ? formatTime(`1970-01-01T${value}:00Z`) : undefined}
+        icon="clock-outline"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,10 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, View, type PressableProps } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type PressableProps
+} from "react-native";
 import { opacity, size, spacing, type Tone } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Icon } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+
+// A trailing figure that would leave the text less than this moves below it.
+const MIN_TEXT_WIDTH = 112;
 
 export interface ListRowProps extends Pick<PressableProps, "role" | "aria-checked" | "disabled"> {
   title: string;
@@ -26,26 +35,29 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = fontScale > 1;
   const content = (
     <>
       {leading}
-      <Column isFlexible>
-        <Text variant="rowTitle" tone={titleTone} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={3}>
-            {subtitle}
+      <Row isFlexible style={styles.body}>
+        <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="rowTitle" tone={titleTone} numberOfLines={isLargeText ? undefined : 2}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing === undefined && onPress ? (
-        <Icon name="chevron-right" color="textSecondary" />
-      ) : (
-        <Column align="flex-end" gap="xs">
-          {trailing}
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={isLargeText ? undefined : 3}>
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
-      )}
+        {trailing ? (
+          <Column align="flex-end" gap="xs" style={styles.trailing}>
+            {trailing}
+          </Column>
+        ) : null}
+      </Row>
+      {trailing === undefined && onPress && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -77,7 +89,7 @@ export function ValueRow({
 }): ReactElement {
   const variant = isStrong ? "rowTitle" : "body";
   return (
-    <Row justify="space-between" align="flex-start" gap="lg">
+    <Row align="flex-start" style={styles.valueRow}>
       <Text
         variant={variant}
         color={isStrong ? "textPrimary" : "textSecondary"}
@@ -101,7 +113,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md
   },
+  body: {
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignContent: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.xs
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  trailing: { maxWidth: "100%" },
   disabled: { opacity: opacity.disabled },
-  label: { maxWidth: "60%" },
-  value: { flexShrink: 1 }
+  valueRow: { flexWrap: "wrap", columnGap: spacing.lg },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 }
 });

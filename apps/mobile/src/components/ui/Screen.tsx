@@ -15,6 +15,8 @@ import { useRefreshControl } from "./useRefreshControl";
 
 // A focused field scrolls clear of the footer, which moves up with the keyboard.
 const FOOTER_CLEARANCE = 120;
+// The header does not scroll and has one line a text, so it grows less than the content.
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 export interface ScreenProps {
   title?: string;
@@ -65,12 +67,21 @@ export function Screen({
         <Column isFlexible style={isPushed ? styles.pushedTitle : styles.largeTitle}>
           {headerContent}
           {title ? (
-            <Text variant={isPushed ? "screenTitle" : "tabTitle"} role="heading" numberOfLines={1}>
+            <Text
+              variant={isPushed ? "screenTitle" : "tabTitle"}
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -1,9 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
-import { Icon } from "./Icon";
+import { spacing } from "../../styles/theme";
+import { Icon, type IconName } from "./Icon";
+import { Gutter } from "./Layout";
 import { ListRow, type ListRowProps } from "./ListRow";
-import { Sheet } from "./Sheet";
+import { ListSheet, Sheet, SheetList } from "./Sheet";
 import { NoResultsState } from "./States";
 import { Text } from "./Text";
 import { FieldFrame, SearchField, useFieldBoxStyle, type FieldProps } from "./TextField";
@@ -38,51 +40,70 @@ interface OptionListProps<Value> {
   onChange(value: Value): void;
 }
 
-function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>): ReactElement {
+function renderOption<Value>(
+  option: SelectOption<Value>,
+  { value, onChange }: OptionListProps<Value>
+): ReactElement {
+  return (
+    <OptionRow
+      key={String(option.value)}
+      title={option.label}
+      subtitle={option.description}
+      leading={option.leading}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  );
+}
+
+function SearchableOptionList<Value>(props: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const searchText = search.trim().toLowerCase();
-  const matches = options.filter(option =>
+  const matches = props.options.filter(option =>
     `${option.label} ${option.description ?? ""}`.toLowerCase().includes(searchText)
   );
   return (
     <>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-        <SearchField placeholder={t("common.search")} value={search} onChangeText={setSearch} />
-      )}
-      {matches.map(option => (
-        <OptionRow
-          key={String(option.value)}
-          title={option.label}
-          subtitle={option.description}
-          leading={option.leading}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-      {matches.length === 0 && <NoResultsState search={search} onClear={() => setSearch("")} />}
+      <SearchField placeholder={t("common.search")} value={search} onChangeText={setSearch} />
+      <SheetList
+        items={matches}
+        getKey={option => String(option.value)}
+        renderItem={option => renderOption(option, props)}
+        emptyState={<NoResultsState search={search} onClear={() => setSearch("")} />}
+      />
     </>
   );
 }
 
-/** A single choice in a sheet, which is searchable when it is long. */
+/** A single choice in a sheet, which is searchable and virtualised when it is long. */
 export function SelectSheet<Value>({
   title,
+  options,
+  value,
   onChange,
-  onClose,
-  ...listProps
+  onClose
 }: OptionListProps<Value> & { title: string; onClose(): void }): ReactElement {
-  function selectValue(value: Value): void {
+  const { t } = useTranslation();
+  function selectValue(selectedValue: Value): void {
     onClose();
-    onChange(value);
+    onChange(selectedValue);
   }
+  const listProps = { options, value, onChange: selectValue };
+  if (options.length >= MIN_SEARCHABLE_OPTION_COUNT)
+    return (
+      <ListSheet title={title} onClose={onClose}>
+        <SearchableOptionList {...listProps} />
+      </ListSheet>
+    );
   return (
-    <Sheet
-      title={title}
-      isTall={listProps.options.length >= MIN_SEARCHABLE_OPTION_COUNT}
-      onClose={onClose}
-    >
-      <OptionList {...listProps} onChange={selectValue} />
+    <Sheet title={title} onClose={onClose}>
+      {options.map(option => renderOption(option, listProps))}
+      {options.length === 0 && (
+        <Gutter>
+          <Text color="textSecondary">{t("common.states.noOptions")}</Text>
+        </Gutter>
+      )}
     </Sheet>
   );
 }
@@ -90,6 +111,8 @@ export function SelectSheet<Value>({
 interface PickerFieldProps extends FieldProps {
   valueLabel?: string;
   leading?: ReactNode;
+  /** Replaces the chevron at the end. */
+  icon?: IconName;
   onPress(): void;
 }
 
@@ -97,6 +120,7 @@ interface PickerFieldProps extends FieldProps {
 export function PickerField({
   valueLabel,
   leading,
+  icon = "chevron-down",
   onPress,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
@@ -117,12 +141,12 @@ export function PickerField({
         <Text
           variant="rowTitle"
           color={valueLabel ? "textPrimary" : "textSecondary"}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {text}
         </Text>
-        <Icon name="chevron-down" color="textSecondary" />
+        <Icon name={icon} size={22} color="textSecondary" />
       </Touchable>
     </FieldFrame>
   );
@@ -159,4 +183,6 @@ export function SelectField<Value>({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, fontWeight: "400" } });
+const styles = StyleSheet.create({
+  value: { flex: 1, fontWeight: "400", paddingVertical: spacing.xs }
+});

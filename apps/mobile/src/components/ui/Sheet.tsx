@@ -1,12 +1,13 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFlatList,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps
 } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +15,8 @@ import { radius, spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Text } from "./Text";
 import { useBackButton } from "./useBackButton";
+
+const INITIAL_ROW_COUNT = 20;
 
 interface SheetProps {
   title: string;
@@ -54,14 +57,19 @@ function SheetHandle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: useTheme().colors.separator }]} />;
 }
 
-/** Opens when it is mounted. The parent unmounts it in `onClose`. */
-export function Sheet({
-  title,
-  isTitleHidden,
-  isTall,
-  onClose,
-  children
-}: SheetProps): ReactElement {
+function SheetTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text variant="screenTitle" role="heading" style={styles.title}>
+      {title}
+    </Text>
+  );
+}
+
+function useContentStyle(): ViewStyle {
+  return { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
+}
+
+function SheetFrame({ title, isTall, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
 
@@ -82,21 +90,66 @@ export function Sheet({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-            >
-              {!isTitleHidden && (
-                <Text variant="screenTitle" role="heading" style={styles.title}>
-                  {title}
-                </Text>
-              )}
-              {children}
-            </BottomSheetScrollView>
+            {children}
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
     </Portal>
+  );
+}
+
+/** Opens when it is mounted. The parent unmounts it in `onClose`. */
+export function Sheet({ isTitleHidden, children, ...frameProps }: SheetProps): ReactElement {
+  return (
+    <SheetFrame {...frameProps}>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useContentStyle()}
+      >
+        {!isTitleHidden && <SheetTitle title={frameProps.title} />}
+        {children}
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+/** A full-height sheet that does not scroll itself. Its last child is a `SheetList`. */
+export function ListSheet({
+  children,
+  ...frameProps
+}: Pick<SheetProps, "title" | "onClose" | "children">): ReactElement {
+  return (
+    <SheetFrame {...frameProps} isTall>
+      <SheetTitle title={frameProps.title} />
+      {children}
+    </SheetFrame>
+  );
+}
+
+interface SheetListProps<Item> {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  emptyState: ReactElement;
+}
+
+/** Mounts only the rows near the visible area. */
+export function SheetList<Item>({
+  items,
+  getKey,
+  renderItem,
+  emptyState
+}: SheetListProps<Item>): ReactElement {
+  return (
+    <BottomSheetFlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }: { item: Item }) => renderItem(item)}
+      ListEmptyComponent={emptyState}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle()}
+    />
   );
 }
 

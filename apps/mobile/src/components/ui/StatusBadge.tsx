@@ -18,7 +18,7 @@ export function StatusBadge({
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: useTheme().tones[tone].tint }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="badge" tone={tone}>
+      <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    minWidth: 24
-  }
+    minWidth: 24,
+    maxWidth: "100%"
+  },
+  label: { flexShrink: 1 }
 });

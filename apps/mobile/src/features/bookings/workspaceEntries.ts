@@ -5,7 +5,11 @@ import { useWorkspace } from "../business/workspace";
 import type { TodayFigure, Tool } from "../business/workspaceEntries";
 import { useBookingFigures } from "./queries";
 
-const TOOL = { tone: "green", permission: "bookings.manage" } as const;
+const TOOL = {
+  tone: "green",
+  permission: "bookings.manage",
+  secondaryIndustries: ["education", "care"]
+} as const;
 
 export const BOOKINGS_TOOLS: Tool[] = [
   {

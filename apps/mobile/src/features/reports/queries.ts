@@ -17,20 +17,21 @@ export type ReportSection = Schemas["ReportSection"];
 export type ReportRecord = Schemas["ReportRecord"];
 export type RecordFilter = NonNullable<Report["records"]>;
 
-function useFilterQuery(): Period & { locationId?: string } {
+type FilterQuery = Period & { locationId?: string };
+
+export function useFilterQuery(): FilterQuery {
   const { period, locationId } = useReportFilter();
   return { ...period, locationId };
 }
 
-export function useDashboardQuery(): UseQueryResult<Dashboard> {
+export function useDashboardQuery(query: FilterQuery, staleTime = 0): UseQueryResult<Dashboard> {
   const api = useApi();
   const { businessId } = useWorkspace();
-  const query = useFilterQuery();
   return useQuery({
     queryKey: [businessId, "reportDashboard", query],
     queryFn: ({ signal }) =>
       api.get("/businesses/{businessId}/report-dashboard", { path: { businessId }, query, signal }),
-    staleTime: 0
+    staleTime
   });
 }
 

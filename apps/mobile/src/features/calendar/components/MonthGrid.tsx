@@ -35,7 +35,8 @@ export function MonthGrid({ selectedDate, items, onSelect }: MonthGridProps): Re
       <Touchable
         key={date}
         aria-label={t("calendar.dayLabel", { day: formatShortDay(date), count: dayItems.length })}
-        aria-selected={isSelected}
+        role="radio"
+        aria-checked={isSelected}
         onPress={() => onSelect(date)}
         style={styles.cell}
       >

@@ -46,7 +46,8 @@ function ReactionBar({
         <Touchable
           key={emoji}
           aria-label={t("chat.message.reactWith", { emoji })}
-          aria-selected={emoji === ownEmoji}
+          role="radio"
+          aria-checked={emoji === ownEmoji}
           disabled={!isOnline}
           onPress={() => toggleReaction(emoji)}
           style={[styles.reaction, emoji === ownEmoji && { backgroundColor: tones.green.tint }]}

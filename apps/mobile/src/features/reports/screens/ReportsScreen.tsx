@@ -17,7 +17,7 @@ import { HeadlineCard } from "../components/HeadlineCard";
 import { FulfilmentCard, PipelineCard } from "../components/OperationsCards";
 import { ReportFrame } from "../components/ReportFrame";
 import { SectionCard } from "../components/SectionCard";
-import { useDashboardQuery, useExportReport, type Dashboard } from "../queries";
+import { useDashboardQuery, useExportReport, useFilterQuery, type Dashboard } from "../queries";
 import { REPORT_STYLES, usePermittedReportKinds } from "../reportKinds";
 
 function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
@@ -58,7 +58,7 @@ function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
 
 export function ReportsScreen({ navigation }: ScreenProps<"Reports">): ReactElement {
   const { t } = useTranslation();
-  const query = useDashboardQuery();
+  const query = useDashboardQuery(useFilterQuery());
   const kinds = usePermittedReportKinds();
   const exportReport = useExportReport();
   const [isExportOpen, setIsExportOpen] = useState(false);

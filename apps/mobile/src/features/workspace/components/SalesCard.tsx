@@ -15,6 +15,7 @@ import {
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
 import { useSetupProgressQuery, useWorkspaceSummaryQuery } from "../queries";
+import { RecentSalesFigure, UnpaidInvoicesLink } from "./InvoicingFigures";
 
 function SalesFigures(): ReactElement | null {
   const { t } = useTranslation();
@@ -67,7 +68,8 @@ export function SalesCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { business, hasPermission } = useWorkspace();
-  const hasFigures = hasPermission("reports.view") && business.activeModules.includes("pos");
+  const hasPos = business.activeModules.includes("pos");
+  const hasFigures = hasPermission("reports.view");
   const canSell = hasPermission("pos.sell");
   const canInvoice = hasPermission("sales.manage");
   const { data: setup } = useSetupProgressQuery(hasPermission("business.manage"));
@@ -77,7 +79,8 @@ export function SalesCard(): ReactElement | null {
   if (!hasFigures && !canSell && !canInvoice) return null;
   return (
     <Card>
-      {hasFigures && <SalesFigures />}
+      {hasFigures && (hasPos ? <SalesFigures /> : <RecentSalesFigure />)}
+      {!hasPos && <UnpaidInvoicesLink />}
       {(canSell || canInvoice) && (
         <Row gap="sm">
           {canSell && (

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Card, IconTile, Section, Text, Touchable } from "../../../components/ui";
 import { spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
+import type { Tool } from "../../business/workspaceEntries";
 import { TOOLS } from "../tools";
 import { useOpenRoute } from "../useOpenRoute";
 
@@ -11,11 +12,13 @@ export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const { business, hasPermission } = useWorkspace();
+  const getRank = (tool: Tool): number =>
+    tool.secondaryIndustries?.includes(business.industry) ? 1 : 0;
   const tools = TOOLS.filter(
     ({ permission, module }) =>
       (!permission || hasPermission(permission)) &&
       (!module || business.activeModules.includes(module))
-  );
+  ).sort((a, b) => getRank(a) - getRank(b));
   return (
     <Section title={t("workspace.tools")}>
       <Card style={styles.grid}>
