@@ -36,7 +36,11 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "**/*.spec.ts", testIgnore: "screenshots/**" },
-    { name: "screenshots", testMatch: "screenshots/*.spec.ts", use: { deviceScaleFactor: 2 } }
+    {
+      name: "screenshots",
+      testMatch: "screenshots/*.spec.ts",
+      use: { contextOptions: { reducedMotion: "reduce" } }
+    }
   ],
   webServer: {
     command: "npm run build:preview --workspace apps/mobile && npm run dev:e2e --prefix server",

@@ -1,98 +1,35 @@
-import { readdirSync } from "node:fs";
-import { expect, test } from "@playwright/test";
-import { callApi, signInUser } from "../support/api";
-import { openAppAs } from "../support/device";
-import { closeDevices } from "../support/calls";
+import { expect } from "@playwright/test";
+import { expectAccessible } from "./harness/accessibility";
+import { captures, openCapture, routeCaptures } from "./harness/captures";
+import { test } from "./harness/fixtures";
+import { findSkeletons, saveScreen, saveStableScreen, SMALL_VIEWPORT } from "./harness/images";
+import { enlargeText } from "./harness/layout";
 
-/**
- * Each file in captures/ exports `captures`, a list of:
- *   name     the file name
- *   route    the route that must be on screen
- *   login    the label of a demo login; omit it to stay signed out
- *   path     the deep link to open
- *   prepare  optional steps after opening it
- *   isAnimated  set on a screen that never stands still, such as a call
- */
-const captures = readdirSync(`${__dirname}/captures`).flatMap(
-  fileName => require(`./captures/${fileName}`).captures
-);
+for (const capture of captures) {
+  test.describe(() => {
+    if (capture.locale) test.use({ locale: capture.locale });
 
-const MAX_SESSION_AGE_MS = 10 * 60_000;
-const sessionsByLabel = new Map();
+    test(`${capture.name} is accessible and fits the screen`, async ({ page }) => {
+      const saveVariant = variant =>
+        (capture.isAnimated ? saveScreen : saveStableScreen)(page, variant, capture.name);
+      await openCapture(page, capture);
+      await expect(findSkeletons(page)).toHaveCount(0);
+      await saveVariant("light");
+      await expectAccessible(page);
 
-async function signInDemoUser(label) {
-  if (!(sessionsByLabel.get(label)?.expiresAt > Date.now())) {
-    const { email } = (await callApi("GET", "/dev/logins")).find(login => login.label === label);
-    // A code requested by another worker voids this one, so the sign-in may need a second attempt.
-    await expect(async () => {
-      sessionsByLabel.set(label, {
-        user: await signInUser(email),
-        expiresAt: Date.now() + MAX_SESSION_AGE_MS
-      });
-    }).toPass();
-  }
-  return sessionsByLabel.get(label).user;
-}
+      // Only colours differ between the themes.
+      await page.emulateMedia({ colorScheme: "dark" });
+      await saveVariant("dark");
+      await expectAccessible(page, ["color-contrast", "link-in-text-block"]);
 
-/** Runs in the page. Returns the visible text that extends past the screen outside a horizontal scroller. */
-function findOverflowingText() {
-  function isInHorizontalScroller(element) {
-    return (
-      element &&
-      (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-        isInHorizontalScroller(element.parentElement))
-    );
-  }
-  return [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *), input')]
-    .filter(element => {
-      const { left, right } = element.getBoundingClientRect();
-      return (left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element);
-    })
-    .map(element => element.textContent);
-}
+      await page.emulateMedia({ colorScheme: "light" });
+      await page.setViewportSize(SMALL_VIEWPORT);
+      await saveVariant("small");
 
-async function takeStableScreenshot(page, path) {
-  let previousImage;
-  await expect
-    .poll(
-      async () => {
-        const image = await page.screenshot({ path });
-        const isStable = previousImage?.equals(image);
-        previousImage = image;
-        return isStable;
-      },
-      { intervals: [400] }
-    )
-    .toBe(true);
-}
-
-test.afterEach(closeDevices);
-
-for (const { name, route, login, path = "/", prepare, isAnimated } of captures) {
-  test(`${name} renders without errors or overflow`, async ({ page }) => {
-    const errors = [];
-    page.on("pageerror", error => errors.push(error.message));
-    page.on("console", message => {
-      // Chromium itself logs each refused request, which the offline and error states need.
-      if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
-        errors.push(message.text());
+      if (!routeCaptures.includes(capture)) return;
+      await page.evaluate(enlargeText);
+      await saveScreen(page, "large-text", capture.name);
     });
-
-    const user = login && (await signInDemoUser(login));
-    await (user ? openAppAs(page, user, path) : page.goto(path));
-    await prepare?.(page, user);
-    await expect(page).toHaveTitle(route);
-    await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
-
-    for (const colorScheme of ["light", "dark"]) {
-      await page.emulateMedia({ colorScheme });
-      const imagePath = `screenshots/${colorScheme}/${name}.png`;
-      await (isAnimated
-        ? page.screenshot({ path: imagePath })
-        : takeStableScreenshot(page, imagePath));
-    }
-    expect(await page.evaluate(findOverflowingText)).toEqual([]);
-    expect(errors).toEqual([]);
   });
 }
 

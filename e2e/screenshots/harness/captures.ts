@@ -1,0 +1,54 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { expect } from "@playwright/test";
+import { callApi, signInUser } from "../../support/api";
+import { openAppAs } from "../../support/device";
+
+const CAPTURE_DIRECTORY = path.join(__dirname, "../captures");
+const MAX_SESSION_AGE_MS = 10 * 60_000;
+
+/**
+ * Each file in captures/ exports `captures`, a list of:
+ *   name     the file name
+ *   route    the route that must be on screen
+ *   login    the label of a demo login; omit it to stay signed out
+ *   path     the deep link to open
+ *   prepare  optional steps after opening it
+ *   locale   the browser's locale, such as "fr-FR"; the default is "en-GB"
+ *   isAnimated  set on a screen that never stands still, such as a call
+ */
+export const captures = readdirSync(CAPTURE_DIRECTORY).flatMap(
+  fileName => require(path.join(CAPTURE_DIRECTORY, fileName)).captures
+);
+
+/** One signed-in capture for each route, preferably one that its deep link opens directly. */
+export const routeCaptures = [...new Set(captures.map(capture => capture.route))].flatMap(route => {
+  const candidates = captures.filter(
+    capture => capture.route === route && capture.login && !capture.locale
+  );
+  return candidates.find(capture => !capture.prepare) ?? candidates.slice(0, 1);
+});
+
+const sessionsByLabel = new Map();
+
+export async function signInDemoUser(label) {
+  if (!(sessionsByLabel.get(label)?.expiresAt > Date.now())) {
+    const { email } = (await callApi("GET", "/dev/logins")).find(login => login.label === label);
+    // A code requested by another worker voids this one, so the sign-in may need a second attempt.
+    await expect(async () => {
+      sessionsByLabel.set(label, {
+        user: await signInUser(email),
+        expiresAt: Date.now() + MAX_SESSION_AGE_MS
+      });
+    }).toPass();
+  }
+  return sessionsByLabel.get(label).user;
+}
+
+export async function openCapture(page, capture) {
+  const link = capture.path ?? "/";
+  const user = capture.login && (await signInDemoUser(capture.login));
+  await (user ? openAppAs(page, user, link) : page.goto(link));
+  await capture.prepare?.(page, user);
+  await expect(page).toHaveTitle(capture.route);
+}

@@ -1,0 +1,71 @@
+import { expect } from "@playwright/test";
+import { findButton, findText, openAppAs } from "../support/device";
+import { createProblemResponder, respondWithLongText, stubApiReads } from "./harness/api_stub";
+import { openCapture, routeCaptures, signInDemoUser } from "./harness/captures";
+import { test } from "./harness/fixtures";
+import { findSkeletons, saveScreen, saveStableScreen, SMALL_VIEWPORT } from "./harness/images";
+
+const UNMATCHED_SEARCH = "xylophone";
+
+test.use({ viewport: SMALL_VIEWPORT });
+
+/** Opens the capture's route with an empty query cache and its reads pending. */
+async function openUncached(page, capture) {
+  if (capture.prepare) await openCapture(page, capture);
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.endsWith(":queries")) localStorage.removeItem(key);
+  });
+  const api = await stubApiReads(page);
+  if (capture.prepare) await page.reload();
+  else await openAppAs(page, await signInDemoUser(capture.login), capture.path);
+  await expect(page).toHaveTitle(capture.route);
+  return api;
+}
+
+async function saveState(page, state, route, text) {
+  await expect(findText(page, text).first()).toBeVisible();
+  await saveScreen(page, state, route);
+}
+
+async function saveFailedQueryStates(page, api, route) {
+  await expect(findSkeletons(page).first()).toBeVisible();
+  await saveScreen(page, "loading", route);
+
+  await api.respondWith(createProblemResponder(500, "INTERNAL_ERROR"));
+  await saveState(page, "error", route, "Couldn't load this");
+
+  await api.respondWith(createProblemResponder(403, "PERMISSION_DENIED"));
+  await findButton(page, "Retry").first().click();
+  await saveState(page, "denied", route, "Access denied");
+
+  await api.reconnectWith(createProblemResponder(404, "NOT_FOUND"));
+  await saveState(page, "not-found", route, "Not found");
+}
+
+for (const capture of routeCaptures) {
+  const { route } = capture;
+
+  test(`${route} shows each state`, async ({ page }) => {
+    const api = await openUncached(page, capture);
+    if (await findSkeletons(page).count()) await saveFailedQueryStates(page, api, route);
+    else await saveScreen(page, "first", route);
+
+    await api.respondWith(respondWithLongText);
+    await api.reconnectWith(respondWithLongText);
+    await expect(findText(page, "Not found")).toHaveCount(0);
+    await expect(findSkeletons(page)).toHaveCount(0);
+    await saveStableScreen(page, "long-text", route);
+
+    await api.setConnected(false);
+    await saveScreen(page, "offline", route);
+
+    const searchField = page.getByRole("searchbox");
+    if (await searchField.isVisible()) {
+      await api.setConnected(true);
+      await searchField.fill(UNMATCHED_SEARCH);
+      await saveState(page, "no-results", route, new RegExp(UNMATCHED_SEARCH));
+    }
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+  });
+}
