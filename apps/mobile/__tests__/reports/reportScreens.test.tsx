@@ -56,6 +56,17 @@ it("requests the records of the touched bar's day", async () => {
   });
 });
 
+it("steps to a day of a chart whose bars are too narrow to touch", async () => {
+  const series = Array.from({ length: 30 }, (_value, index) => {
+    const date = `2025-03-${String(index + 1).padStart(2, "0")}`;
+    return { startDate: date, endDate: date, amount: `${index + 1}.50` };
+  });
+  await renderDashboard({ [DASHBOARD_ROUTE]: buildDashboard({ series }) });
+  await pressButton("Previous bar");
+
+  expect(screen.getByText("£29.50")).toBeOnTheScreen();
+});
+
 it("requests the chosen location", async () => {
   const member = buildMember();
   const branch = {

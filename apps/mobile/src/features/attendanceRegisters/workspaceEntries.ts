@@ -21,6 +21,7 @@ export const ATTENDANCE_REGISTERS_TOOLS: Tool[] = [
   {
     ...SESSION_ICON_STYLES.lesson,
     labelKey: "attendanceRegisters.class.plural",
+    secondaryIndustries: ["care"],
     route: "ClassList",
     permission: "attendanceRegisters.manage"
   },

@@ -9,7 +9,7 @@ export interface Tool {
   labelKey: ParseKeys;
   /** Overrides `labelKey` where an industry has its own term. */
   labelKeyByIndustry?: Partial<Record<Industry, ParseKeys>>;
-  /** The industries that rarely need the tool, for which its tile comes last. */
+  /** The industries that rarely need the tool, for which its tile is behind "More". */
   secondaryIndustries?: readonly Industry[];
   icon: IconName;
   tone: Tone;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, IconTile, Section, Text, Touchable } from "../../../components/ui";
@@ -8,28 +8,57 @@ import type { Tool } from "../../business/workspaceEntries";
 import { TOOLS } from "../tools";
 import { useOpenRoute } from "../useOpenRoute";
 
+interface ToolTileProps extends Pick<Tool, "icon" | "tone"> {
+  label: string;
+  onPress(): void;
+}
+
+function ToolTile({ label, icon, tone, onPress }: ToolTileProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.tool}>
+      <IconTile icon={icon} tone={tone} size={52} />
+      <Text variant="label" color="textPrimary" align="center" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const openRoute = useOpenRoute();
   const { business, hasPermission } = useWorkspace();
-  const getRank = (tool: Tool): number =>
-    tool.secondaryIndustries?.includes(business.industry) ? 1 : 0;
+  const [isExpanded, setIsExpanded] = useState(false);
   const tools = TOOLS.filter(
     ({ permission, module }) =>
       (!permission || hasPermission(permission)) &&
       (!module || business.activeModules.includes(module))
-  ).sort((a, b) => getRank(a) - getRank(b));
+  );
+  const secondaryTools = tools.filter(tool =>
+    tool.secondaryIndustries?.includes(business.industry)
+  );
+  const primaryTools = tools.filter(tool => !secondaryTools.includes(tool));
+  const visibleTools = isExpanded ? [...primaryTools, ...secondaryTools] : primaryTools;
   return (
     <Section title={t("workspace.tools")}>
       <Card style={styles.grid}>
-        {tools.map(({ labelKey, labelKeyByIndustry, icon, tone, route }) => (
-          <Touchable key={route} onPress={() => openRoute(route)} style={styles.tool}>
-            <IconTile icon={icon} tone={tone} size={52} />
-            <Text variant="label" color="textPrimary" align="center" maxFontSizeMultiplier={1.4}>
-              {t(labelKeyByIndustry?.[business.industry] ?? labelKey)}
-            </Text>
-          </Touchable>
+        {visibleTools.map(({ labelKey, labelKeyByIndustry, icon, tone, route }) => (
+          <ToolTile
+            key={route}
+            label={t(labelKeyByIndustry?.[business.industry] ?? labelKey)}
+            icon={icon}
+            tone={tone}
+            onPress={() => openRoute(route)}
+          />
         ))}
+        {visibleTools.length < tools.length && (
+          <ToolTile
+            label={t("workspace.moreTools")}
+            icon="dots-horizontal"
+            tone="blue"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Card>
     </Section>
   );
