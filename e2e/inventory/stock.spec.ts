@@ -1,11 +1,10 @@
 import { expect, test } from "@playwright/test";
 import {
-  callApi,
   createTestBusiness,
   createTestProduct,
   expectCleanLedger,
   getStockQuantity,
-  signInUser
+  signInDemoUser
 } from "../support/api";
 import {
   disconnectDevice,
@@ -21,8 +20,7 @@ import { countProduct, reviewCount } from "../support/stock";
 
 /** A new business is limited to one location, and the demo grocery has two. */
 async function getDemoGrocery() {
-  const { email } = (await callApi("GET", "/dev/logins")).find(login => login.label === "Owner");
-  const owner = await signInUser(email);
+  const owner = await signInDemoUser("Owner");
   const [{ business, locations }] = await owner.request("GET", "/me/memberships");
   return { ...business, owner, path: `/businesses/${business.id}`, locationId: locations[0].id };
 }

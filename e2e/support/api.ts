@@ -30,12 +30,10 @@ export async function receiveSignInCode(email, requestCode) {
   return (await listMail(email))[0].text.match(/\d{8}/)[0];
 }
 
-export async function signInUser(email) {
+async function createSession(path, credentials) {
   const installationId = randomUUID();
-  const code = await receiveSignInCode(email, () => callApi("POST", "/auth/codes", { email }));
-  const { user, tokens, deviceSuffix } = await callApi("POST", "/auth/signin", {
-    email,
-    code,
+  const { user, tokens, deviceSuffix } = await callApi("POST", path, {
+    ...credentials,
     installationId,
     deviceName: "Pixel 9"
   });
@@ -46,6 +44,16 @@ export async function signInUser(email) {
     installationId,
     request: (method, path, body?) => callApi(method, path, body, tokens.accessToken)
   };
+}
+
+export async function signInUser(email) {
+  const code = await receiveSignInCode(email, () => callApi("POST", "/auth/codes", { email }));
+  return createSession("/auth/signin", { email, code });
+}
+
+export async function signInDemoUser(label) {
+  const { email } = (await callApi("GET", "/dev/logins")).find(login => login.label === label);
+  return createSession("/dev/sessions", { email });
 }
 
 export async function createTestUser(name = "Ada Lovelace") {

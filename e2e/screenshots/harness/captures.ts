@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { expect } from "@playwright/test";
-import { callApi, signInUser } from "../../support/api";
+import { signInDemoUser } from "../../support/api";
 import { openAppAs } from "../../support/device";
 
 const CAPTURE_DIRECTORY = path.join(__dirname, "../captures");
@@ -31,23 +31,19 @@ export const routeCaptures = [...new Set(captures.map(capture => capture.route))
 
 const sessionsByLabel = new Map();
 
-export async function signInDemoUser(label) {
-  if (!(sessionsByLabel.get(label)?.expiresAt > Date.now())) {
-    const { email } = (await callApi("GET", "/dev/logins")).find(login => login.label === label);
-    // A code requested by another worker voids this one, so the sign-in may need a second attempt.
-    await expect(async () => {
-      sessionsByLabel.set(label, {
-        user: await signInUser(email),
-        expiresAt: Date.now() + MAX_SESSION_AGE_MS
-      });
-    }).toPass();
-  }
+/** Reuses a session until its access token is near expiry, to keep the user's device list short. */
+export async function getDemoUser(label) {
+  if (!(sessionsByLabel.get(label)?.expiresAt > Date.now()))
+    sessionsByLabel.set(label, {
+      user: await signInDemoUser(label),
+      expiresAt: Date.now() + MAX_SESSION_AGE_MS
+    });
   return sessionsByLabel.get(label).user;
 }
 
 export async function openCapture(page, capture) {
   const link = capture.path ?? "/";
-  const user = capture.login && (await signInDemoUser(capture.login));
+  const user = capture.login && (await getDemoUser(capture.login));
   await (user ? openAppAs(page, user, link) : page.goto(link));
   await capture.prepare?.(page, user);
   await expect(page).toHaveTitle(capture.route);
