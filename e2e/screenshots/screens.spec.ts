@@ -10,6 +10,7 @@ for (const capture of captures) {
     if (capture.locale) test.use({ locale: capture.locale });
 
     test(`${capture.name} is accessible and fits the screen`, async ({ page }) => {
+      test.slow(Boolean(capture.isAnimated), "Each participant of a call encodes video");
       const saveVariant = variant =>
         (capture.isAnimated ? saveScreen : saveStableScreen)(page, variant, capture.name);
       await openCapture(page, capture);

@@ -1,6 +1,6 @@
 // These functions run in the page.
 
-/** Returns the visible text that leaves the screen or its card, and each amount that wraps. */
+/** Returns the visible text that leaves the screen or its card, or wraps inside an amount or a word. */
 export function findLayoutProblems() {
   /** The nearest box with a background, or null inside a horizontal scroller without one. */
   function findSurface(element) {
@@ -16,11 +16,18 @@ export function findLayoutProblems() {
     return surface && (left < surface.left - 1 || right > surface.right + 1);
   }
 
-  function isWrappedAmount(element) {
-    if (!/^[-−+]?[£$€][\d,.]+$/.test(element.textContent)) return false;
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    return new Set([...range.getClientRects()].map(rectangle => rectangle.top)).size > 1;
+  // Longer words, addresses and codes may have to wrap.
+  const UNBREAKABLE_PATTERN = /[£$€][\d,.]+\d|(?<=^|\s)\p{L}{2,12}(?=[\s,.]|$)/gu;
+
+  function findBrokenWords(textNode) {
+    return [...textNode.data.matchAll(UNBREAKABLE_PATTERN)]
+      .filter(({ 0: word, index }) => {
+        const range = document.createRange();
+        range.setStart(textNode, index);
+        range.setEnd(textNode, index + word.length);
+        return new Set([...range.getClientRects()].map(rectangle => rectangle.top)).size > 1;
+      })
+      .map(([word]) => word);
   }
 
   const texts = [
@@ -28,7 +35,10 @@ export function findLayoutProblems() {
   ];
   return [
     ...texts.filter(isOverflowing).map(text => `overflows: ${text.textContent}`),
-    ...texts.filter(isWrappedAmount).map(text => `wraps: ${text.textContent}`)
+    ...texts
+      .flatMap(text => [...text.childNodes].filter(node => node instanceof Text))
+      .flatMap(findBrokenWords)
+      .map(word => `wraps inside: ${word}`)
   ];
 }
 

@@ -104,7 +104,7 @@ export function SalesCard(): ReactElement | null {
           )}
           {canInvoice && !offersProduct && (
             <Button
-              label={t("documents.quickInvoice")}
+              label={t(canSell ? "documents.quickInvoice" : "documents.kinds.invoice.new")}
               accessibilityLabel={t("documents.kinds.invoice.new")}
               icon="plus"
               variant={canSell ? "tonal" : "primary"}
