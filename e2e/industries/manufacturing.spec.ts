@@ -49,7 +49,7 @@ test("a bill of materials becomes a work order, whose output is stocked at its r
   await findButton(page, "New work order").click();
   await findField(page, "Quantity to make").fill("40");
   await findButton(page, "Plan work order").click();
-  await expect(findText(page, "10 l short")).toBeVisible();
+  await expect(findText(page, "10 L short")).toBeVisible();
 
   await findButton(page, "Complete work order").click();
   await findButton(page, "Add to stock").click();

@@ -43,7 +43,11 @@ export function createFormatters(locale: string, timeZone: string): Formatters {
     return time => format.format(new Date(time));
   }
   const dateOptions = { day: "numeric", month: "short", year: "numeric" } as const;
-  const timeOptions = { hour: "numeric", minute: "2-digit" } as const;
+  // On a 24-hour clock "0:05" would read as a duration, so the hour has two digits.
+  const hasDayPeriod = !createTimeFormatter({ hour: "numeric", timeZone: "UTC" })(
+    "1970-01-01T13:00:00Z"
+  ).includes("13");
+  const timeOptions = { hour: hasDayPeriod ? "numeric" : "2-digit", minute: "2-digit" } as const;
   const numericDateFormat = new Intl.DateTimeFormat("en-US", {
     year: "numeric",
     month: "2-digit",

@@ -87,6 +87,8 @@ export function TabNavigator(): ReactElement {
           end: -10,
           fontFamily: "System"
         },
+        // The bar has a fixed height, and a fifth of the width for each label.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 }
       }}

@@ -88,6 +88,8 @@ export const typography = {
   tabLabel: { fontSize: 11, lineHeight: 16, fontWeight: "600" }
 } satisfies Record<string, TextStyle>;
 
+/** "fixed" is for text whose box cannot grow with it, such as a header or a cell of a grid. */
+export const maxFontScale = { content: 2, fixed: 1.3 };
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { tile: 12, field: 16, card: 20, sheet: 24, full: 999 };
 export const size = { touchTarget: 44, search: 46, button: 52, row: 58 };

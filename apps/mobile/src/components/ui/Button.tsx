@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { useIsOnline } from "../../services/appRuntime";
-import { radius, size, spacing, type ColorRole, type Tone } from "../../styles/theme";
+import { maxFontScale, radius, size, spacing, type ColorRole, type Tone } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -51,6 +51,8 @@ export function Button({
     plain: "transparent"
   }[variant];
   const foreground = FOREGROUNDS[variant];
+  const isSharingWidth = props.isFlexible || trailingLabel;
+  const maxScale = isSharingWidth ? maxFontScale.fixed : maxFontScale.content;
 
   return (
     <Touchable
@@ -70,12 +72,13 @@ export function Button({
       <Text
         variant="rowTitle"
         {...foreground}
+        maxFontSizeMultiplier={maxScale}
         style={[styles.label, trailingLabel ? styles.leadingLabel : null]}
       >
         {label}
       </Text>
       {trailingLabel && (
-        <Text variant="rowTitle" {...foreground}>
+        <Text variant="rowTitle" {...foreground} maxFontSizeMultiplier={maxScale}>
           {trailingLabel}
         </Text>
       )}

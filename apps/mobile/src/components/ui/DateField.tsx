@@ -73,7 +73,8 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
       <PickerField
         {...fieldProps}
         valueLabel={value ? formatTime(`1970-01-01T${value}:00Z`) : undefined}
-        icon="clock-outline"
+        // A time shares its row with another field, which leaves no room for an icon.
+        icon={null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { spacing } from "../../styles/theme";
 
 interface StackProps extends ViewProps {
@@ -31,6 +31,24 @@ export function Row({ align = "center", style, ...props }: StackProps): ReactEle
   return <Column align={align} style={[{ flexDirection: "row" }, style]} {...props} />;
 }
 
+interface SplitRowProps extends ViewProps {
+  leading?: ReactNode;
+  trailing: ReactNode;
+}
+
+/** Text with a badge or figure at the far end, which moves below the text when both do not fit. */
+export function SplitRow({ leading, trailing, children, ...props }: SplitRowProps): ReactElement {
+  return (
+    <Row gap="md" {...props}>
+      {leading}
+      <Row isFlexible justify="space-between" style={styles.split}>
+        <Column style={styles.splitText}>{children}</Column>
+        {trailing}
+      </Row>
+    </Row>
+  );
+}
+
 /** Adds the screen gutter inside a container that has none, such as a sheet or a row group. */
 export function Gutter({ style, ...props }: StackProps): ReactElement {
   return (
@@ -41,3 +59,8 @@ export function Gutter({ style, ...props }: StackProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  split: { flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
+  splitText: { flexShrink: 1 }
+});

@@ -5,18 +5,16 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGoBack } from "../../navigation/hooks";
 import { useIsOnline } from "../../services/appRuntime";
-import { spacing } from "../../styles/theme";
+import { maxFontScale, spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Banner } from "./Banner";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
-import { Text } from "./Text";
+import { MaxFontScaleContext, Text } from "./Text";
 import { useRefreshControl } from "./useRefreshControl";
 
 // A focused field scrolls clear of the footer, which moves up with the keyboard.
 const FOOTER_CLEARANCE = 120;
-// The header does not scroll and has one line a text, so it grows less than the content.
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export interface ScreenProps {
   title?: string;
@@ -62,32 +60,29 @@ export function Screen({
         }
       ]}
     >
-      <Row style={styles.header}>
-        {isPushed && <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />}
-        <Column isFlexible style={isPushed ? styles.pushedTitle : styles.largeTitle}>
-          {headerContent}
-          {title ? (
-            <Text
-              variant={isPushed ? "screenTitle" : "tabTitle"}
-              role="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {title}
-            </Text>
-          ) : null}
-          {subtitle ? (
-            <Text
-              variant="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
-        {actions}
-      </Row>
+      <MaxFontScaleContext value={maxFontScale.fixed}>
+        <Row style={styles.header}>
+          {isPushed && <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />}
+          <Column isFlexible style={isPushed ? styles.pushedTitle : styles.largeTitle}>
+            {headerContent}
+            {title ? (
+              <Text
+                variant={isPushed ? "screenTitle" : "tabTitle"}
+                role="heading"
+                numberOfLines={1}
+              >
+                {title}
+              </Text>
+            ) : null}
+            {subtitle ? (
+              <Text variant="secondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {actions}
+        </Row>
+      </MaxFontScaleContext>
       {!isOnline && (
         <Banner
           isFullWidth

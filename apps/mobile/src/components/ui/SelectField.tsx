@@ -111,8 +111,8 @@ export function SelectSheet<Value>({
 interface PickerFieldProps extends FieldProps {
   valueLabel?: string;
   leading?: ReactNode;
-  /** Replaces the chevron at the end. */
-  icon?: IconName;
+  /** Replaces the chevron at the end, or removes it if null. */
+  icon?: IconName | null;
   onPress(): void;
 }
 
@@ -146,7 +146,7 @@ export function PickerField({
         >
           {text}
         </Text>
-        <Icon name={icon} size={22} color="textSecondary" />
+        {icon && <Icon name={icon} size={22} color="textSecondary" />}
       </Touchable>
     </FieldFrame>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { radius, spacing, type Tone } from "../../styles/theme";
+import { maxFontScale, radius, spacing, type Tone } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Layout";
@@ -28,7 +28,7 @@ export function StatusBadge({
 export function CountBadge({ label }: { label: string }): ReactElement {
   return (
     <Row justify="center" style={[styles.badge, { backgroundColor: useTheme().colors.primary }]}>
-      <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={maxFontScale.fixed}>
         {label}
       </Text>
     </Row>

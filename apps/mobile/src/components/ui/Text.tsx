@@ -1,7 +1,10 @@
-import type { ReactElement } from "react";
+import { createContext, useContext, type ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
-import { typography, type ColorRole, type Tone } from "../../styles/theme";
+import { maxFontScale, typography, type ColorRole, type Tone } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
+
+/** Limits how far the system's text size enlarges each `Text` inside. */
+export const MaxFontScaleContext = createContext(maxFontScale.content);
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -20,12 +23,14 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, tones } = useTheme();
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  const isDisplaySize = variant === "amount" || variant === "tabTitle";
   const defaultColor =
     variant === "secondary" || variant === "label" ? "textSecondary" : "textPrimary";
   const textColor = tone ? tones[tone].text : colors[color ?? defaultColor];
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "amount" ? 1.3 : 2}
+      maxFontSizeMultiplier={isDisplaySize ? maxFontScale.fixed : inheritedMaxScale}
       style={[styles.text, typography[variant], { color: textColor, textAlign: align }, style]}
       {...props}
     />

@@ -9,7 +9,7 @@ export const CHANNEL_ICONS: Record<CampaignChannel, IconName> = {
 };
 
 export const STATUS_TONES: Record<Campaign["status"], Tone> = {
-  draft: "amber",
+  draft: "violet",
   sending: "blue",
   sent: "green"
 };

@@ -4,14 +4,13 @@ import {
   Banner,
   Button,
   Card,
-  Column,
   IconButton,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   Text,
   useFeedback
 } from "../../../components/ui";
@@ -105,15 +104,12 @@ function AgreementDetail({
       <ScrollContent onRefresh={onRefresh}>
         {agreement.mailStatus === "failed" && <Banner message={t("agreements.mailFailed")} />}
         <Card>
-          <Row gap="md">
-            <Column isFlexible>
-              <Text variant="screenTitle" role="heading">
-                {title}
-              </Text>
-              {agreement.projectName && <Text variant="secondary">{agreement.projectName}</Text>}
-            </Column>
-            <AgreementBadge agreement={agreement} />
-          </Row>
+          <SplitRow trailing={<AgreementBadge agreement={agreement} />}>
+            <Text variant="screenTitle" role="heading">
+              {title}
+            </Text>
+            {agreement.projectName && <Text variant="secondary">{agreement.projectName}</Text>}
+          </SplitRow>
           {agreement.message ? <Text color="textSecondary">{agreement.message}</Text> : null}
           <DocumentFileRow media={agreement.file} />
         </Card>

@@ -5,10 +5,10 @@ import {
   Card,
   Column,
   IconButton,
-  Row,
   Screen,
   ScreenFooter,
   ScrollContent,
+  SplitRow,
   Text,
   ValueRow,
   type SheetAction
@@ -112,10 +112,9 @@ export function SessionFrame({ session, footer, children }: SessionFrameProps): 
       <ScrollContent onRefresh={refetch}>
         <Card>
           <Column gap="xs">
-            <Row justify="space-between" gap="sm">
+            <SplitRow trailing={<SessionBadge session={session} />}>
               <Text variant="secondary">{formatShortDay(session.date)}</Text>
-              <SessionBadge session={session} />
-            </Row>
+            </SplitRow>
             <Text variant="tabTitle">{formatTimes(session)}</Text>
           </Column>
           <Column gap="sm">

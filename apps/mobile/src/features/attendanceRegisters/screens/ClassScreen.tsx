@@ -8,12 +8,12 @@ import {
   IconButton,
   ListRow,
   ProgressBar,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   Text,
   ValueRow
 } from "../../../components/ui";
@@ -37,10 +37,9 @@ function ClassCard({ detail }: { detail: ClassDetail }): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Row justify="space-between">
+        <SplitRow trailing={<PlacesBadge summary={detail} />}>
           <Text variant="secondary">{label}</Text>
-          <PlacesBadge summary={detail} />
-        </Row>
+        </SplitRow>
         <Text variant="amount">
           {t("attendanceRegisters.share", { part: enrolledCount, whole: capacity })}
         </Text>

@@ -6,12 +6,12 @@ import {
   Card,
   Column,
   ListRow,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   StatusBadge,
   Text,
   ValueRow
@@ -38,15 +38,12 @@ function SummaryCard({ order }: { order: WorkOrder }): ReactElement {
   const { producedQty, plannedQty, stockUnit, totalCost, unitCost, finishedAt } = order;
   return (
     <Card>
-      <Row gap="md">
-        <Column isFlexible>
-          <Text variant="secondary">
-            {t(producedQty ? `${STRINGS}.producedQty` : `${STRINGS}.plannedQty`)}
-          </Text>
-          <Text variant="amount">{formatQuantity(producedQty ?? plannedQty, stockUnit)}</Text>
-        </Column>
-        <WorkOrderBadge order={order} />
-      </Row>
+      <SplitRow trailing={<WorkOrderBadge order={order} />}>
+        <Text variant="secondary">
+          {t(producedQty ? `${STRINGS}.producedQty` : `${STRINGS}.plannedQty`)}
+        </Text>
+        <Text variant="amount">{formatQuantity(producedQty ?? plannedQty, stockUnit)}</Text>
+      </SplitRow>
       <Column gap="sm">
         {producedQty && finishedAt ? (
           <>

@@ -57,7 +57,7 @@ export function LeaseDateFields({ control }: DateFieldsProps): ReactElement {
         control={control}
         name="endDate"
         label={t("bookings.fields.lastDay")}
-        hint={t("bookings.fields.lastDayHint")}
+        hint={field.value ? t("bookings.fields.lastDayHint") : undefined}
         minDate={startDate}
         isOptional
       />

@@ -10,12 +10,12 @@ import {
   IconButton,
   IconTile,
   ListRow,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   StatusBadge,
   Text,
   useFeedback,
@@ -43,12 +43,9 @@ function SummaryCard({ booking }: { booking: Booking }): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Row justify="space-between" gap="sm">
-          <Column isFlexible>
-            <Text variant="secondary">{dates}</Text>
-          </Column>
-          <StageBadge booking={booking} />
-        </Row>
+        <SplitRow trailing={<StageBadge booking={booking} />}>
+          <Text variant="secondary">{dates}</Text>
+        </SplitRow>
         <Text variant="amount">
           {isStay
             ? t("bookings.nightCount", { count: countCalendarDays({ startDate, endDate }) })

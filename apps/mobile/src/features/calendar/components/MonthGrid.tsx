@@ -96,12 +96,12 @@ const styles = StyleSheet.create({
   weekday: { width: "14.28%", paddingBottom: spacing.sm },
   cell: { width: "14.28%", minHeight: size.touchTarget + spacing.xs, alignItems: "center" },
   number: {
-    width: 34,
-    height: 34,
+    width: 30,
+    height: 30,
     borderRadius: radius.full,
     alignItems: "center",
     justifyContent: "center"
   },
-  dots: { gap: 2, paddingTop: 2 },
+  dots: { gap: 2, paddingTop: 1 },
   dot: { width: 5, height: 5, borderRadius: radius.full }
 });

@@ -12,7 +12,7 @@ import {
   Text
 } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
-import { spacing } from "../../../styles/theme";
+import { maxFontScale, spacing } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { useChatTimeFormatters } from "../messageDisplay";
 import type { ConversationSummary } from "../types";
@@ -66,6 +66,7 @@ export function ConversationRow({
             <Text
               variant={isUrgent ? "label" : "secondary"}
               color={isUrgent ? "primary" : undefined}
+              maxFontSizeMultiplier={maxFontScale.fixed}
             >
               {formatListTime(conversation.lastMessageAt)}
             </Text>

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Card, IconTile, Text, Touchable, type IconName } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useIsOnline } from "../../../services/appRuntime";
-import { spacing, type Tone } from "../../../styles/theme";
+import { maxFontScale, spacing, type Tone } from "../../../styles/theme";
 import { ENTRY_STYLES } from "../crmDisplay";
 
 interface ShortcutProps {
@@ -25,7 +25,14 @@ function Shortcut({ label, accessibilityLabel, icon, tone, onPress }: ShortcutPr
       onPress={onPress}
     >
       <IconTile icon={icon} tone={tone} size={44} isRound />
-      <Text variant="badge" color="textSecondary" align="center">
+      <Text
+        variant="badge"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScale.fixed}
+      >
         {label}
       </Text>
     </Touchable>

@@ -39,7 +39,7 @@ export function LeadCard({ lead }: { lead: Lead }): ReactElement {
           </Text>
         </Column>
       </Row>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.details}>
         <StatusBadge label={t(`crm.sources.${lead.source}`)} tone={SOURCE_TONES[lead.source]} />
         <Text
           variant="secondary"
@@ -58,5 +58,6 @@ export function LeadCard({ lead }: { lead: Lead }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   heading: { paddingRight: spacing.xl },
-  timing: { flex: 1 }
+  details: { flexWrap: "wrap" },
+  timing: { flexGrow: 1, flexShrink: 1 }
 });

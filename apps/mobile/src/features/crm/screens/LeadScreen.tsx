@@ -15,6 +15,7 @@ import {
   Screen,
   ScreenFooter,
   ScrollContent,
+  SplitRow,
   StatusBadge,
   Text,
   Touchable
@@ -111,15 +112,18 @@ function LeadContent({ lead, onRefresh }: { lead: Lead; onRefresh(): unknown }):
       <ScrollContent onRefresh={onRefresh}>
         <Card>
           <Column gap="xs">
-            <Row justify="space-between" gap="sm">
+            <SplitRow
+              trailing={
+                <StatusBadge
+                  label={t(`crm.sources.${lead.source}`)}
+                  tone={SOURCE_TONES[lead.source]}
+                />
+              }
+            >
               <Text variant="secondary">
                 {t("crm.addedOn", { date: formatDate(lead.createdAt) })}
               </Text>
-              <StatusBadge
-                label={t(`crm.sources.${lead.source}`)}
-                tone={SOURCE_TONES[lead.source]}
-              />
-            </Row>
+            </SplitRow>
             <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
               {formatMoney(lead.value)}
             </Text>

@@ -5,18 +5,17 @@ import {
   Avatar,
   Button,
   Card,
-  Column,
   IconButton,
   IconTile,
   ListRow,
   ProgressBar,
   QueryContent,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   StatusBadge,
   Text,
   useFeedback
@@ -39,16 +38,17 @@ function ProgressCard({ run }: { run: Run }): ReactElement {
   const progress = describeProgress(run);
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={run.driverName} size={44} />
-        <Column isFlexible>
-          <Text variant="screenTitle">{run.driverName}</Text>
-        </Column>
-        <StatusBadge
-          label={t(`deliveryRuns.statuses.${run.status}`)}
-          tone={RUN_STATUS_STYLES[run.status].tone}
-        />
-      </Row>
+      <SplitRow
+        leading={<Avatar name={run.driverName} size={44} />}
+        trailing={
+          <StatusBadge
+            label={t(`deliveryRuns.statuses.${run.status}`)}
+            tone={RUN_STATUS_STYLES[run.status].tone}
+          />
+        }
+      >
+        <Text variant="screenTitle">{run.driverName}</Text>
+      </SplitRow>
       <Text color="textSecondary">{progress}</Text>
       {run.status !== "planned" && (
         <ProgressBar fraction={1 - run.pendingCount / run.stops.length} label={progress} />

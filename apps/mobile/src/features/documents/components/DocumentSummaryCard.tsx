@@ -1,7 +1,7 @@
 import { isPayableKind } from "@tradehall/shared";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, ProgressBar, Row, StatusBadge, Text } from "../../../components/ui";
+import { Card, Column, ProgressBar, SplitRow, StatusBadge, Text } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { getDueDateKind, getStatusBadge, joinDetails } from "../documentDisplay";
 import type { DocumentDetail } from "../queries";
@@ -19,19 +19,16 @@ export function DocumentSummaryCard({ document }: { document: DocumentDetail }):
   return (
     <Card>
       <Column gap="xs">
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="secondary">
-              {joinDetails([
-                t(isUnpaid ? "documents.leftToPay" : "documents.total"),
-                dueDateKind &&
-                  dueDate &&
-                  t(`documents.dueDates.${dueDateKind}`, { date: formatDay(dueDate) })
-              ])}
-            </Text>
-          </Column>
-          <StatusBadge {...getStatusBadge(document)} />
-        </Row>
+        <SplitRow trailing={<StatusBadge {...getStatusBadge(document)} />}>
+          <Text variant="secondary">
+            {joinDetails([
+              t(isUnpaid ? "documents.leftToPay" : "documents.total"),
+              dueDateKind &&
+                dueDate &&
+                t(`documents.dueDates.${dueDateKind}`, { date: formatDay(dueDate) })
+            ])}
+          </Text>
+        </SplitRow>
         <Text variant="amount">{formatMoney(isUnpaid ? document.openAmount : total)}</Text>
         {overdueDayCount > 0 && (
           <Text variant="label" tone="red">

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RemoteImage, Text } from "../../../components/ui";
-import { opacity, spacing, TONES } from "../../../styles/theme";
-import { useTheme } from "../../../styles/ThemeProvider";
+import { lightTheme, maxFontScale, opacity, spacing, TONES } from "../../../styles/theme";
 import { VideoPlayer } from "../../media/components/VideoPlayer";
 import type { Story } from "../storyQueries";
 
@@ -21,7 +20,6 @@ interface StoryContentProps {
 
 /** A photo or text stays long enough to be read. A photo's time starts when it has loaded. */
 function TimedContent({ story, isPaused, ...callbacks }: StoryContentProps): ReactElement {
-  const { tones } = useTheme();
   const [photo] = story.media;
   const [isLoaded, setIsLoaded] = useState(!photo);
   const [elapsedMs, setElapsedMs] = useState(0);
@@ -59,11 +57,12 @@ function TimedContent({ story, isPaused, ...callbacks }: StoryContentProps): Rea
   }
   const tone = TONES[story.id.charCodeAt(0) % TONES.length] ?? "green";
   return (
-    <View style={[styles.content, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.content, { backgroundColor: lightTheme.tones[tone].text }]}>
       <Text
         variant={story.text.length > MAX_LARGE_TEXT_LENGTH ? "screenTitle" : "tabTitle"}
+        color="onMedia"
         align="center"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScale.fixed}
         numberOfLines={16}
         adjustsFontSizeToFit
       >

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Card, Column, IconTile, Row, Text } from "../../../components/ui";
+import { Banner, Card, Column, IconTile, Row, SplitRow, Text } from "../../../components/ui";
 import { useAppRuntime } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
 import type { AttendanceRecord } from "../attendanceQueries";
@@ -50,14 +50,11 @@ export function ClockCard({ record }: { record: AttendanceRecord | null }): Reac
   return (
     <Card>
       <Column gap="xs">
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="secondary">
-              {t("hr.clock.since", { time: formatTime(startsAt), location: locationName })}
-            </Text>
-          </Column>
-          <AttendanceBadge record={record} />
-        </Row>
+        <SplitRow trailing={<AttendanceBadge record={record} />}>
+          <Text variant="secondary">
+            {t("hr.clock.since", { time: formatTime(startsAt), location: locationName })}
+          </Text>
+        </SplitRow>
         <Text variant="amount">{formatMinutes(Math.max(workedMinutes, 0))}</Text>
         <Text variant="secondary">
           {breakStartedAt

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/ui";
-import { radius, size, type Tone } from "../../../styles/theme";
+import { maxFontScale, radius, size, type Tone } from "../../../styles/theme";
 import { useTheme } from "../../../styles/ThemeProvider";
 import { useHrFormatters } from "../useHrFormatters";
 
@@ -9,10 +9,10 @@ export function DayTile({ date, tone = "amber" }: { date: string; tone?: Tone })
   const { formatShortWeekday } = useHrFormatters();
   return (
     <View style={[styles.tile, { backgroundColor: useTheme().tones[tone].tint }]}>
-      <Text variant="tabLabel" tone={tone}>
+      <Text variant="tabLabel" tone={tone} maxFontSizeMultiplier={maxFontScale.fixed}>
         {formatShortWeekday(date)}
       </Text>
-      <Text variant="rowTitle" tone={tone}>
+      <Text variant="rowTitle" tone={tone} maxFontSizeMultiplier={maxFontScale.fixed}>
         {Number(date.slice(8))}
       </Text>
     </View>

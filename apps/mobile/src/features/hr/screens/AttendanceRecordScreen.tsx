@@ -8,11 +8,11 @@ import {
   Column,
   Divider,
   QueryContent,
-  Row,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   Text,
   ValueRow
 } from "../../../components/ui";
@@ -36,10 +36,9 @@ function RecordCard({ record }: { record: AttendanceDetail }): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Row justify="space-between">
+        <SplitRow trailing={<AttendanceBadge record={record} />}>
           <Text variant="secondary">{formatDay(record.date)}</Text>
-          <AttendanceBadge record={record} />
-        </Row>
+        </SplitRow>
         <Text variant="amount">
           {record.status === "closed" ? formatMinutes(record.workedMinutes) : formatTimes(record)}
         </Text>

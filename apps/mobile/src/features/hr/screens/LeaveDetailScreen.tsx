@@ -14,6 +14,7 @@ import {
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   Text,
   useFeedback,
   ValueRow
@@ -42,12 +43,11 @@ function LeaveCard({ leave }: { leave: LeaveDetail }): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Row justify="space-between">
+        <SplitRow trailing={<LeaveBadge status={leave.status} />}>
           <Text variant="secondary">
             {`${t(leave.isPaid ? "hr.leave.paid" : "hr.leave.unpaid")} · ${t("hr.leave.dayCount", { count: countCalendarDays(leave) })}`}
           </Text>
-          <LeaveBadge status={leave.status} />
-        </Row>
+        </SplitRow>
         <Text variant="tabTitle">{formatPeriod(leave)}</Text>
         {leave.note ? <Text>{leave.note}</Text> : null}
       </Column>

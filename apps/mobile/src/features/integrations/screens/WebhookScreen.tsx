@@ -6,9 +6,9 @@ import {
   Gutter,
   ListRow,
   PagedList,
-  Row,
   Screen,
   ScreenFooter,
+  SplitRow,
   StatusBadge,
   Text,
   useFeedback
@@ -70,12 +70,9 @@ function WebhookDetail({ webhook }: { webhook: Webhook }): ReactElement {
 
   const header = (
     <Gutter gap="lg">
-      <Row gap="md">
-        <Column isFlexible>
-          <Text variant="rowTitle">{describeTopics(webhook)}</Text>
-        </Column>
-        <ConnectorBadge status={getWebhookStatus(webhook)} />
-      </Row>
+      <SplitRow trailing={<ConnectorBadge status={getWebhookStatus(webhook)} />}>
+        <Text variant="rowTitle">{describeTopics(webhook)}</Text>
+      </SplitRow>
       <SecretRow label={t("integrations.webhooks.address")} value={webhook.url} />
       <SecretRow label={t("integrations.webhooks.secret")} value={webhook.secret} />
       <DisconnectButton

@@ -36,6 +36,7 @@ export function MediaViewer({ items, initialIndex, onClose }: MediaViewerProps):
 
   return (
     <Modal
+      aria-label={t("media.viewer")}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -10,7 +10,7 @@ import {
   Divider,
   Icon,
   IconTile,
-  Row,
+  SplitRow,
   StatusBadge,
   Text,
   Touchable,
@@ -88,24 +88,25 @@ export function KitchenTicketCard({
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile {...ORDER_KIND_STYLES[ticket.kind]} />
-        <Column isFlexible>
-          <Text variant="screenTitle" role="heading">
-            {ticket.name}
-          </Text>
-          <Text variant="secondary">
-            {ticket.kind === "table"
-              ? ticket.waiterName
-              : `${t(`openOrders.kinds.${ticket.kind}`)} · ${ticket.waiterName}`}
-          </Text>
-        </Column>
-        <StatusBadge
-          label={formatElapsedTime(ticket.sentAt, now)}
-          icon="timer-outline"
-          tone={isReady ? "green" : getWaitTone(differenceInMinutes(now, ticket.sentAt))}
-        />
-      </Row>
+      <SplitRow
+        leading={<IconTile {...ORDER_KIND_STYLES[ticket.kind]} />}
+        trailing={
+          <StatusBadge
+            label={formatElapsedTime(ticket.sentAt, now)}
+            icon="timer-outline"
+            tone={isReady ? "green" : getWaitTone(differenceInMinutes(now, ticket.sentAt))}
+          />
+        }
+      >
+        <Text variant="screenTitle" role="heading">
+          {ticket.name}
+        </Text>
+        <Text variant="secondary">
+          {ticket.kind === "table"
+            ? ticket.waiterName
+            : `${t(`openOrders.kinds.${ticket.kind}`)} · ${ticket.waiterName}`}
+        </Text>
+      </SplitRow>
       <Divider />
       <Column gap="md">
         {ticket.items.map(item => (

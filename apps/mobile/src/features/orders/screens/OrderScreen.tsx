@@ -12,6 +12,7 @@ import {
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   StatusBadge,
   Text,
   ValueRow
@@ -43,10 +44,9 @@ function SummaryCard({ order }: OrderProps): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Row justify="space-between" gap="sm">
+        <SplitRow trailing={<StatusBadge {...getOrderBadge(order)} />}>
           <Text variant="secondary">{t("documents.total")}</Text>
-          <StatusBadge {...getOrderBadge(order)} />
-        </Row>
+        </SplitRow>
         <Text variant="amount">{formatMoney(order.total)}</Text>
       </Column>
       <Column gap="sm">

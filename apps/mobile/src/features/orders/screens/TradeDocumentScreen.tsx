@@ -8,12 +8,12 @@ import {
   Column,
   Gutter,
   ListRow,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
   Section,
+  SplitRow,
   StatusBadge,
   Text,
   ValueRow
@@ -95,10 +95,9 @@ function DocumentView({
       <ScrollContent onRefresh={onRefresh}>
         <Card>
           <Column gap="xs">
-            <Row justify="space-between" gap="sm">
+            <SplitRow trailing={<StatusBadge {...getTradeDocumentBadge(document)} />}>
               <Text variant="secondary">{t("documents.total")}</Text>
-              <StatusBadge {...getTradeDocumentBadge(document)} />
-            </Row>
+            </SplitRow>
             <Text variant="amount">{formatMoney(document.total)}</Text>
             <Text variant="secondary">
               {joinDetails([

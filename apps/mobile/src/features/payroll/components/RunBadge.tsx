@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StatusBadge } from "../../../components/ui";
 import type { PayrollRun } from "../queries";
 
-const TONES = { draft: "amber", final: "blue", paid: "green" } as const;
+const TONES = { draft: "violet", final: "blue", paid: "green" } as const;
 
 export function RunBadge({ status }: Pick<PayrollRun, "status">): ReactElement {
   const { t } = useTranslation();

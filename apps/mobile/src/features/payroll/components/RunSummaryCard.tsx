@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Column, Divider, Row, Text, ValueRow } from "../../../components/ui";
+import { Card, Column, Divider, SplitRow, Text, ValueRow } from "../../../components/ui";
 import { useWorkspace } from "../../business/workspace";
 import { useHrFormatters } from "../../hr/useHrFormatters";
 import type { PayrollRun } from "../queries";
@@ -16,10 +16,9 @@ export function RunSummaryCard({ run }: { run: PayrollRun }): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Row justify="space-between">
+        <SplitRow trailing={<RunBadge status={run.status} />}>
           <Text variant="secondary">{t("payroll.grossPay")}</Text>
-          <RunBadge status={run.status} />
-        </Row>
+        </SplitRow>
         <Text variant="amount">{formatMoney(run.total)}</Text>
         <Text variant="secondary">{t("payroll.grossNote")}</Text>
       </Column>

@@ -10,8 +10,8 @@ import {
   Column,
   IconTile,
   QueryContent,
-  Row,
   Screen,
+  SplitRow,
   Text,
   ValueRow,
   useFeedback
@@ -68,10 +68,13 @@ function CloseShiftForm({ report }: { report: ShiftReport }): ReactElement {
         />
         <ValueRow label={t("pos.shifts.expected")} value={formatMoney(report.expectedCash)} />
         {typedCash && (
-          <Row justify="space-between">
+          <SplitRow
+            trailing={
+              <DifferenceBadge difference={new Big(typedCash).minus(report.expectedCash)} />
+            }
+          >
             <Text variant="rowTitle">{t("pos.shifts.difference")}</Text>
-            <DifferenceBadge difference={new Big(typedCash).minus(report.expectedCash)} />
-          </Row>
+          </SplitRow>
         )}
       </Card>
     </FormScreen>

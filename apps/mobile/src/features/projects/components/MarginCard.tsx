@@ -6,7 +6,7 @@ import {
   Column,
   Divider,
   ProgressBar,
-  Row,
+  SplitRow,
   StatusBadge,
   Text,
   ValueRow
@@ -40,20 +40,23 @@ export function MarginCard({ finances }: { finances: ProjectFinances }): ReactEl
   const isLoss = new Big(finances.margin).lt(0);
   return (
     <Card>
-      <Row gap="md" role="group" aria-label={t("projects.finances.margin")}>
-        <Column isFlexible>
-          <Text variant="secondary">{t("projects.finances.margin")}</Text>
-          <Text variant="amount" tone={isLoss ? "red" : undefined}>
-            {formatMoney(finances.margin)}
-          </Text>
-        </Column>
-        {finances.marginPct && (
-          <StatusBadge
-            label={formatPercent(new Big(finances.marginPct).div(100))}
-            tone={isLoss ? "red" : "green"}
-          />
-        )}
-      </Row>
+      <SplitRow
+        role="group"
+        aria-label={t("projects.finances.margin")}
+        trailing={
+          finances.marginPct && (
+            <StatusBadge
+              label={formatPercent(new Big(finances.marginPct).div(100))}
+              tone={isLoss ? "red" : "green"}
+            />
+          )
+        }
+      >
+        <Text variant="secondary">{t("projects.finances.margin")}</Text>
+        <Text variant="amount" tone={isLoss ? "red" : undefined}>
+          {formatMoney(finances.margin)}
+        </Text>
+      </SplitRow>
       <Column gap="sm">
         <ValueRow label={t("projects.finances.revenue")} value={formatMoney(finances.revenue)} />
         <ValueRow label={t("projects.finances.bills")} value={formatMoney(finances.billCost)} />

@@ -13,7 +13,7 @@ export function MenuButton({ label, onOpen, ...sheetProps }: MenuButtonProps): R
   return (
     <>
       <IconButton
-        icon="dots-horizontal"
+        icon="dots-vertical"
         label={label}
         onPress={() => {
           setIsOpen(true);

@@ -5,8 +5,8 @@ import {
   Card,
   Column,
   EmptyState,
-  Row,
   Screen,
+  SplitRow,
   StatusBadge,
   Text,
   ValueRow
@@ -68,10 +68,9 @@ export function QuotationContent({ request, quotation }: QuotationProps): ReactE
   return (
     <>
       <Card>
-        <Row justify="space-between">
+        <SplitRow trailing={<StatusBadge {...getSourcingBadge(quotation.status)} />}>
           <Text variant="amount">{formatMoney(quotation.total)}</Text>
-          <StatusBadge {...getSourcingBadge(quotation.status)} />
-        </Row>
+        </SplitRow>
         {quotation.note ? <Text>{quotation.note}</Text> : null}
         <Column gap="sm">
           <ValueRow

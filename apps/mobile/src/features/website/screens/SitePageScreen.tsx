@@ -4,12 +4,11 @@ import { Linking } from "react-native";
 import {
   Button,
   Card,
-  Column,
-  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
+  SplitRow,
   StatusBadge,
   Text,
   useFeedback
@@ -39,15 +38,16 @@ function PageStatus({
   const { formatDateTime } = useWorkspace();
   return (
     <Card>
-      <Row gap="md">
-        <Column isFlexible>
-          <Text variant="screenTitle">{title}</Text>
-        </Column>
-        <StatusBadge
-          label={t(url ? "website.published" : "website.draft")}
-          tone={url ? "green" : "amber"}
-        />
-      </Row>
+      <SplitRow
+        trailing={
+          <StatusBadge
+            label={t(url ? "website.published" : "website.draft")}
+            tone={url ? "green" : "amber"}
+          />
+        }
+      >
+        <Text variant="screenTitle">{title}</Text>
+      </SplitRow>
       {url && (
         <Text color="primary" selectable>
           {url}

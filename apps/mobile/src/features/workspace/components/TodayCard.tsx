@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Column, IconTile, Section, Text, Touchable } from "../../../components/ui";
-import { spacing } from "../../../styles/theme";
+import { maxFontScale, size, spacing } from "../../../styles/theme";
 import { useAttendanceRegistersTodayFigures } from "../../attendanceRegisters/workspaceEntries";
 import { useBillsOfMaterialsTodayFigures } from "../../billsOfMaterials/workspaceEntries";
 import { useBookingsTodayFigures } from "../../bookings/workspaceEntries";
@@ -10,6 +10,8 @@ import { useDeliveryRunsTodayFigures } from "../../deliveryRuns/workspaceEntries
 import { useRetailTodayFigures } from "../../inventory/useRetailTodayFigures";
 import { useOpenOrdersTodayFigures } from "../../openOrders/workspaceEntries";
 import { useProgressBillingTodayFigures } from "../../progressBilling/workspaceEntries";
+
+const MAX_HALF_WIDTH_VALUE_LENGTH = 7;
 
 export function TodayCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -31,12 +33,16 @@ export function TodayCard(): ReactElement | null {
             key={label}
             accessibilityLabel={`${label}: ${value}`}
             onPress={onPress}
-            style={styles.figure}
+            style={[styles.figure, value.length > MAX_HALF_WIDTH_VALUE_LENGTH && styles.wideFigure]}
           >
             <IconTile icon={icon} tone={tone} />
             <Column style={styles.text}>
-              <Text variant="screenTitle">{value}</Text>
-              <Text variant="secondary">{label}</Text>
+              <Text variant="screenTitle" maxFontSizeMultiplier={maxFontScale.fixed}>
+                {value}
+              </Text>
+              <Text variant="secondary" maxFontSizeMultiplier={maxFontScale.fixed}>
+                {label}
+              </Text>
             </Column>
           </Touchable>
         ))}
@@ -50,10 +56,11 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     flexBasis: "46%",
-    minHeight: 44,
+    minHeight: size.touchTarget,
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: spacing.sm
   },
+  wideFigure: { flexBasis: "100%" },
   text: { flex: 1 }
 });
