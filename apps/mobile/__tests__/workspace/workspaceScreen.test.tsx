@@ -38,7 +38,7 @@ describe("a business without a register", () => {
   it("sees what is left to collect", async () => {
     const totals = { unpaidCount: 2, unpaidAmount: "70.00", overdueCount: 0 };
     await renderWorkspace(
-      { activeModules: ["sales"] },
+      { activeModules: ["sales", "reports"] },
       { [`GET ${BUSINESS_PATH}/unpaid-totals/sales`]: totals }
     );
 

@@ -15,8 +15,9 @@ interface AvatarProps {
 }
 
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name.split(/\s+/).filter(word => /^[\p{L}\p{N}]/u.test(word));
   return words
+    .slice(0, 2)
     .map(word => [...word][0] ?? "")
     .join("")
     .toUpperCase();

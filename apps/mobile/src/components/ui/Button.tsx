@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.sm
   },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, alignSelf: "stretch" },
   label: { flexShrink: 1, textAlign: "center" },
   leadingLabel: { flexGrow: 1, textAlign: "left" }
 });

@@ -30,10 +30,15 @@ export function Divider({ isInset = false }: { isInset?: boolean }): ReactElemen
   );
 }
 
+interface RowGroupProps extends CardProps {
+  /** Omits the card and cancels the parent's gutter, for a screen that is not grouped. */
+  isFullWidth?: boolean;
+}
+
 /** A card of rows with dividers between them. */
-export function RowGroup({ children, style }: CardProps): ReactElement {
+export function RowGroup({ children, isFullWidth, style }: RowGroupProps): ReactElement {
   return (
-    <Card style={[styles.rowGroup, style]}>
+    <Card style={[styles.rowGroup, isFullWidth && styles.fullWidth, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={(row as ReactElement).key}>
           {index > 0 && <Divider isInset />}
@@ -58,6 +63,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, padding: spacing.lg, gap: spacing.lg },
   rowGroup: { padding: 0, gap: 0, overflow: "hidden" },
+  fullWidth: { marginHorizontal: -spacing.lg, borderRadius: 0, backgroundColor: "transparent" },
   divider: { height: 1 },
   inset: { marginHorizontal: spacing.lg },
   sectionTitle: { marginLeft: spacing.xs }

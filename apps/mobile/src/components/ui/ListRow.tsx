@@ -36,17 +36,18 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const isLargeText = fontScale > 1;
+  // Text is cut short only where a press leads to all of it, and not at large sizes.
+  const isTruncated = onPress && fontScale <= 1;
   const content = (
     <>
       {leading}
       <Row isFlexible style={styles.body}>
         <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="rowTitle" tone={titleTone} numberOfLines={isLargeText ? undefined : 2}>
+          <Text variant="rowTitle" tone={titleTone} numberOfLines={isTruncated ? 2 : undefined}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={isLargeText ? undefined : 3}>
+            <Text variant="secondary" numberOfLines={isTruncated ? 3 : undefined}>
               {subtitle}
             </Text>
           ) : null}

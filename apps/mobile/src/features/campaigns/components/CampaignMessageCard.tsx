@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Row, StatusBadge, Text, Touchable } from "../../../components/ui";
+import { Column, Row, StatusBadge, Text, Touchable } from "../../../components/ui";
 import { useIsOnline } from "../../../services/appRuntime";
 import { size, spacing } from "../../../styles/theme";
 import { useMembershipsQuery } from "../../business/queries";
-import { CardFrame } from "../../chat/components/CardFrame";
 import type { Message } from "../../chat/types";
 import { useIsOptedOut, useSetOptedOut } from "../recipientQueries";
 import { OfferedListing } from "./OfferedListing";
@@ -35,16 +34,17 @@ export function CampaignMessageCard({ message }: { message: Message }): ReactEle
   const isSender = memberships?.some(member => member.business.id === message.partyId);
   const listingId = message.card?.parameters.listingId;
   return (
-    <CardFrame>
+    <Column gap="sm" style={styles.card}>
       <Row justify="space-between" gap="sm">
         <StatusBadge label={t("campaigns.offers.label")} tone="violet" icon="bullhorn-outline" />
         {!isSender && <OptOutButton businessId={message.partyId} />}
       </Row>
       {listingId ? <OfferedListing listingId={listingId} /> : null}
-    </CardFrame>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { padding: spacing.xs },
   button: { minHeight: size.touchTarget, marginVertical: -spacing.sm, justifyContent: "center" }
 });

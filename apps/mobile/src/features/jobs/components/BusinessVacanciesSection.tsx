@@ -25,7 +25,7 @@ export function BusinessVacanciesSection({
   const hasMore = isExpanded ? query.hasNextPage : vacancies.length > COLLAPSED_COUNT;
   return (
     <Section title={t("jobs.hiringNow")}>
-      <RowGroup>
+      <RowGroup isFullWidth>
         {(isExpanded ? vacancies : vacancies.slice(0, COLLAPSED_COUNT)).map(vacancy => (
           <SettingsRow
             key={vacancy.id}

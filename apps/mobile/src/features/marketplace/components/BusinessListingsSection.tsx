@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { RowGroup, Section, useFeedback } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
-import { spacing } from "../../../styles/theme";
 import { useWorkspaceQuery } from "../../business/workspace";
 import { useAddSupplierContact } from "../../orders/queries";
 import { SettingsRow } from "../../settings/components/SettingsRow";
@@ -60,7 +58,7 @@ export function BusinessListingsSection({
 
   return (
     <Section title={t("marketplace.suppliers.listings")}>
-      <RowGroup style={styles.fullWidth}>
+      <RowGroup isFullWidth>
         {listings.slice(0, SHOWN_LISTING_COUNT).map(listing => (
           <ListingRow key={listing.id} listing={listing} isSellerHidden />
         ))}
@@ -89,7 +87,3 @@ export function BusinessListingsSection({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  fullWidth: { marginHorizontal: -spacing.lg, borderRadius: 0, backgroundColor: "transparent" }
-});

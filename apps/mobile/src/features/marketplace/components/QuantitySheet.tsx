@@ -56,11 +56,13 @@ function QuantityForm({ listing, onClose }: QuantitySheetProps): ReactElement {
         </Column>
         <IconButton
           icon="minus"
+          tone="green"
           label={t("marketplace.cart.fewer")}
           onPress={() => stepQuantity(-1)}
         />
         <IconButton
           icon="plus"
+          tone="green"
           label={t("marketplace.cart.more")}
           onPress={() => stepQuantity(1)}
         />

@@ -44,6 +44,7 @@ function OptionGroupForm({ group, isNew }: { group: OptionGroup; isNew?: boolean
   const form = useSchemaForm(optionGroupInputSchema, group);
   const { control } = form;
   const options = useFieldArray({ control, name: "options" });
+  const optionValues = useWatch({ control, name: "options" });
   const productIds = useWatch({ control, name: "productIds" });
 
   async function confirmRemoval(): Promise<void> {
@@ -90,7 +91,7 @@ function OptionGroupForm({ group, isNew }: { group: OptionGroup; isNew?: boolean
       {options.fields.map((field, index) => (
         <ReorderableCard
           key={field.id}
-          title={t("openOrders.options.option")}
+          title={optionValues[index]?.name || t("openOrders.options.option")}
           icon="tune-variant"
           index={index}
           itemCount={options.fields.length}

@@ -30,7 +30,7 @@ const DEFAULT_RETENTION_PCT = "5";
 function StageFields({ control }: { control: Control<BillingScheduleInput> }): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
-  const { formatMoney } = useWorkspace();
+  const { business, formatMoney } = useWorkspace();
   const { fields, append, move, remove } = useFieldArray({
     control,
     name: "stages",
@@ -62,6 +62,7 @@ function StageFields({ control }: { control: Control<BillingScheduleInput> }): R
             control={control}
             name={`stages.${index}.price`}
             label={t("products.priceWithoutTax")}
+            suffix={business.currency}
             aria-label={t("progressBilling.form.priceOf", { number: index + 1 })}
           />
         </ReorderableCard>

@@ -50,6 +50,7 @@ function ReleaseForm({ schedule }: { schedule: Schedule }): ReactElement {
           control={form.control}
           name="amount"
           label={t("progressBilling.release.amount")}
+          suffix={business.currency}
           hint={t("progressBilling.held", { amount: formatMoney(heldAmount) })}
         />
         {!new Big(halfAmount).eq(heldAmount) && (

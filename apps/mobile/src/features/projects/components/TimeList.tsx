@@ -4,7 +4,6 @@ import {
   ActionSheet,
   Avatar,
   EmptyState,
-  Gutter,
   ListRow,
   PagedList,
   StatusBadge,
@@ -58,9 +57,7 @@ export function TimeList({ project }: { project: Project }): ReactElement {
         query={query}
         header={
           finances && hasUnbilledTime(project, finances) ? (
-            <Gutter>
-              <UnbilledTimeCard project={project} finances={finances} />
-            </Gutter>
+            <UnbilledTimeCard project={project} finances={finances} />
           ) : undefined
         }
         renderItem={entry => (

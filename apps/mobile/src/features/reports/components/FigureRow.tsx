@@ -53,6 +53,13 @@ export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
     });
   }
 
+  function renderPicture(): ReactElement | undefined {
+    if (product) return <ProductPicture product={product} size={38} />;
+    if (category) return <IconTile {...CATEGORY_ICON_STYLES[category]} />;
+    const isFreeText = row.labelType === "term" && row.label === "freeText";
+    return isFreeText ? <IconTile icon="text-short" tone="blue" /> : undefined;
+  }
+
   function openRow(): void {
     const day = row.labelType === "day" ? { startDate: row.label, endDate: row.label } : undefined;
     if (records) openRecords(title, records, day);
@@ -63,13 +70,7 @@ export function FigureRow({ row, quantityKind }: FigureRowProps): ReactElement {
     <ListRow
       title={title}
       subtitle={describeRow()}
-      leading={
-        product ? (
-          <ProductPicture product={product} size={38} />
-        ) : (
-          category && <IconTile {...CATEGORY_ICON_STYLES[category]} />
-        )
-      }
+      leading={renderPicture()}
       trailing={<FigureAmounts figure={row} />}
       onPress={records || product ? openRow : undefined}
     />

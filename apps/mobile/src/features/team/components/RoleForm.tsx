@@ -38,6 +38,11 @@ export function RoleForm({ title, role, onSave, children }: RoleFormProps): Reac
   const form = useSchemaForm(roleInputSchema, role);
   const { field, fieldState } = useController({ control: form.control, name: "permissions" });
 
+  const activeModules = PERMISSION_MODULES.filter(module =>
+    isModuleActive(business.activeModules, module)
+  );
+  const inactiveModules = PERMISSION_MODULES.filter(module => !activeModules.includes(module));
+
   function describeRestriction(permission: Permission): string | undefined {
     if (!member.permissions.includes(permission)) return t("team.roles.notHeld");
     return isModuleActive(business.activeModules, getPermissionModule(permission))
@@ -61,7 +66,7 @@ export function RoleForm({ title, role, onSave, children }: RoleFormProps): Reac
         />
       </Card>
       {fieldState.error && <Banner message={t("team.roles.choosePermission")} />}
-      {PERMISSION_MODULES.map(module => (
+      {[...activeModules, ...inactiveModules].map(module => (
         <Section key={module} title={t(`business.modules.names.${module}`)}>
           <RowGroup>
             {CUSTOM_ROLE_PERMISSIONS.filter(

@@ -42,7 +42,7 @@ function PageStatus({
         trailing={
           <StatusBadge
             label={t(url ? "website.published" : "website.draft")}
-            tone={url ? "green" : "amber"}
+            tone={url ? "green" : "violet"}
           />
         }
       >

@@ -88,7 +88,7 @@ export function WebsiteScreen({ navigation }: ScreenProps<"Website">): ReactElem
                           trailing={
                             <StatusBadge
                               label={t(url ? "website.published" : "website.draft")}
-                              tone={url ? "green" : "amber"}
+                              tone={url ? "green" : "violet"}
                             />
                           }
                           onPress={() => navigation.navigate("SitePage", { pageId: id })}

@@ -77,10 +77,11 @@ export function SalesCard(): ReactElement | null {
   const offersProduct =
     canSell && hasPermission("products.manage") && (!canInvoice || setup?.hasProducts === false);
   if (!hasFigures && !canSell && !canInvoice) return null;
+  const Frame = hasFigures ? Card : Column;
   return (
-    <Card>
+    <Frame>
       {hasFigures && (hasPos ? <SalesFigures /> : <RecentSalesFigure />)}
-      {!hasPos && <UnpaidInvoicesLink />}
+      {hasFigures && !hasPos && <UnpaidInvoicesLink />}
       {(canSell || canInvoice) && (
         <Row gap="sm">
           {canSell && (
@@ -115,7 +116,7 @@ export function SalesCard(): ReactElement | null {
           )}
         </Row>
       )}
-    </Card>
+    </Frame>
   );
 }
 
