@@ -113,7 +113,7 @@ export default defineConfig(
     files: [
       "apps/mobile/__tests__/**",
       "apps/mobile/src/features/*/routes.ts",
-      "e2e/screenshots/*"
+      "e2e/screenshots/harness/captures.ts"
     ],
     rules: { "@typescript-eslint/no-require-imports": "off" }
   },

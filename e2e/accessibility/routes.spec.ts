@@ -1,14 +1,13 @@
 import { expect } from "@playwright/test";
 import { expectAccessible } from "../screenshots/harness/accessibility";
-import { captures, openCapture, routeCaptures } from "../screenshots/harness/captures";
+import { captures, linkedRouteCaptures, openCapture } from "../screenshots/harness/captures";
 import { test } from "../screenshots/harness/fixtures";
 import { findSkeletons, SMALL_VIEWPORT } from "../screenshots/harness/images";
 
 test.use({ viewport: SMALL_VIEWPORT, contextOptions: { reducedMotion: "reduce" } });
 
-// These captures only follow a link, so they depend on no particular demo record and change none.
-// `npm run screenshots` checks the others.
-for (const capture of routeCaptures.filter(({ prepare }) => !prepare)) {
+// `npm run screenshots` checks the other captures.
+for (const capture of linkedRouteCaptures) {
   test(`${capture.route} has no serious accessibility violation`, async ({ page }) => {
     await openCapture(page, capture);
     await expect(findSkeletons(page)).toHaveCount(0);

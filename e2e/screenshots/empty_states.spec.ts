@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { OPTIONAL_MODULES } from "@tradehall/shared";
 import { createTestBusiness } from "../support/api";
 import { findText, openAppAs } from "../support/device";
-import { routeCaptures } from "./harness/captures";
+import { linkedRouteCaptures } from "./harness/captures";
 import { test } from "./harness/fixtures";
 import { findSkeletons, saveStableScreen, SMALL_VIEWPORT } from "./harness/images";
 
@@ -18,8 +18,8 @@ test.beforeAll(async () => {
     await business.owner.request("PUT", `${business.path}/modules/${module}`, { isActive: true });
 });
 
-for (const { route, path, prepare } of routeCaptures) {
-  if (prepare || !path || FORM_ROUTE_PATTERN.test(route)) continue;
+for (const { route, path } of linkedRouteCaptures) {
+  if (!path || FORM_ROUTE_PATTERN.test(route)) continue;
 
   test(`${route} opens for a new business`, async ({ page }) => {
     await openAppAs(page, business.owner, path);

@@ -3,7 +3,7 @@ import { expectAccessible } from "./harness/accessibility";
 import { captures, openCapture, routeCaptures } from "./harness/captures";
 import { test } from "./harness/fixtures";
 import { findSkeletons, saveScreen, saveStableScreen, SMALL_VIEWPORT } from "./harness/images";
-import { enlargeText } from "./harness/layout";
+import { enlargeText } from "./harness/large_text";
 
 for (const capture of captures) {
   test.describe(() => {
@@ -29,7 +29,7 @@ for (const capture of captures) {
 
       if (!routeCaptures.includes(capture)) return;
       await page.evaluate(enlargeText);
-      await saveScreen(page, "large-text", capture.name);
+      await saveVariant("large-text");
     });
   });
 }

@@ -1,8 +1,12 @@
 import { findButton } from "./device";
 
-/** Returns a capture's `prepare` step, which presses the first button of each name in turn. */
-export function pressButtons(...names) {
+/**
+ * Returns a capture's `prepare` step. It presses the first button of each name in turn, and calls
+ * each function among `steps` with the page.
+ */
+export function pressButtons(...steps) {
   return async page => {
-    for (const name of names) await findButton(page, name).first().click();
+    for (const step of steps)
+      await (typeof step === "function" ? step(page) : findButton(page, step).first().click());
   };
 }

@@ -1,4 +1,5 @@
 import { createTestUser } from "../../support/api";
+import { pressButtons } from "../../support/buttons";
 import { createDirectChat, openMessageMenu, sendTexts, writeMessage } from "../../support/chat";
 import { disconnectDevice, findButton, findField, openAppAs } from "../../support/device";
 
@@ -6,10 +7,7 @@ const inChats = { login: "Owner", path: "/chats" };
 
 /** Opens the chat with `title`, and then presses each of the named buttons. */
 function openChat(title, ...buttonNames) {
-  return async page => {
-    for (const name of [new RegExp(`^${title}`), ...buttonNames])
-      await findButton(page, name).click();
-  };
+  return pressButtons(new RegExp(`^${title}`), ...buttonNames);
 }
 const openTeamChat = (...buttonNames) => openChat("High Street team", ...buttonNames);
 

@@ -1,14 +1,10 @@
+import { pressButtons } from "../../support/buttons";
 import { liftLead } from "../../support/crm";
-import { findButton, findText } from "../../support/device";
+import { findText } from "../../support/device";
 
 const inLeads = { login: "Owner", path: "/leads" };
 const inCampaigns = { login: "Owner", path: "/campaigns" };
 
-function pressButtons(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).first().click();
-  };
-}
 const openLead = (...names) => pressButtons(/Harbour Café.*Weekly bread order/, ...names);
 const openDraft = (...names) => pressButtons(/^Cheese tasting/, ...names);
 

@@ -1,13 +1,8 @@
-import { findButton, findText } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
+import { findText } from "../../support/device";
 
 const sales = { login: "Owner", path: "/sales" };
 const newInvoice = { login: "Owner", path: "/documents/sales/new/invoice" };
-
-function pressInOrder(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).first().click();
-  };
-}
 
 const INVOICE = /^Harbour Café.*INV-/;
 const ORDER = /^Little Acorns Nursery.*SO-/;
@@ -20,19 +15,19 @@ export const captures = [
     login: "Owner",
     path: "/documents/sales?kind=invoice&state=overdue"
   },
-  { name: "sales-invoice", route: "Document", ...sales, prepare: pressInOrder(INVOICE) },
+  { name: "sales-invoice", route: "Document", ...sales, prepare: pressButtons(INVOICE) },
   {
     name: "sales-invoice-menu",
     route: "Document",
     ...sales,
-    prepare: pressInOrder(INVOICE, "More actions")
+    prepare: pressButtons(INVOICE, "More actions")
   },
   {
     name: "sales-order",
     route: "Document",
     ...sales,
     async prepare(page) {
-      await pressInOrder(ORDER)(page);
+      await pressButtons(ORDER)(page);
       await findText(page, "History").waitFor();
     }
   },
@@ -40,20 +35,20 @@ export const captures = [
     name: "sales-deliver",
     route: "DeliverOrder",
     ...sales,
-    prepare: pressInOrder(ORDER, "Deliver")
+    prepare: pressButtons(ORDER, "Deliver")
   },
   { name: "sales-new", route: "NewDocument", ...newInvoice },
   {
     name: "sales-new-line",
     route: "NewDocument",
     ...newInvoice,
-    prepare: pressInOrder("Add item", /^Cheddar/)
+    prepare: pressButtons("Add item", /^Cheddar/)
   },
   {
     name: "sales-edit",
     route: "EditDocument",
     ...sales,
-    prepare: pressInOrder(/Draft invoice/, "Edit")
+    prepare: pressButtons(/Draft invoice/, "Edit")
   },
   {
     name: "sales-opening-balance",
@@ -65,18 +60,18 @@ export const captures = [
     name: "sales-record-payment",
     route: "RecordPayment",
     ...sales,
-    prepare: pressInOrder(INVOICE, "Record payment")
+    prepare: pressButtons(INVOICE, "Record payment")
   },
   {
     name: "sales-payment",
     route: "Payment",
     ...sales,
-    prepare: pressInOrder(INVOICE, /^£50.00 received/)
+    prepare: pressButtons(INVOICE, /^£50.00 received/)
   },
   {
     name: "sales-statement",
     route: "Statement",
     ...sales,
-    prepare: pressInOrder(INVOICE, "More actions", "Statement")
+    prepare: pressButtons(INVOICE, "More actions", "Statement")
   }
 ];

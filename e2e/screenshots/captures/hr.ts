@@ -1,10 +1,5 @@
+import { pressButtons } from "../../support/buttons";
 import { findButton } from "../../support/device";
-
-function pressButtons(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).first().click();
-  };
-}
 
 function defineCapture(name, route, login, path, ...buttonNames) {
   return { name, route, login, path, prepare: pressButtons(...buttonNames) };

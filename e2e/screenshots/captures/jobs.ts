@@ -1,4 +1,4 @@
-import { findButton } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
 
 const ASSISTANT = /Weekend shop assistant/;
 const PRIYA = /Priya Raman/;
@@ -33,9 +33,7 @@ function toCaptures(login, rows) {
     route,
     login,
     path,
-    async prepare(page) {
-      for (const buttonName of buttonNames) await findButton(page, buttonName).first().click();
-    }
+    prepare: pressButtons(...buttonNames)
   }));
 }
 

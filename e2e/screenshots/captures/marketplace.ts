@@ -1,14 +1,6 @@
-import { findButton } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
 
-/** Each step is the name of a button, or a function of the page. */
-function takeSteps(...steps) {
-  return async page => {
-    for (const step of steps)
-      await (typeof step === "function" ? step(page) : findButton(page, step).first().click());
-  };
-}
-
-const addToCart = takeSteps("Add to cart", page =>
+const addToCart = pressButtons("Add to cart", page =>
   page
     .getByRole("dialog")
     .getByRole("button", { name: /^Add to cart/ })
@@ -21,7 +13,13 @@ const DAIRY = /^Valley Dairy/;
 const CUSTOMER = /^Priya Raman/;
 
 function defineCapture(name, route, path, ...steps) {
-  return { name: `marketplace-${name}`, route, login: "Owner", path, prepare: takeSteps(...steps) };
+  return {
+    name: `marketplace-${name}`,
+    route,
+    login: "Owner",
+    path,
+    prepare: pressButtons(...steps)
+  };
 }
 
 export const captures = [

@@ -1,13 +1,8 @@
-import { findButton } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
 import { openShift } from "../../support/register";
 
-/** A capture of the restaurant, after pressing the buttons named by `steps` or running those that are functions. */
 function createCapture(name, route, path, ...steps) {
-  async function runSteps(page) {
-    for (const step of steps)
-      await (typeof step === "function" ? step(page) : findButton(page, step).click());
-  }
-  return { name, route, login: "Restaurant", path, prepare: runSteps };
+  return { name, route, login: "Restaurant", path, prepare: pressButtons(...steps) };
 }
 
 const chooseChip = name => page => page.getByRole("radio", { name }).first().click();

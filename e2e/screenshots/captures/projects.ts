@@ -1,3 +1,4 @@
+import { pressButtons } from "../../support/buttons";
 import { findButton } from "../../support/device";
 
 const inProjects = { login: "Owner", path: "/projects" };
@@ -5,12 +6,6 @@ const inCashierTasks = { login: "Cashier", path: "/tasks" };
 const inLibrary = { login: "Owner", path: "/library" };
 const PROJECT = /^Studio opening buffet/;
 const TASK = /^Build the cheese table/;
-
-function pressButtons(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).click();
-  };
-}
 
 function openProjectTab(name) {
   return async page => {

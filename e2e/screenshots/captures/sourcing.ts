@@ -1,4 +1,4 @@
-import { findButton } from "../../support/device";
+import { pressButtons } from "../../support/buttons";
 
 const PARTY = /^Supplies for a street party/;
 const CHEESE = /^Cheese for a tasting/;
@@ -26,8 +26,5 @@ export const captures = ROWS.map(([name, route, login, path, ...steps]) => ({
   route,
   login,
   path,
-  async prepare(page) {
-    for (const step of steps)
-      await (typeof step === "function" ? step(page) : findButton(page, step).first().click());
-  }
+  prepare: pressButtons(...steps)
 }));

@@ -1,11 +1,6 @@
 import { createTestBusiness } from "../../support/api";
+import { pressButtons } from "../../support/buttons";
 import { findButton, findText, openAppAs } from "../../support/device";
-
-function pressButtons(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).click();
-  };
-}
 
 function openAsNewOwner(path) {
   return async page => {

@@ -1,10 +1,4 @@
-import { findButton } from "../../support/device";
-
-function pressButtons(...names) {
-  return async page => {
-    for (const name of names) await findButton(page, name).click();
-  };
-}
+import { pressButtons } from "../../support/buttons";
 
 const inForms = { login: "Owner", path: "/forms" };
 const inWebsite = { login: "Owner", path: "/website" };

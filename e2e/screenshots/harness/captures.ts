@@ -29,6 +29,9 @@ export const routeCaptures = [...new Set(captures.map(capture => capture.route))
   return candidates.find(capture => !capture.prepare) ?? candidates.slice(0, 1);
 });
 
+/** These only follow a link, so they depend on no language or particular record, and change none. */
+export const linkedRouteCaptures = routeCaptures.filter(capture => !capture.prepare);
+
 const sessionsByLabel = new Map();
 
 /** Reuses a session until its access token is near expiry, to keep the user's device list short. */

@@ -4,7 +4,7 @@ import { findLayoutProblems } from "./layout";
 export const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 export function findSkeletons(page) {
-  return page.getByRole("progressbar", { name: "Loading" });
+  return page.getByRole("progressbar", { name: /^(Loading|Chargement|Cargando)$/ });
 }
 
 function getImagePath(variant, name) {

@@ -1,6 +1,4 @@
-// These functions run in the page.
-
-/** Returns the visible text that leaves the screen or its card, or wraps inside an amount or a word. */
+/** Runs in the page. Returns the visible text that leaves the screen or its card, or wraps inside an amount or a word. */
 export function findLayoutProblems() {
   /** The nearest box with a background, or null inside a horizontal scroller without one. */
   function findSurface(element) {
@@ -40,32 +38,4 @@ export function findLayoutProblems() {
       .flatMap(findBrokenWords)
       .map(word => `wraps inside: ${word}`)
   ];
-}
-
-/** Imitates the system's 200% text size, which react-native-web ignores. */
-export function enlargeText() {
-  const SYSTEM_FONT_SCALE = 2;
-
-  // The props that limit scaling on a phone do not reach the DOM, so they are read from React's tree.
-  function getFontScale(element) {
-    const fiberKey = Object.keys(element).find(key => key.startsWith("__reactFiber"));
-    let fiber = element[fiberKey].return;
-    for (; typeof fiber.type !== "string"; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return Math.min(maxFontSizeMultiplier, SYSTEM_FONT_SCALE);
-    }
-    return SYSTEM_FONT_SCALE;
-  }
-
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-  const sizes = texts.map(text => {
-    const { fontSize, lineHeight } = getComputedStyle(text);
-    const scale = getFontScale(text);
-    return {
-      fontSize: `calc(${fontSize} * ${scale})`,
-      lineHeight: `calc(${lineHeight} * ${scale})`
-    };
-  });
-  texts.forEach((text, index) => Object.assign(text.style, sizes[index]));
 }
