@@ -120,7 +120,8 @@ async function finishShift(
 }
 
 function refundFirstItem(context: ServerContext, demo: DemoData, sale: SaleInput): Promise<void> {
-  return refundSale(context, demo.grocery.owner, demo.people.owner, sale.id, {
+  const saleContext = { ...context, clock: { getNow: () => new Date(sale.createdAt) } };
+  return refundSale(saleContext, demo.grocery.owner, demo.people.owner, sale.id, {
     id: randomUUID(),
     shift: { ...sale.shift, id: randomUUID() },
     lines: [{ lineNumber: 1, qty: "1" }],
