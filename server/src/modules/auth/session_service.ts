@@ -79,7 +79,8 @@ export async function createSession(
     userId,
     deviceId: device.deviceId,
     tokens: await issueTokens(transaction, context, device, null),
-    deviceSuffix: device.serialNumber.toString(36).toUpperCase().padStart(2, "0")
+    // Hexadecimal has no O or I, which read as 0 and 1 on a receipt.
+    deviceSuffix: device.serialNumber.toString(16).toUpperCase().padStart(2, "0")
   };
 }
 
