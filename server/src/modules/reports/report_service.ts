@@ -4,7 +4,7 @@ import {
   toAmountString,
   type ReportKind
 } from "@tradehall/shared";
-import Big from "big.js";
+import type Big from "big.js";
 import type { ServerContext } from "../../context";
 import { runInSnapshot } from "../../db/transaction";
 import { assertPermission } from "../businesses/access_service";
@@ -42,7 +42,7 @@ import {
   sumFigures,
   type ReportScope
 } from "./report_scope";
-import { selectProductTotals } from "./sales_figures_repository";
+import { selectBestSellers } from "./sales_figures_repository";
 import { buildSalesReport, buildTaxSummary, createProductRow } from "./sales_reports";
 import { selectStockValue } from "./stock_figures_repository";
 
@@ -139,10 +139,7 @@ export function getDashboard(
   const canViewCost = hasPermission(member, "products.viewCost");
   return runInReportScope(context, member, query, async scope => {
     const accounts = await selectAccountTotals(scope);
-    const products = await selectProductTotals(scope, {
-      rowLimit: BEST_SELLER_COUNT,
-      isCompared: false
-    });
+    const bestSellers = await selectBestSellers(scope, BEST_SELLER_COUNT);
     return {
       previousPeriod: scope.previousPeriod,
       netSales: sumAccounts(scope, accounts.filter(matchKeys("sales")), "change", CREDIT),
@@ -155,9 +152,7 @@ export function getDashboard(
       stockValue: canViewCost
         ? toAmountString(await getStockValue(scope), scope.business.currency)
         : null,
-      bestSellers: products
-        .filter(total => new Big(total.amount).gt(0))
-        .map(total => ({ ...createProductRow(scope, total), previousAmount: null })),
+      bestSellers: bestSellers.map(total => createProductRow(scope, total)),
       pipeline: hasPermission(member, "crm.manage")
         ? await getPipeline(scope.database, scope.business, { closedIn: scope.period })
         : null,

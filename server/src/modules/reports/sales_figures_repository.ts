@@ -12,7 +12,8 @@ export interface SalesTotal {
   previousTax: string;
 }
 
-export interface ProductTotal extends SalesTotal {
+export interface ProductTotal extends Pick<SalesTotal, "key" | "quantity" | "amount"> {
+  previousAmount: string | null;
   name: string | null;
   category: string | null;
   product: ReportRow["product"] | null;
@@ -42,7 +43,7 @@ export async function addEntriesToSalesTotals(
 }
 
 // Sums the days from $3 to $5. Those before $4 are the previous period.
-const SALES_TOTALS = `
+const SALES_SUMS = `
   SELECT key,
     coalesce(sum(quantity) FILTER (WHERE start_date >= $4), 0) AS quantity,
     coalesce(sum(amount) FILTER (WHERE start_date >= $4), 0) AS amount,
@@ -62,7 +63,9 @@ const SALES_TOTALS = `
     SELECT day, key, quantity, amount, tax FROM unfolded_sales_totals
     WHERE business_id = $1 AND dimension = $6 AND location_id = ANY($2) AND day BETWEEN $3 AND $5
   ) total
-  GROUP BY key
+  GROUP BY key`;
+
+const SALES_TOTALS = `${SALES_SUMS}
   HAVING sum(quantity) <> 0 OR sum(amount) <> 0
     OR sum(amount) FILTER (WHERE start_date >= $4) <> 0`;
 
@@ -104,20 +107,33 @@ export function selectMemberTotals(
   );
 }
 
-/** Returns the best sellers first. Free-text lines share one row, whose key is empty. */
-export function selectProductTotals(
-  scope: ReportScope,
-  { rowLimit, isCompared }: { rowLimit: number | null; isCompared: boolean }
-): Promise<ProductTotal[]> {
+/** Free-text lines share one row, whose key is empty. */
+function buildProductSelect(totalSelect: string): string {
+  return `
+    SELECT total.*, product.name, product.category,
+      CASE WHEN product.id IS NOT NULL THEN
+        json_build_object('id', product.id, 'icon', product.icon, 'unit', product.unit)
+      END AS product
+    FROM (${totalSelect}) total
+    LEFT JOIN products product ON product.id = nullif(total.key, '')::uuid
+    ORDER BY amount DESC, key`;
+}
+
+export function selectProductTotals(scope: ReportScope): Promise<ProductTotal[]> {
   return queryRows(
     scope.database,
-    `SELECT total.*, product.name, product.category,
-       CASE WHEN product.id IS NOT NULL THEN
-         json_build_object('id', product.id, 'icon', product.icon, 'unit', product.unit)
-       END AS product
-     FROM (${SALES_TOTALS} ORDER BY amount DESC, key LIMIT $9) total
-     LEFT JOIN products product ON product.id = nullif(total.key, '')::uuid
-     ORDER BY amount DESC, key`,
-    [...toSalesParameters(scope, "product", isCompared), rowLimit]
+    buildProductSelect(SALES_TOTALS),
+    toSalesParameters(scope, "product")
+  );
+}
+
+/** The planner drops the sums that this does not select. */
+export function selectBestSellers(scope: ReportScope, rowLimit: number): Promise<ProductTotal[]> {
+  return queryRows(
+    scope.database,
+    buildProductSelect(`
+      SELECT key, quantity, amount, NULL AS previous_amount FROM (${SALES_SUMS}) total
+      WHERE amount > 0 ORDER BY amount DESC, key LIMIT $9`),
+    [...toSalesParameters(scope, "product", false), rowLimit]
   );
 }

@@ -43,7 +43,7 @@ function createCategoryRows(scope: ReportScope, products: ProductTotal[]): Repor
 export async function buildSalesReport(scope: ReportScope): Promise<ReportContent> {
   const accounts = await selectAccountTotals(scope);
   const days = await selectDailyAmounts(scope, ["sales"], CREDIT);
-  const products = await selectProductTotals(scope, { rowLimit: null, isCompared: true });
+  const products = await selectProductTotals(scope);
   const memberRows = (await selectMemberTotals(scope)).map((total): ReportRow => ({
     ...createLabel(total.name, "noMember"),
     ...createFigure(scope, total.amount, total.previousAmount),
