@@ -10,9 +10,16 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, style }: CardProps): ReactElement {
+/** Set `isOutlined` on a screen that is not grouped, whose light background matches the card's. */
+export function Card({
+  children,
+  isOutlined,
+  style
+}: CardProps & { isOutlined?: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const outline = isOutlined && { borderWidth: 1, borderColor: colors.separator };
   return (
-    <View style={[styles.card, { backgroundColor: useTheme().colors.cardBackground }, style]}>
+    <View style={[styles.card, { backgroundColor: colors.cardBackground }, outline, style]}>
       {children}
     </View>
   );

@@ -50,10 +50,10 @@ export function Chips<Value>({
             layout: { x }
           }
         }) => setOffsetsByKey(offsets => ({ ...offsets, [String(option.value)]: x }))}
-        style={styles.touchTarget}
+        style={[styles.touchTarget, layout === "inline" && styles.inlineTouchTarget]}
       >
         <View style={[styles.chip, { backgroundColor: isSelected ? tones.green.tint : idleColor }]}>
-          <Text variant="label" tone={isSelected ? "green" : undefined}>
+          <Text variant="label" numberOfLines={1} tone={isSelected ? "green" : undefined}>
             {option.label}
           </Text>
         </View>
@@ -84,6 +84,7 @@ export function Chips<Value>({
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.sm },
   inline: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  inlineTouchTarget: { maxWidth: "100%" },
   touchTarget: { minHeight: size.touchTarget, justifyContent: "center" },
   chip: { borderRadius: radius.full, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }
 });

@@ -19,6 +19,7 @@ export interface ListRowProps extends Pick<PressableProps, "role" | "aria-checke
   title: string;
   subtitle?: string;
   titleTone?: Tone;
+  maxTitleLineCount?: number;
   leading?: ReactNode;
   /** A figure, badge or control. A pressable row shows a chevron unless this is set or null. */
   trailing?: ReactNode;
@@ -29,6 +30,7 @@ export function ListRow({
   title,
   subtitle,
   titleTone,
+  maxTitleLineCount = 2,
   leading,
   trailing,
   onPress,
@@ -43,7 +45,11 @@ export function ListRow({
       {leading}
       <Row isFlexible style={styles.body}>
         <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="rowTitle" tone={titleTone} numberOfLines={isTruncated ? 2 : undefined}>
+          <Text
+            variant="rowTitle"
+            tone={titleTone}
+            numberOfLines={isTruncated ? maxTitleLineCount : undefined}
+          >
             {title}
           </Text>
           {subtitle ? (

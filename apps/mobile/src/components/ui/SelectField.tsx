@@ -184,5 +184,5 @@ export function SelectField<Value>({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, fontWeight: "400", paddingVertical: spacing.xs }
+  value: { flex: 1, fontWeight: "400", marginVertical: spacing.xs }
 });

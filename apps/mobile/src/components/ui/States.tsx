@@ -21,7 +21,9 @@ export function NoResultsState({
           ? t("common.states.noResultsTitle", { search })
           : t("common.states.noFilterResultsTitle")
       }
-      message={t("common.states.noResultsMessage")}
+      message={t(
+        search ? "common.states.noResultsMessage" : "common.states.noFilterResultsMessage"
+      )}
       action={{ label: t("common.states.clearFilters"), variant: "tonal", onPress: onClear }}
     />
   );

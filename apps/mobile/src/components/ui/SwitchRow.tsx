@@ -5,6 +5,7 @@ import { useTheme } from "../../styles/ThemeProvider";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 export interface SwitchRowProps {
   label: string;
@@ -25,6 +26,7 @@ export function SwitchRow({
   isDisabled
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const trackStyle = value
     ? {
         backgroundColor: colors.primary,
@@ -42,7 +44,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {leading}
+      {!isLargeText && leading}
       <Column isFlexible>
         <Text variant="rowTitle">{label}</Text>
         {hint && <Text variant="secondary">{hint}</Text>}

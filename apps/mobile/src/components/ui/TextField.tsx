@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps, type ViewStyle } from "react-native";
-import { radius, size, spacing, typography } from "../../styles/theme";
+import { maxFontScale, radius, size, spacing, typography } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -100,7 +100,11 @@ export function TextField({
           ]}
           {...inputProps}
         />
-        {suffix && <Text color="textSecondary">{suffix}</Text>}
+        {suffix && (
+          <Text color="textSecondary" maxFontSizeMultiplier={maxFontScale.fixed}>
+            {suffix}
+          </Text>
+        )}
       </Row>
     </FieldFrame>
   );

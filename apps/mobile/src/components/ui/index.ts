@@ -30,4 +30,5 @@ export * from "./TextField";
 export * from "./Touchable";
 export * from "./useRefreshControl";
 export * from "./useBackButton";
+export * from "./useIsLargeText";
 export * from "./ReorderableCard";

@@ -58,6 +58,6 @@ export function LeadCard({ lead }: { lead: Lead }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   heading: { paddingRight: spacing.xl },
-  details: { flexWrap: "wrap" },
+  details: { flexWrap: "wrap", justifyContent: "flex-end" },
   timing: { flexGrow: 1, flexShrink: 1 }
 });

@@ -31,6 +31,7 @@ function NotificationRow({
   const { icon, tone } = NOTIFICATION_KIND_DEFINITIONS[kind];
   return (
     <ListRow
+      maxTitleLineCount={4}
       title={t(`notifications.kinds.${kind}.text`, {
         replace: { ...parameters, actorName, businessName }
       })}

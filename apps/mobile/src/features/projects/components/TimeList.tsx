@@ -4,6 +4,7 @@ import {
   ActionSheet,
   Avatar,
   EmptyState,
+  Gutter,
   ListRow,
   PagedList,
   StatusBadge,
@@ -57,7 +58,9 @@ export function TimeList({ project }: { project: Project }): ReactElement {
         query={query}
         header={
           finances && hasUnbilledTime(project, finances) ? (
-            <UnbilledTimeCard project={project} finances={finances} />
+            <Gutter>
+              <UnbilledTimeCard project={project} finances={finances} isOnPlainBackground />
+            </Gutter>
           ) : undefined
         }
         renderItem={entry => (

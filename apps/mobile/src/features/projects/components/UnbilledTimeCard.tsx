@@ -15,10 +15,12 @@ export function hasUnbilledTime(project: Project, finances: ProjectFinances): bo
 
 export function UnbilledTimeCard({
   project,
-  finances
+  finances,
+  isOnPlainBackground
 }: {
   project: Project;
   finances: ProjectFinances;
+  isOnPlainBackground?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -36,7 +38,7 @@ export function UnbilledTimeCard({
   }
 
   return (
-    <Card>
+    <Card isOutlined={isOnPlainBackground}>
       <Row gap="md">
         <IconTile icon="timer-outline" tone="amber" />
         <Column isFlexible>

@@ -34,5 +34,5 @@ export function FigureTile({ label, amount, kind }: FigureTileProps): ReactEleme
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: "40%" },
-  card: { flexGrow: 1, gap: spacing.xs }
+  card: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xs }
 });

@@ -1,7 +1,9 @@
 import {
+  CORE_MODULES,
   CUSTOM_ROLE_PERMISSIONS,
   getPermissionModule,
   isModuleActive,
+  OPTIONAL_MODULES,
   roleInputSchema,
   togglePermission,
   type Permission,
@@ -21,8 +23,10 @@ type ModuleOf<Name> = Name extends `${infer Module}.${string}` ? Module : never;
 
 // Most roles need the register first, so it leads and administration comes last.
 const PERMISSION_MODULES = [
-  ...new Set(["pos", ...CUSTOM_ROLE_PERMISSIONS.map(getPermissionModule).reverse()])
-] as ModuleOf<Permission>[];
+  ...new Set(["pos", "products", "contacts", ...OPTIONAL_MODULES, ...CORE_MODULES])
+].filter(module =>
+  CUSTOM_ROLE_PERMISSIONS.some(permission => getPermissionModule(permission) === module)
+) as ModuleOf<Permission>[];
 
 interface RoleFormProps {
   title: string;

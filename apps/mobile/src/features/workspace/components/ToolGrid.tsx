@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, IconTile, Section, Text, Touchable } from "../../../components/ui";
-import { spacing } from "../../../styles/theme";
+import { Card, IconTile, Section, Text, Touchable, useIsLargeText } from "../../../components/ui";
+import { maxFontScale, spacing } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
 import type { Tool } from "../../business/workspaceEntries";
 import { TOOLS } from "../tools";
@@ -14,10 +14,16 @@ interface ToolTileProps extends Pick<Tool, "icon" | "tone"> {
 }
 
 function ToolTile({ label, icon, tone, onPress }: ToolTileProps): ReactElement {
+  const width = useIsLargeText() ? "33.3%" : "25%";
   return (
-    <Touchable onPress={onPress} style={styles.tool}>
+    <Touchable onPress={onPress} style={[styles.tool, { width }]}>
       <IconTile icon={icon} tone={tone} size={52} />
-      <Text variant="label" color="textPrimary" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="label"
+        color="textPrimary"
+        align="center"
+        maxFontSizeMultiplier={maxFontScale.fixed}
+      >
         {label}
       </Text>
     </Touchable>
@@ -66,5 +72,5 @@ export function ToolGrid(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", columnGap: 0, paddingHorizontal: spacing.sm },
-  tool: { width: "25%", alignItems: "center", gap: spacing.xs }
+  tool: { alignItems: "center", gap: spacing.xs }
 });
