@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { expectAccessible } from "./harness/accessibility";
-import { captures, openCapture, routeCaptures } from "./harness/captures";
+import { captures, openCapture } from "./harness/captures";
 import { test } from "./harness/fixtures";
 import { findSkeletons, saveScreen, saveStableScreen, SMALL_VIEWPORT } from "./harness/images";
 import { enlargeText } from "./harness/large_text";
@@ -27,7 +27,6 @@ for (const capture of captures) {
       await page.setViewportSize(SMALL_VIEWPORT);
       await saveVariant("small");
 
-      if (!routeCaptures.includes(capture)) return;
       await page.evaluate(enlargeText);
       await saveVariant("large-text");
     });

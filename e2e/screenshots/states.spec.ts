@@ -6,8 +6,16 @@ import { test } from "./harness/fixtures";
 import { findSkeletons, saveScreen, saveStableScreen, SMALL_VIEWPORT } from "./harness/images";
 
 const UNMATCHED_SEARCH = "xylophone";
+const NOT_FOUND_TITLES = {
+  BillOfMaterials: "This product has no bill of materials",
+  Story: "This story has gone"
+};
 
 test.use({ viewport: SMALL_VIEWPORT });
+
+function getNotFoundTitle(route) {
+  return NOT_FOUND_TITLES[route] ?? "Not found";
+}
 
 /** Opens the capture's route with an empty query cache and its reads pending. */
 async function openUncached(page, capture) {
@@ -17,8 +25,9 @@ async function openUncached(page, capture) {
       if (key.endsWith(":queries")) localStorage.removeItem(key);
   });
   const api = await stubApiReads(page);
-  if (capture.prepare) await page.reload();
-  else await openAppAs(page, await getDemoUser(capture.login), capture.path);
+  const user = await getDemoUser(capture.login);
+  await (capture.prepare ? page.reload() : openAppAs(page, user, capture.path));
+  await api.waitForSession();
   await expect(page).toHaveTitle(capture.route);
   return api;
 }
@@ -37,7 +46,7 @@ async function saveFailedQueryStates(page, api, route) {
   await saveState(page, "denied", route, "Access denied");
 
   await api.reconnectWith(createProblemResponder(404, "NOT_FOUND"));
-  await saveState(page, "not-found", route, "Not found");
+  await saveState(page, "not-found", route, getNotFoundTitle(route));
 }
 
 for (const capture of routeCaptures) {
@@ -45,13 +54,13 @@ for (const capture of routeCaptures) {
 
   test(`${route} shows each state`, async ({ page }) => {
     const api = await openUncached(page, capture);
-    await saveScreen(page, "loading", route);
+    await saveStableScreen(page, "loading", route);
     // A screen without a skeleton, such as a blank form, waits for no read.
     if (await findSkeletons(page).count()) await saveFailedQueryStates(page, api, route);
 
     await api.respondWith(respondWithLongText);
     await api.reconnectWith(respondWithLongText);
-    await expect(findText(page, "Not found")).toHaveCount(0);
+    await expect(findText(page, getNotFoundTitle(route))).toHaveCount(0);
     await expect(findSkeletons(page)).toHaveCount(0);
     await saveStableScreen(page, "long-text", route);
 

@@ -36,7 +36,13 @@ export const captures = [
     prepare: async page => reopenAppAs(page, await createTestUser(), "/chats")
   },
   { name: "chat-archived", route: "ArchivedChats", login: "Owner", path: "/chats/archived" },
-  { name: "chat-business", route: "Conversation", ...inChats, prepare: openChat("Valley Dairy") },
+  {
+    name: "chat-business",
+    isMain: true,
+    route: "Conversation",
+    ...inChats,
+    prepare: openChat("Valley Dairy")
+  },
   { name: "chat-group", route: "Conversation", ...inChats, prepare: openTeamChat() },
   { name: "chat-message-menu", route: "Conversation", ...inChats, prepare: openTeamMessageMenu },
   {

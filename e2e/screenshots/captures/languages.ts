@@ -1,15 +1,22 @@
 import { pressButtons } from "../../support/buttons";
+import { findButton } from "../../support/device";
 
 const LANGUAGES = [
   { code: "fr", locale: "fr-FR", openShift: "Ouvrir la session", charge: /^Encaisser/ },
   { code: "es", locale: "es-ES", openShift: "Abrir turno", charge: /^Cobrar/ }
 ];
 
-// Each row: the capture's name, its route, its login, the path to open and the buttons to press.
+const scrollToTools = page =>
+  findButton(page, "Contacts")
+    .or(findButton(page, "Contactos"))
+    .evaluate(tile => tile.scrollIntoView());
+
+// Each row: the capture's name, its route, its login, the path to open and the steps to take.
 function listRows({ openShift, charge }) {
   const fillCart = [openShift, /Cheddar/, /Croissant/];
   return [
     ["workspace", "Workspace", "Owner", "/workspace"],
+    ["tools", "Workspace", "Owner", "/workspace", scrollToTools],
     ["pos", "Pos", "Owner", "/pos", ...fillCart],
     ["pos-payment", "Pos", "Owner", "/pos", ...fillCart, charge],
     ["invoice", "Document", "Owner", "/sales", /^Harbour Café.*INV-/],
@@ -24,12 +31,12 @@ function listRows({ openShift, charge }) {
 }
 
 export const captures = LANGUAGES.flatMap(language =>
-  listRows(language).map(([name, route, login, path, ...buttonNames]) => ({
+  listRows(language).map(([name, route, login, path, ...steps]) => ({
     name: `${language.code}-${name}`,
     route,
     login,
     path,
     locale: language.locale,
-    prepare: pressButtons(...buttonNames)
+    prepare: pressButtons(...steps)
   }))
 );

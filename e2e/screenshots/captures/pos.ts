@@ -48,7 +48,7 @@ export const captures = [
     }
   },
   { name: "pos-open-shift", ...register },
-  { name: "pos", ...register, prepare: fillCart },
+  { name: "pos", ...register, isMain: true, prepare: fillCart },
   {
     name: "pos-cart",
     ...register,

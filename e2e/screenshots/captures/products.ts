@@ -8,6 +8,7 @@ function openCheddar(page) {
 }
 
 export const captures = [
+  { name: "product-new", route: "NewProduct", login: "Owner", path: "/products/new" },
   { name: "product-list", route: "ProductList", ...productList },
   {
     name: "product-low-stock",

@@ -3,6 +3,7 @@ import { findButton, findText } from "../../support/device";
 export const captures = [
   {
     name: "workspace",
+    isMain: true,
     route: "Workspace",
     login: "Owner",
     path: "/workspace",

@@ -31,6 +31,10 @@ export async function stubApiReads(page) {
   const pendingRoutes = [];
   let respond = route => void pendingRoutes.push(route);
   let isConnected = true;
+  let hasMemberships = false;
+  page.on("requestfinished", request => {
+    hasMemberships ||= request.method() === "GET" && request.url().endsWith("/me/memberships");
+  });
 
   await page.route(`${API_URL}/**`, route => {
     const request = route.request();
@@ -48,6 +52,7 @@ export async function stubApiReads(page) {
 
   return {
     setConnected,
+    waitForSession: () => expect.poll(() => hasMemberships).toBe(true),
     async respondWith(responder) {
       respond = responder;
       await Promise.all(pendingRoutes.splice(0).map(responder));

@@ -15,22 +15,32 @@ const MAX_SESSION_AGE_MS = 10 * 60_000;
  *   path     the deep link to open
  *   prepare  optional steps after opening it
  *   locale   the browser's locale, such as "fr-FR"; the default is "en-GB"
+ *   isMain   prefers it among its route's captures for the states and the long text
  *   isAnimated  set on a screen that never stands still, such as a call
  */
 export const captures = readdirSync(CAPTURE_DIRECTORY).flatMap(
   fileName => require(path.join(CAPTURE_DIRECTORY, fileName)).captures
 );
 
-/** One signed-in capture for each route, preferably one that its deep link opens directly. */
-export const routeCaptures = [...new Set(captures.map(capture => capture.route))].flatMap(route => {
-  const candidates = captures.filter(
-    capture => capture.route === route && capture.login && !capture.locale
+function keepFirstOfEachRoute(candidates) {
+  return candidates.filter(
+    (capture, index) => candidates.findIndex(({ route }) => route === capture.route) === index
   );
-  return candidates.find(capture => !capture.prepare) ?? candidates.slice(0, 1);
-});
+}
+
+const signedInCaptures = captures.filter(capture => capture.login && !capture.locale);
 
 /** These only follow a link, so they depend on no language or particular record, and change none. */
-export const linkedRouteCaptures = routeCaptures.filter(capture => !capture.prepare);
+export const linkedRouteCaptures = keepFirstOfEachRoute(
+  signedInCaptures.filter(capture => !capture.prepare)
+);
+
+/** One signed-in capture for each route. */
+export const routeCaptures = keepFirstOfEachRoute([
+  ...signedInCaptures.filter(capture => capture.isMain),
+  ...linkedRouteCaptures,
+  ...signedInCaptures
+]);
 
 const sessionsByLabel = new Map();
 

@@ -1,17 +1,19 @@
 /** Runs in the page. Returns the visible text that leaves the screen or its card, or wraps inside an amount or a word. */
 export function findLayoutProblems() {
-  /** The nearest box with a background, or null inside a horizontal scroller without one. */
-  function findSurface(element) {
+  /** The enclosing boxes that have a background, up to the screen or a horizontal scroller. */
+  function listSurfaces(element) {
+    if (element === document.body) return [element];
     const { overflowX, backgroundColor } = getComputedStyle(element);
-    if (/auto|scroll/.test(overflowX)) return null;
-    const isSurface = backgroundColor !== "rgba(0, 0, 0, 0)" || element === document.body;
-    return isSurface ? element : findSurface(element.parentElement);
+    if (/auto|scroll/.test(overflowX)) return [];
+    const outerSurfaces = listSurfaces(element.parentElement);
+    return backgroundColor === "rgba(0, 0, 0, 0)" ? outerSurfaces : [element, ...outerSurfaces];
   }
 
   function isOverflowing(element) {
-    const surface = findSurface(element.parentElement)?.getBoundingClientRect();
     const { left, right } = element.getBoundingClientRect();
-    return surface && (left < surface.left - 1 || right > surface.right + 1);
+    return listSurfaces(element.parentElement)
+      .map(surface => surface.getBoundingClientRect())
+      .some(surface => left < surface.left - 1 || right > surface.right + 1);
   }
 
   // Longer words, addresses and codes may have to wrap.
