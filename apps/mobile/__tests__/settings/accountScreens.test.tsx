@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { buildProblem } from "../support/fakeServer";
 import { buildPage, BUSINESS_ID } from "../support/fixtures";
 import { pressButton, renderApp, typeText } from "../support/renderApp";
 import { createFakePushService } from "../../dev/fakePushService";
@@ -55,6 +56,17 @@ describe("Delete account", () => {
     });
     await typeText("Type DELETE to confirm", "delete");
     expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
+  });
+
+  it("stops requesting the owned businesses once that is denied", async () => {
+    const route = "GET /me/sole-owned-businesses";
+    const { server } = await renderApp({
+      path: "settings/delete-account",
+      handlers: { [route]: buildProblem("PERMISSION_DENIED") }
+    });
+
+    await screen.findByText("Access denied");
+    expect(server.getRequests(route)).toHaveLength(1);
   });
 
   it("leads a sole owner to transfer or close first", async () => {

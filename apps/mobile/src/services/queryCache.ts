@@ -22,7 +22,12 @@ export function createQueryClient(): QueryClient {
       void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_QUERY_KEY });
   }
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: refreshAccessAfterDenial }),
+    queryCache: new QueryCache({
+      onError(error, { queryKey }) {
+        // The refresh would repeat a denied query that has the same prefix, without end.
+        if (queryKey[0] !== MEMBERSHIPS_QUERY_KEY[0]) refreshAccessAfterDenial(error);
+      }
+    }),
     mutationCache: new MutationCache({ onError: refreshAccessAfterDenial }),
     defaultOptions: {
       queries: {
