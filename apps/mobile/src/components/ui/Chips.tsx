@@ -6,6 +6,8 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const SELECTION_INSET = 200;
+// Leaves the next chip in view.
+const MAX_BAR_CHIP_WIDTH = 260;
 
 export interface ChipsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -50,7 +52,7 @@ export function Chips<Value>({
             layout: { x }
           }
         }) => setOffsetsByKey(offsets => ({ ...offsets, [String(option.value)]: x }))}
-        style={[styles.touchTarget, layout === "inline" && styles.inlineTouchTarget]}
+        style={[styles.touchTarget, { maxWidth: layout === "bar" ? MAX_BAR_CHIP_WIDTH : "100%" }]}
       >
         <View style={[styles.chip, { backgroundColor: isSelected ? tones.green.tint : idleColor }]}>
           <Text variant="label" numberOfLines={1} tone={isSelected ? "green" : undefined}>
@@ -84,7 +86,6 @@ export function Chips<Value>({
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.sm },
   inline: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
-  inlineTouchTarget: { maxWidth: "100%" },
   touchTarget: { minHeight: size.touchTarget, justifyContent: "center" },
   chip: { borderRadius: radius.full, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm }
 });

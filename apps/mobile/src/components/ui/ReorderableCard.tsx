@@ -33,7 +33,12 @@ export function ReorderableCard({
     <Card style={{ paddingTop: spacing.xs }}>
       <Row>
         <Icon name={icon} color="primary" size={20} />
-        <Text variant="rowTitle" role="heading" style={{ flex: 1, marginLeft: spacing.sm }}>
+        <Text
+          variant="rowTitle"
+          role="heading"
+          numberOfLines={2}
+          style={{ flex: 1, marginLeft: spacing.sm }}
+        >
           {name}
         </Text>
         {index > 0 && (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type DimensionValue } from "react-native";
 import { radius, spacing } from "../../styles/theme";
 import { useTheme } from "../../styles/ThemeProvider";
-import { Card } from "./Card";
+import { Card, RowGroup } from "./Card";
 import { Column, Row } from "./Layout";
 
 export function SkeletonBlock({
@@ -51,6 +51,17 @@ export function ListSkeleton(): ReactElement {
     <SkeletonFrame>
       <SkeletonRows rowCount={8} />
     </SkeletonFrame>
+  );
+}
+
+/** Stands in for a `RowGroup` on a grouped screen, whose background would hide a `ListSkeleton`. */
+export function RowGroupSkeleton(): ReactElement {
+  return (
+    <RowGroup>
+      <SkeletonFrame>
+        <SkeletonRows rowCount={3} />
+      </SkeletonFrame>
+    </RowGroup>
   );
 }
 

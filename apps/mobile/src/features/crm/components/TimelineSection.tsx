@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   Card,
-  ListSkeleton,
   QueryContent,
   RowGroup,
+  RowGroupSkeleton,
   Section,
   Text
 } from "../../../components/ui";
@@ -24,7 +24,7 @@ export function TimelineSection({
   const query = useTimelineQuery(contactId, leadId);
   return (
     <Section title={t("crm.timeline.title")}>
-      <QueryContent query={query} skeleton={<ListSkeleton />}>
+      <QueryContent query={query} skeleton={<RowGroupSkeleton />}>
         {entries =>
           entries.length === 0 ? (
             <Card>

@@ -193,7 +193,11 @@ export function EditRunScreen({ route }: ScreenProps<"EditDeliveryRun">): ReactE
   return (
     <QueryContent
       query={useRunQuery(runId)}
-      renderFrame={state => <Screen title={title}>{state}</Screen>}
+      renderFrame={state => (
+        <Screen title={title} isGrouped>
+          {state}
+        </Screen>
+      )}
     >
       {run => (
         <RunForm

@@ -10,9 +10,9 @@ import {
   Column,
   DateField,
   ListRow,
-  ListSkeleton,
   QueryContent,
   RowGroup,
+  RowGroupSkeleton,
   Screen,
   ScrollContent,
   Text
@@ -140,7 +140,7 @@ export function StatementScreen({ route }: ScreenProps<"Statement">): ReactEleme
         {isTooLong ? (
           <Banner message={describeError(query.error)} />
         ) : (
-          <QueryContent query={query} skeleton={<ListSkeleton />}>
+          <QueryContent query={query} skeleton={<RowGroupSkeleton />}>
             {renderStatement}
           </QueryContent>
         )}

@@ -1,7 +1,15 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, EmptyState, ListRow, QueryContent, RowGroup, Text } from "../../../components/ui";
+import {
+  Column,
+  EmptyState,
+  ListRow,
+  QueryContent,
+  RowGroup,
+  RowGroupSkeleton,
+  Text
+} from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import type { AttendanceRecord, Timesheet } from "../attendanceQueries";
 import { useHrFormatters } from "../useHrFormatters";
@@ -46,7 +54,7 @@ export function TimesheetWeek({ query, date, onChangeDate }: TimesheetWeekProps)
   return (
     <Column gap="sm">
       <WeekSwitcher date={date} totalMinutes={totalMinutes} onChange={onChangeDate} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<RowGroupSkeleton />}>
         {({ records }) =>
           records.length === 0 ? (
             <EmptyState

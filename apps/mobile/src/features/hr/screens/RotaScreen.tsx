@@ -5,6 +5,7 @@ import {
   Button,
   Chips,
   IconButton,
+  ListSkeleton,
   QueryContent,
   Screen,
   ScreenFooter,
@@ -101,7 +102,7 @@ export function RotaScreen({ navigation }: ScreenProps<"Rota">): ReactElement {
         totalMinutes={shifts && sumShiftMinutes(shifts)}
         onChange={setDate}
       />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ListSkeleton />}>
         {rota => <RotaGrid rota={rota} week={week} onRefresh={query.refetch} />}
       </QueryContent>
       {shifts?.length === 0 && (

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   Card,
-  ListSkeleton,
   QueryContent,
   RowGroup,
+  RowGroupSkeleton,
   Screen,
   ScreenFooter,
   ScrollContent,
@@ -28,7 +28,7 @@ function StockHistory(): ReactElement {
   const query = useStockOperationListQuery();
   return (
     <Section title={t("inventory.history.title")}>
-      <QueryContent query={query} skeleton={<ListSkeleton />}>
+      <QueryContent query={query} skeleton={<RowGroupSkeleton />}>
         {operations =>
           operations.length === 0 ? (
             <Card>

@@ -11,7 +11,6 @@ import {
   IconButton,
   IconTile,
   ListRow,
-  ListSkeleton,
   QueryContent,
   RowGroup,
   Screen,
@@ -120,7 +119,7 @@ export function DiningTableListScreen(): ReactElement {
       isGrouped
       actions={<IconButton icon="plus" {...addAction} />}
     >
-      <QueryContent query={query} skeleton={<ListSkeleton />}>
+      <QueryContent query={query}>
         {() =>
           tables.length === 0 ? (
             <EmptyState

@@ -5,7 +5,6 @@ import {
   IconButton,
   IconTile,
   ListRow,
-  ListSkeleton,
   QueryContent,
   RowGroup,
   Screen,
@@ -32,7 +31,7 @@ export function OptionGroupListScreen({
       isGrouped
       actions={<IconButton icon="plus" {...addAction} />}
     >
-      <QueryContent query={query} skeleton={<ListSkeleton />}>
+      <QueryContent query={query}>
         {groups =>
           groups.length === 0 ? (
             <EmptyState

@@ -8,20 +8,25 @@ import type { Product } from "../queries";
 import { ProductPicture } from "./ProductPicture";
 
 const PHOTO_SIZE = 148;
+const MAX_PRICE_LENGTH_BESIDE_PICTURE = 8;
 
 export function ProductHeaderCard({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useWorkspace();
   const hasGallery = product.photos.length > 1;
+  const priceText = formatMoney(product.price);
+  const price = <Text variant="amount">{priceText}</Text>;
+  const isPriceLong = priceText.length > MAX_PRICE_LENGTH_BESIDE_PICTURE;
   return (
     <Card>
       <Row gap="lg">
         {!hasGallery && <ProductPicture product={product} size={88} />}
         <Column isFlexible>
           <Text variant="rowTitle">{product.name}</Text>
-          <Text variant="amount">{formatMoney(product.price)}</Text>
+          {!isPriceLong && price}
         </Column>
       </Row>
+      {isPriceLong && price}
       {hasGallery && (
         <ScrollView
           horizontal
