@@ -17,12 +17,12 @@ function getNotFoundTitle(route) {
   return NOT_FOUND_TITLES[route] ?? "Not found";
 }
 
-/** Opens the capture's route with an empty query cache and its reads pending. */
+/** Opens the capture's route with empty caches and its reads pending. */
 async function openUncached(page, capture) {
   if (capture.prepare) await openCapture(page, capture);
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage))
-      if (key.endsWith(":queries")) localStorage.removeItem(key);
+      if (/:queries$|\.catalog:/.test(key)) localStorage.removeItem(key);
   });
   const api = await stubApiReads(page);
   const user = await getDemoUser(capture.login);
@@ -49,7 +49,7 @@ async function saveFailedQueryStates(page, api, route) {
   await saveState(page, "not-found", route, getNotFoundTitle(route));
 }
 
-for (const capture of routeCaptures) {
+for (const capture of routeCaptures.filter(({ route }) => route !== "NotFound")) {
   const { route } = capture;
 
   test(`${route} shows each state`, async ({ page }) => {

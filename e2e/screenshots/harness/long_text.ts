@@ -4,7 +4,7 @@ const LARGE_AMOUNT = "1000000.00";
 
 const NAME_KEY_PATTERN = /^(name|title|headline|description)$|[a-z](Name|Title)$/;
 const AMOUNT_PATTERN = /^-?\d+\.\d{2}$/;
-const NON_MONEY_KEY_PATTERN = /taxRate|percent|pct|quantity|hours/i;
+const NON_MONEY_KEY_PATTERN = /taxRate|percent|pct|quantity|qty|hours/i;
 
 function lengthenValue(key, value) {
   if (typeof value !== "string" || value === "") return value;
