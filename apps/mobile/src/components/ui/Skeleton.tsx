@@ -80,5 +80,5 @@ export function DetailSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 1, padding: spacing.lg, gap: spacing.lg, overflow: "hidden" }
+  frame: { flexGrow: 1, flexShrink: 1, padding: spacing.lg, gap: spacing.lg, overflow: "hidden" }
 });

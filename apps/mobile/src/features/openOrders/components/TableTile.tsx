@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     justifyContent: "space-between"
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   figures: { flexWrap: "wrap" }
 });

@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Icon, Row, Text, Touchable } from "../../../components/ui";
+import { Icon, Row, Text, Touchable, useIsLargeText } from "../../../components/ui";
 import { spacing } from "../../../styles/theme";
 import { useRegisterStore, changeCartQuantity } from "../registerStore";
 import { QuantityStepper } from "./QuantityStepper";
+
+const MIN_SUMMARY_WIDTH = 80;
 
 interface CartLineRowProps {
   productId: string;
@@ -28,12 +30,13 @@ export const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps): ReactElement {
   const { t } = useTranslation();
   const register = useRegisterStore();
+  const summaryWidth = useIsLargeText() ? "100%" : MIN_SUMMARY_WIDTH;
   return (
-    <Row gap="md" style={styles.row}>
+    <Row justify="flex-end" style={styles.row}>
       <Touchable
         aria-label={t("pos.cart.editLine", { name })}
         onPress={() => onEdit(productId)}
-        style={styles.summary}
+        style={[styles.summary, { flexBasis: summaryWidth }]}
       >
         <Row gap="xs">
           <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
@@ -58,8 +61,8 @@ export const CartLineRow = memo(function CartLineRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg },
-  summary: { flex: 1, paddingVertical: spacing.sm },
+  row: { flexWrap: "wrap", columnGap: spacing.md, paddingHorizontal: spacing.lg },
+  summary: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   name: { flexShrink: 1 },
   amount: { minWidth: 56 }
 });

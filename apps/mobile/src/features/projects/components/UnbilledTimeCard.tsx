@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Column, IconTile, Row, Text, useFeedback } from "../../../components/ui";
+import { Button, Card, IconTile, SplitRow, Text, useFeedback } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { useServices } from "../../../services/appRuntime";
 import { useWorkspace } from "../../business/workspace";
@@ -39,20 +39,21 @@ export function UnbilledTimeCard({
 
   return (
     <Card isOutlined={isOnPlainBackground}>
-      <Row gap="md">
-        <IconTile icon="timer-outline" tone="amber" />
-        <Column isFlexible>
-          <Text variant="rowTitle">{t("projects.finances.unbilled")}</Text>
-          <Text variant="secondary">
-            {billingRate === null
-              ? hours
-              : t("projects.finances.hoursAtRate", { hours, rate: formatMoney(billingRate) })}
-          </Text>
-        </Column>
-        {billingRate !== null && (
-          <Text variant="rowTitle">{formatMoney(finances.unbilledAmount)}</Text>
-        )}
-      </Row>
+      <SplitRow
+        leading={<IconTile icon="timer-outline" tone="amber" />}
+        trailing={
+          billingRate !== null && (
+            <Text variant="rowTitle">{formatMoney(finances.unbilledAmount)}</Text>
+          )
+        }
+      >
+        <Text variant="rowTitle">{t("projects.finances.unbilled")}</Text>
+        <Text variant="secondary">
+          {billingRate === null
+            ? hours
+            : t("projects.finances.hoursAtRate", { hours, rate: formatMoney(billingRate) })}
+        </Text>
+      </SplitRow>
       {billingRate === null || project.contactId === null ? (
         <Text variant="secondary">{t("projects.finances.setUpBilling")}</Text>
       ) : (

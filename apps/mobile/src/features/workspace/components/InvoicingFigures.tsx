@@ -1,28 +1,21 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  Column,
-  Icon,
-  Row,
-  SkeletonBlock,
-  Sparkline,
-  Text,
-  Touchable
-} from "../../../components/ui";
+import { Column, Icon, SkeletonBlock, Text, Touchable } from "../../../components/ui";
 import { useStackNavigation } from "../../../navigation/hooks";
 import { size } from "../../../styles/theme";
 import { useWorkspace } from "../../business/workspace";
 import { useUnpaidTotalsQuery } from "../../documents/queries";
 import { getPresetPeriod } from "../../reports/periods";
 import { useDashboardQuery } from "../../reports/queries";
+import { SalesHeadline } from "./SalesHeadline";
 
 // The dashboard is a costly query, and this tab opens often.
 const SALES_STALE_TIME_MS = 5 * 60_000;
 
 export function RecentSalesFigure(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatMoney, toCalendarDay } = useWorkspace();
+  const { toCalendarDay } = useWorkspace();
   const period = getPresetPeriod("last30Days", toCalendarDay(new Date()));
   const { data, isFetching } = useDashboardQuery(period, SALES_STALE_TIME_MS);
   if (!data) return isFetching ? <SkeletonBlock height={62} /> : null;
@@ -33,15 +26,12 @@ export function RecentSalesFigure(): ReactElement | null {
     dailyAmounts.slice(0, index + 1).reduce((sum, amount) => sum + amount)
   );
   return (
-    <Row justify="space-between" gap="sm" style={styles.figures}>
-      <Column gap="xs">
-        <Text variant="secondary">{t("workspace.recentSales")}</Text>
-        <Text variant="amount">{formatMoney(data.netSales.amount)}</Text>
-      </Column>
-      {dailyAmounts.some(amount => amount !== 0) && (
-        <Sparkline label={t("workspace.recentSalesChart")} values={runningTotals} />
-      )}
-    </Row>
+    <SalesHeadline
+      label={t("workspace.recentSales")}
+      amount={data.netSales.amount}
+      chartLabel={t("workspace.recentSalesChart")}
+      chartValues={runningTotals}
+    />
   );
 }
 
@@ -70,6 +60,5 @@ export function UnpaidInvoicesLink(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexWrap: "wrap" },
   link: { minHeight: size.touchTarget, flexDirection: "row", alignItems: "center" }
 });

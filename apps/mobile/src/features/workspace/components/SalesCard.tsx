@@ -8,7 +8,6 @@ import {
   Column,
   Row,
   SkeletonBlock,
-  Sparkline,
   StatusBadge,
   Text
 } from "../../../components/ui";
@@ -16,10 +15,11 @@ import { useStackNavigation } from "../../../navigation/hooks";
 import { useWorkspace } from "../../business/workspace";
 import { useSetupProgressQuery, useWorkspaceSummaryQuery } from "../queries";
 import { RecentSalesFigure, UnpaidInvoicesLink } from "./InvoicingFigures";
+import { SalesHeadline } from "./SalesHeadline";
 
 function SalesFigures(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatMoney, formatPercent, formatWeekday, formatDate } = useWorkspace();
+  const { formatPercent, formatWeekday, formatDate } = useWorkspace();
   const { data, dataUpdatedAt, isFetching } = useWorkspaceSummaryQuery();
   const today = data?.dailySales?.at(-1);
   if (!data?.dailySales || !today) return isFetching ? <SkeletonBlock height={84} /> : null;
@@ -31,36 +31,31 @@ function SalesFigures(): ReactElement | null {
   const change = lastWeekTotal.gt(0)
     ? new Big(today.total).div(lastWeekTotal).minus(1).round(2)
     : null;
-  const hasSales = data.dailySales.some(day => Number(day.total) !== 0);
   return (
-    <Row justify="space-between" gap="sm" style={styles.figures}>
-      <Column gap="xs">
-        <Text variant="secondary">
-          {isCurrent
+    <Column gap="xs">
+      <SalesHeadline
+        label={
+          isCurrent
             ? t("workspace.salesToday")
-            : t("workspace.salesOn", { date: formatDate(loadedAt) })}
-        </Text>
-        <Text variant="amount">{formatMoney(today.total)}</Text>
-        {change && (
-          <Row gap="sm">
-            <StatusBadge
-              label={formatPercent(change.abs())}
-              icon={change.lt(0) ? "arrow-down" : "arrow-up"}
-              tone={change.lt(0) ? "amber" : "green"}
-            />
-            <Text variant="secondary">
-              {t("workspace.comparison", { weekday: formatWeekday(loadedAt) })}
-            </Text>
-          </Row>
-        )}
-      </Column>
-      {hasSales && (
-        <Sparkline
-          label={t("workspace.chart")}
-          values={data.dailySales.map(day => Number(day.total))}
-        />
+            : t("workspace.salesOn", { date: formatDate(loadedAt) })
+        }
+        amount={today.total}
+        chartLabel={t("workspace.chart")}
+        chartValues={data.dailySales.map(day => Number(day.total))}
+      />{" "}
+      {change && (
+        <Row gap="sm" style={styles.comparison}>
+          <StatusBadge
+            label={formatPercent(change.abs())}
+            icon={change.lt(0) ? "arrow-down" : "arrow-up"}
+            tone={change.lt(0) ? "amber" : "green"}
+          />
+          <Text variant="secondary">
+            {t("workspace.comparison", { weekday: formatWeekday(loadedAt) })}
+          </Text>
+        </Row>
       )}
-    </Row>
+    </Column>
   );
 }
 
@@ -120,4 +115,4 @@ export function SalesCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexWrap: "wrap" } });
+const styles = StyleSheet.create({ comparison: { flexWrap: "wrap" } });

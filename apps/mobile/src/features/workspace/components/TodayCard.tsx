@@ -1,8 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, Column, IconTile, Section, Text, Touchable } from "../../../components/ui";
-import { maxFontScale, size, spacing } from "../../../styles/theme";
+import {
+  Card,
+  Column,
+  IconTile,
+  Section,
+  Text,
+  Touchable,
+  useIsLargeText
+} from "../../../components/ui";
+import { size, spacing } from "../../../styles/theme";
 import { useAttendanceRegistersTodayFigures } from "../../attendanceRegisters/workspaceEntries";
 import { useBillsOfMaterialsTodayFigures } from "../../billsOfMaterials/workspaceEntries";
 import { useBookingsTodayFigures } from "../../bookings/workspaceEntries";
@@ -11,10 +19,11 @@ import { useRetailTodayFigures } from "../../inventory/useRetailTodayFigures";
 import { useOpenOrdersTodayFigures } from "../../openOrders/workspaceEntries";
 import { useProgressBillingTodayFigures } from "../../progressBilling/workspaceEntries";
 
-const MAX_HALF_WIDTH_VALUE_LENGTH = 7;
+const MAX_HALF_WIDTH_VALUE_LENGTH = 9;
 
 export function TodayCard(): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const figures = [
     ...useRetailTodayFigures(),
     ...useOpenOrdersTodayFigures(),
@@ -33,16 +42,15 @@ export function TodayCard(): ReactElement | null {
             key={label}
             accessibilityLabel={`${label}: ${value}`}
             onPress={onPress}
-            style={[styles.figure, value.length > MAX_HALF_WIDTH_VALUE_LENGTH && styles.wideFigure]}
+            style={[
+              styles.figure,
+              (isLargeText || value.length > MAX_HALF_WIDTH_VALUE_LENGTH) && styles.wideFigure
+            ]}
           >
             <IconTile icon={icon} tone={tone} />
             <Column style={styles.text}>
-              <Text variant="screenTitle" maxFontSizeMultiplier={maxFontScale.fixed}>
-                {value}
-              </Text>
-              <Text variant="secondary" maxFontSizeMultiplier={maxFontScale.fixed}>
-                {label}
-              </Text>
+              <Text variant="screenTitle">{value}</Text>
+              <Text variant="secondary">{label}</Text>
             </Column>
           </Touchable>
         ))}
