@@ -62,6 +62,8 @@ for (const capture of routeCaptures.filter(({ route }) => route !== "NotFound"))
     await api.reconnectWith(respondWithLongText);
     await expect(findText(page, getNotFoundTitle(route))).toHaveCount(0);
     await expect(findSkeletons(page)).toHaveCount(0);
+    // A story plays on, and has no offline banner.
+    if (route === "Story") return saveScreen(page, "long-text", route);
     await saveStableScreen(page, "long-text", route);
 
     await api.setConnected(false);

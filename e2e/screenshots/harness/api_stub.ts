@@ -6,7 +6,7 @@ import { lengthenResponse } from "./long_text";
 // No screen opens without these, so only a lost connection fails them.
 const SESSION_PATHS = ["/health", "/me", "/me/memberships"];
 
-export const OFFLINE_PATTERN = /You're offline|No connection/;
+const OFFLINE_PATTERN = /You're offline|No connection/;
 
 export async function respondWithLongText(route) {
   const response = await route.fetch();
