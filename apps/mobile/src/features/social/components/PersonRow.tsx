@@ -6,6 +6,7 @@ import {
   Column,
   ListRow,
   Row,
+  useIsLargeText,
   type ButtonProps,
   type ListRowProps
 } from "../../../components/ui";
@@ -22,9 +23,10 @@ interface PersonRowProps extends Omit<ListRowProps, "title" | "leading"> {
 /** Opens the person's profile unless `onPress` is given. */
 export function PersonRow({ person, action, ...rowProps }: PersonRowProps): ReactElement {
   const navigation = useStackNavigation();
+  const isStacked = useIsLargeText();
   return (
-    <Row>
-      <Column isFlexible>
+    <Column style={!isStacked && styles.inlineFrame}>
+      <Column isFlexible={!isStacked}>
         <ListRow
           title={person.name}
           subtitle={person.headline}
@@ -35,11 +37,11 @@ export function PersonRow({ person, action, ...rowProps }: PersonRowProps): Reac
         />
       </Column>
       {action ? (
-        <Row gap="xs" style={styles.action}>
+        <Row gap="xs" style={isStacked ? styles.stackedAction : styles.action}>
           {action}
         </Row>
       ) : null}
-    </Row>
+    </Column>
   );
 }
 
@@ -49,6 +51,12 @@ export function RowButton(props: ButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  inlineFrame: { flexDirection: "row", alignItems: "center" },
   action: { marginLeft: -spacing.lg, paddingRight: spacing.lg, maxWidth: "50%" },
+  stackedAction: {
+    justifyContent: "flex-end",
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md
+  },
   button: { minHeight: size.touchTarget, borderRadius: radius.full, flexShrink: 1 }
 });
