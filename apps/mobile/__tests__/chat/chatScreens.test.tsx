@@ -30,6 +30,8 @@ describe("the chats list", () => {
   it("shows who is typing in a group", async () => {
     const handlers = { "GET /conversations": buildPage([buildConversation({ kind: "group" })]) };
     const { chatServer } = await renderApp({ path: "chats", handlers });
+    // The indicator expires, so the row must be there before it starts.
+    await screen.findByText("Ben Carter");
     await waitUntilConnected(chatServer);
 
     chatServer.publish("conversation.typing", {
