@@ -5,6 +5,7 @@ import {
   chooseMessageAction,
   createDirectChat,
   findMarks,
+  openMessageMenu,
   sendTexts,
   writeMessage
 } from "../support/chat";
@@ -82,7 +83,8 @@ test("a reaction, an edit, a reply and a deletion reach the other phone", async 
   const benPage = await openBothDevices(page, browser, await createDirectChat());
   await writeMessage(page, "Ten loaves");
 
-  await chooseMessageAction(benPage, "Ten loaves", "React with 👍");
+  await openMessageMenu(benPage, "Ten loaves");
+  await benPage.getByRole("radio", { name: "React with 👍" }).click();
   await expect(findButton(page, "Reactions: 👍")).toBeVisible();
 
   await chooseMessageAction(page, "Ten loaves", "Edit");
