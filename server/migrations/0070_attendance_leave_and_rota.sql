@@ -60,7 +60,7 @@ CREATE TABLE leave_requests (
   daily_minutes integer NOT NULL CHECK (daily_minutes > 0),
   weekdays integer[] NOT NULL,
   note text NOT NULL,
-  status text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'cancelled')),
+  status text NOT NULL CHECK (status IN ('requested', 'approved', 'rejected', 'cancelled')),
   decider_membership_id uuid,
   created_at timestamptz(3) NOT NULL,
   FOREIGN KEY (business_id, membership_id) REFERENCES memberships (business_id, id),
@@ -68,7 +68,7 @@ CREATE TABLE leave_requests (
   FOREIGN KEY (business_id, location_id) REFERENCES locations (business_id, id),
   CONSTRAINT leave_overlap
     EXCLUDE USING gist (membership_id WITH =, daterange(start_date, end_date, '[]') WITH &&)
-    WHERE (status IN ('pending', 'approved'))
+    WHERE (status IN ('requested', 'approved'))
 );
 CREATE INDEX ON leave_requests (business_id, created_at, id);
 

@@ -44,7 +44,13 @@ export const captures = [
   defineCapture("hr-leave-list", "LeaveList", "Owner", "/leave?scope=team"),
   defineCapture("hr-leave-empty", "LeaveList", "Owner", "/leave"),
   defineCapture("hr-leave-new", "NewLeave", "Cashier", "/leave/new"),
-  defineCapture("hr-leave-detail", "LeaveDetail", "Owner", "/leave?scope=pending", /Tomás Ortega/),
+  defineCapture(
+    "hr-leave-detail",
+    "LeaveDetail",
+    "Owner",
+    "/leave?scope=requested",
+    /Tomás Ortega/
+  ),
   defineCapture("hr-rota", "Rota", "Owner", "/rota"),
   {
     ...defineCapture("hr-rota-drafts", "Rota", "Owner", "/rota"),

@@ -6,7 +6,7 @@ export const MAX_SHIFT_HOURS = 24;
 export const MAX_LEAVE_DAYS = 366;
 export const MAX_PAYROLL_DAYS = 62;
 
-export const LEAVE_STATUSES = ["pending", "approved", "rejected", "cancelled"] as const;
+export const LEAVE_STATUSES = ["requested", "approved", "rejected", "cancelled"] as const;
 export type LeaveStatus = (typeof LEAVE_STATUSES)[number];
 
 const DAY_MS = 86_400_000;

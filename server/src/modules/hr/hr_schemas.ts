@@ -131,7 +131,7 @@ export const leaveDetailSchema = leaveSchema
 export type LeaveDetail = z.infer<typeof leaveDetailSchema>;
 
 export const leaveListQuerySchema = pageQuerySchema.extend({
-  scope: z.enum(["own", "pending", "team"]).describe("All but `own` need hr.manage.")
+  scope: z.enum(["own", "requested", "team"]).describe("All but `own` need hr.manage.")
 });
 export type LeaveListQuery = z.infer<typeof leaveListQuerySchema>;
 

@@ -42,7 +42,7 @@ export function selectLeavePage(
     database,
     `${LEAVE_SELECT}
        AND CASE WHEN $2 = 'own' THEN membership_id = $3 ELSE location_id = ANY($4) END
-       AND ($2 <> 'pending' OR request.status = 'pending')
+       AND ($2 <> 'requested' OR request.status = 'requested')
        AND ($5::timestamptz IS NULL OR (request.created_at, request.id) < ($5, $6))
      ORDER BY request.created_at DESC, request.id DESC LIMIT $7`,
     [
@@ -61,7 +61,7 @@ export async function selectPendingLeaveCount(database: Database, member: Member
   const { count } = await queryRow<{ count: number }>(
     database,
     `SELECT count(*)::integer FROM leave_requests
-     WHERE business_id = $1 AND location_id = ANY($2) AND status = 'pending'`,
+     WHERE business_id = $1 AND location_id = ANY($2) AND status = 'requested'`,
     [member.business.id, getLocationIds(member)]
   );
   return count;
@@ -93,7 +93,7 @@ export async function insertLeave(
     transaction,
     `INSERT INTO leave_requests (id, business_id, membership_id, location_id, start_date, end_date,
        is_paid, daily_minutes, weekdays, note, created_at, status)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'pending') ON CONFLICT (id) DO NOTHING`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'requested') ON CONFLICT (id) DO NOTHING`,
     [
       leave.id,
       member.business.id,

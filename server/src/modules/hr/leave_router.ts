@@ -49,7 +49,7 @@ export const leaveRoutes = [
     method: "post",
     path: "/businesses/{businessId}/leave/{leaveId}/cancellation",
     operationId: "cancelLeave",
-    summary: "Cancel pending or approved leave",
+    summary: "Cancel requested or approved leave",
     access: "member",
     handle: ({ context, member, params }) => cancelLeave(context, member, params.leaveId)
   })

@@ -61,7 +61,7 @@ export async function getLeave(
   leaveId: string
 ): Promise<LeaveDetail> {
   const leave = await loadLeave(context.pool, member, leaveId);
-  const isCurrent = leave.status === "pending" || leave.status === "approved";
+  const isCurrent = leave.status === "requested" || leave.status === "approved";
   return {
     ...addAvatarUrl(context, leave),
     overlappingShifts: isCurrent ? await listOverlappingShifts(context.pool, member, leave) : []
@@ -144,7 +144,7 @@ export function decideLeave(
     if (!canDecideLeave(member, leave))
       throw new ApiError("PERMISSION_DENIED", `leaveId ${leaveId} is the caller's own request`);
     if (leave.status === decision.status) return;
-    if (leave.status !== "pending")
+    if (leave.status !== "requested")
       throw new ApiError("LEAVE_ALREADY_DECIDED", `leaveId ${leaveId} is ${leave.status}`);
     if (isApproved && !decision.acceptsShiftOverlap) {
       const { length } = await listOverlappingShifts(transaction, member, leave);

@@ -8,7 +8,7 @@ import { useWorkspace } from "../business/workspace";
 
 export type LeaveRequest = Schemas["LeaveRequest"];
 export type LeaveDetail = Schemas["LeaveDetail"];
-export type LeaveScope = "own" | "pending" | "team";
+export type LeaveScope = "own" | "requested" | "team";
 
 interface LeaveDecision {
   status: "approved" | "rejected";

@@ -60,7 +60,7 @@ export function useHrAttentionItems(): AttentionItem[] {
       subtitle: t("hr.attention.leaveHint"),
       icon: "beach",
       tone: "amber",
-      onPress: () => navigation.navigate("LeaveList", { scope: "pending" })
+      onPress: () => navigation.navigate("LeaveList", { scope: "requested" })
     },
     {
       count: data.flaggedRecordCount,

@@ -3,7 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusBadge } from "../../../components/ui";
 
-const TONES = { pending: "amber", approved: "green", rejected: "red", cancelled: "blue" } as const;
+const TONES = {
+  requested: "amber",
+  approved: "green",
+  rejected: "red",
+  cancelled: "blue"
+} as const;
 
 export function LeaveBadge({ status }: { status: LeaveStatus }): ReactElement {
   const { t } = useTranslation();

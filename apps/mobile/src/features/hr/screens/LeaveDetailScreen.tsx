@@ -127,7 +127,7 @@ function LeaveContent({ leave, onRefresh }: LeaveProps): ReactElement {
   const { status, overlappingShifts } = leave;
   const canManage = hasPermission("hr.manage");
   const canCancel =
-    status === "pending"
+    status === "requested"
       ? leave.membershipId === member.membershipId
       : status === "approved" && (canManage || leave.startDate > today);
 
@@ -175,7 +175,7 @@ function LeaveContent({ leave, onRefresh }: LeaveProps): ReactElement {
           />
         )}
       </ScrollContent>
-      {canDecideLeave(member, leave) && status === "pending" && (
+      {canDecideLeave(member, leave) && status === "requested" && (
         <DecisionFooter leave={leave} onRefresh={onRefresh} />
       )}
     </>

@@ -17,7 +17,7 @@ import { LeaveBadge } from "../components/LeaveBadge";
 import { useLeaveListQuery, type LeaveRequest, type LeaveScope } from "../leaveQueries";
 import { useHrFormatters } from "../useHrFormatters";
 
-const SCOPES: LeaveScope[] = ["own", "pending", "team"];
+const SCOPES: LeaveScope[] = ["own", "requested", "team"];
 
 export function LeaveListScreen({ navigation, route }: ScreenProps<"LeaveList">): ReactElement {
   const { t } = useTranslation();
